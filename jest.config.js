@@ -1,0 +1,44 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@quidone',
+  '@shopify',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(platform, testMatch, otherPlatform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.`],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-worklets/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['<rootDir>/**/*.test.{js,ts,tsx}'], 'android'),
+    createProject(
+      'android',
+      ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}', '<rootDir>/**/*.android.test.{ts,tsx}'],
+      'ios',
+    ),
+  ],
+};
