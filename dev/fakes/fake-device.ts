@@ -1,0 +1,34 @@
+import type { Region } from '@/domain/types';
+import type { Device, Unsubscribe } from '@/services/device';
+
+/** A device whose region, clock skew and foreground events are set by the caller. */
+export class FakeDevice implements Device {
+  region: Region;
+  clockSkewMs = 0;
+  private readonly foregroundListeners = new Set<() => void>();
+
+  constructor(region: Region) {
+    this.region = region;
+  }
+
+  getNowMs(): number {
+    return Date.now() + this.clockSkewMs;
+  }
+
+  getRegion(): Region {
+    return this.region;
+  }
+
+  subscribeToForeground(listener: () => void): Unsubscribe {
+    this.foregroundListeners.add(listener);
+    return () => {
+      this.foregroundListeners.delete(listener);
+    };
+  }
+
+  /** Simulates a return to the foreground, after `regionChanges` were made in the background. */
+  enterForeground(regionChanges: Partial<Region> = {}): void {
+    this.region = { ...this.region, ...regionChanges };
+    [...this.foregroundListeners].forEach((listener) => listener());
+  }
+}

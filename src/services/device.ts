@@ -1,0 +1,12 @@
+import type { Region } from '@/domain/types';
+
+export type Unsubscribe = () => void;
+
+/** The device's clock, regional preferences and app lifecycle. */
+export interface Device {
+  getNowMs(): number;
+  /** Reads the current values. The runtime reads them again on every foreground. */
+  getRegion(): Region;
+  /** Calls listeners in subscription order each time the app returns to the foreground. */
+  subscribeToForeground(listener: () => void): Unsubscribe;
+}

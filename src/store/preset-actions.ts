@@ -1,0 +1,66 @@
+import { v4 as createUuid } from 'uuid';
+
+import { formatInstant } from '@/domain/instant';
+import { editRecord, isActiveRecord } from '@/domain/records';
+import type { PresetFields, ReminderPreset } from '@/domain/types';
+
+import type { ActionContext } from './app-state';
+import { selectPresets } from './selectors';
+
+/** Callers validate the fields and the preset count. */
+export interface PresetActions {
+  createPreset(fields: PresetFields): ReminderPreset;
+  updatePreset(presetId: string, changes: Partial<PresetFields>): void;
+  /** Leaves the reminders that were made from the preset, and rewrites no task. */
+  deletePreset(presetId: string): void;
+  reorderPresets(orderedPresetIds: readonly string[]): void;
+}
+
+export function createPresetActions({
+  getState,
+  setState,
+  getNowMs,
+}: ActionContext): PresetActions {
+  /** Edits each active preset for which `getChanges` returns changes. */
+  function editPresets(
+    getChanges: (preset: ReminderPreset) => Partial<ReminderPreset> | null,
+  ): void {
+    const presetRecords = getState().presetRecords.map((record) => {
+      if (!isActiveRecord(record)) return record;
+      const changes = getChanges(record);
+      return changes ? editRecord(record, changes, getNowMs()) : record;
+    });
+    setState({ presetRecords });
+  }
+
+  return {
+    createPreset({ label, offsetMinutes, isDefault }) {
+      const preset: ReminderPreset = {
+        id: createUuid(),
+        updatedAt: formatInstant(getNowMs()),
+        deleted: false,
+        label,
+        offsetMinutes,
+        sortOrder: (selectPresets(getState()).at(-1)?.sortOrder ?? -1) + 1,
+        isDefault,
+      };
+      setState({ presetRecords: [...getState().presetRecords, preset] });
+      return preset;
+    },
+
+    updatePreset(presetId, changes) {
+      editPresets(({ id }) => (id === presetId ? changes : null));
+    },
+
+    deletePreset(presetId) {
+      editPresets(({ id }) => (id === presetId ? { deleted: true } : null));
+    },
+
+    reorderPresets(orderedPresetIds) {
+      editPresets((preset) => {
+        const sortOrder = orderedPresetIds.indexOf(preset.id);
+        return sortOrder === -1 || sortOrder === preset.sortOrder ? null : { sortOrder };
+      });
+    },
+  };
+}

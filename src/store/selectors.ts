@@ -1,0 +1,65 @@
+/** Selectors return the same array until their records change, so hooks can use them directly. */
+import { NO_FOCUS } from '@/domain/defaults';
+import { memoizeLatest } from '@/domain/memoize';
+import { isActiveRecord } from '@/domain/records';
+import { compareByDeadline } from '@/domain/task-order';
+import { compareStrings } from '@/domain/text';
+import type { FocusState, PresetRecord, ReminderPreset, Task, TaskRecord } from '@/domain/types';
+
+import type { StoredState } from './app-state';
+
+type TaskState = Pick<StoredState, 'taskRecords'>;
+
+function filterByStatus(records: readonly TaskRecord[], status: Task['status']): Task[] {
+  return records.filter(
+    (record): record is Task => isActiveRecord(record) && record.status === status,
+  );
+}
+
+const listOpenTasks = memoizeLatest((records: readonly TaskRecord[]) =>
+  filterByStatus(records, 'open').sort(compareByDeadline),
+);
+
+const listDoneTasks = memoizeLatest((records: readonly TaskRecord[]) =>
+  filterByStatus(records, 'done'),
+);
+
+const listPresets = memoizeLatest((records: readonly PresetRecord[]) =>
+  records
+    .filter(isActiveRecord<ReminderPreset>)
+    .sort((left, right) => left.sortOrder - right.sortOrder || compareStrings(left.id, right.id)),
+);
+
+/** Returns open tasks in deadline order. */
+export function selectOpenTasks(state: TaskState): readonly Task[] {
+  return listOpenTasks(state.taskRecords);
+}
+
+/** Returns done tasks, archived ones included, unsorted. */
+export function selectDoneTasks(state: TaskState): readonly Task[] {
+  return listDoneTasks(state.taskRecords);
+}
+
+/** Returns presets that are not deleted, in the user's order. */
+export function selectPresets(
+  state: Pick<StoredState, 'presetRecords'>,
+): readonly ReminderPreset[] {
+  return listPresets(state.presetRecords);
+}
+
+/** Returns the task with `taskId`, unless it is unknown or deleted. */
+export function selectTask(state: TaskState, taskId: string | null): Task | undefined {
+  if (taskId === null) return undefined;
+  const record = state.taskRecords.find(({ id }) => id === taskId);
+  return record && isActiveRecord(record) ? record : undefined;
+}
+
+export function selectOpenTask(state: TaskState, taskId: string | null): Task | undefined {
+  const task = selectTask(state, taskId);
+  return task?.status === 'open' ? task : undefined;
+}
+
+/** Returns `state.focus` while its task is open, and no focus otherwise. */
+export function selectValidFocus(state: Pick<StoredState, 'taskRecords' | 'focus'>): FocusState {
+  return selectOpenTask(state, state.focus.taskId) ? state.focus : NO_FOCUS;
+}

@@ -1,0 +1,22 @@
+export const SPACING = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+  xxxl: 32,
+  huge: 48,
+} as const;
+export const RADIUS = { pill: 8, control: 12, card: 16, sheet: 24, round: 999 } as const;
+
+export const SCREEN_GUTTER = SPACING.lg;
+export const CARD_PADDING = 14;
+export const MAX_CONTENT_WIDTH = 600;
+export const MIN_TOUCH_TARGET = 44;
+/** The height of a countdown bar, and also its minimum length. */
+export const BAR_HEIGHT = 6;
+
+export const PRESSED_SCALE = 0.98;
+export const PRESS_DURATION_MS = 150;
+export const LAYOUT_DURATION_MS = 240;
