@@ -1,0 +1,30 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+
+import { getUsableZone } from '@/domain/time-zone';
+import { getCurrentZoneId, UTC_ZONE } from '@/domain/zone-ids';
+import type { Device } from '@/services/device';
+
+export const expoDevice: Device = {
+  getNowMs: () => Date.now(),
+
+  getRegion() {
+    // Hermes caches the zone of Date and Intl at launch; expo-localization asks the system.
+    const [calendar] = getCalendars();
+    const [locale] = getLocales();
+    return {
+      timeZone: getUsableZone(getCurrentZoneId(calendar.timeZone ?? UTC_ZONE), UTC_ZONE),
+      locale: locale.languageTag,
+      uses24HourClock: calendar.uses24hourClock ?? true,
+      // expo-localization numbers Sunday as 1.
+      firstWeekday: (calendar.firstWeekday ?? 1) - 1,
+    };
+  },
+
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+};
