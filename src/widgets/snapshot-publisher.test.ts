@@ -1,0 +1,152 @@
+import { formatInstant, HOUR_MS } from '@/domain/instant';
+
+import { PUBLISH_DELAY_MS, RETRY_DELAY_MS, startSnapshotPublisher } from './snapshot-publisher';
+import { FileWidgetHost } from '../../dev/fakes/file-widget-host';
+import { MemoryFiles } from '../../dev/fakes/memory-files';
+import { createTaskFixture, NEW_YORK_REGION, NOW_MS } from '../../test/support/fixtures';
+import { startStore } from '../../test/support/start-store';
+
+const task = createTaskFixture({ title: 'Report' });
+const writeError = new Error('Simulated write failure');
+
+function waitForPublish() {
+  return jest.advanceTimersByTimeAsync(PUBLISH_DELAY_MS);
+}
+
+/** Resolves after the launch's publish, which `publishSpy` does not count. */
+async function startPublisher() {
+  const { store, device } = await startStore({ tasks: [task] });
+  const widgetHost = new FileWidgetHost(new MemoryFiles(), 'widget.json');
+  const stopPublisher = startSnapshotPublisher({ store, device, widgetHost });
+  await waitForPublish();
+  const publishSpy = jest.spyOn(widgetHost, 'publishSnapshot');
+  return { store, device, widgetHost, publishSpy, stopPublisher };
+}
+
+async function readTitles(widgetHost: FileWidgetHost) {
+  return (await widgetHost.readPayload())?.snapshot.items.map(({ title }) => title);
+}
+
+function rejectAfter(delayMs: number) {
+  return new Promise<void>((_resolve, reject) => setTimeout(() => reject(writeError), delayMs));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW_MS });
+});
+
+describe('startSnapshotPublisher', () => {
+  it('publishes the open tasks on launch', async () => {
+    const { widgetHost } = await startPublisher();
+
+    expect(await readTitles(widgetHost)).toEqual(['Report']);
+  });
+
+  it('publishes after a task changes', async () => {
+    const { store, widgetHost } = await startPublisher();
+
+    store.actions.completeTask(task.id);
+    await waitForPublish();
+
+    expect(await readTitles(widgetHost)).toEqual([]);
+  });
+
+  it('publishes on foreground', async () => {
+    const { device, widgetHost } = await startPublisher();
+    jest.setSystemTime(NOW_MS + HOUR_MS);
+
+    device.enterForeground();
+    await waitForPublish();
+
+    expect((await widgetHost.readPayload())?.snapshot.generatedAt).toBe(formatInstant(Date.now()));
+  });
+
+  it('publishes after the region changes', async () => {
+    const { store, widgetHost } = await startPublisher();
+
+    store.actions.setRegion({ ...NEW_YORK_REGION, timeZone: 'Asia/Tokyo' });
+    await waitForPublish();
+
+    expect((await widgetHost.readPayload())?.region.timeZone).toBe('Asia/Tokyo');
+  });
+
+  it('publishes after zoneDisplay changes', async () => {
+    const { store, widgetHost } = await startPublisher();
+
+    store.actions.updateSettings({ zoneDisplay: 'task' });
+    await waitForPublish();
+
+    expect((await widgetHost.readPayload())?.zoneDisplay).toBe('task');
+  });
+
+  it('ignores a setting that no widget shows', async () => {
+    const { store, publishSpy } = await startPublisher();
+
+    store.actions.updateSettings({ hideDoneAfterDays: 7 });
+    await waitForPublish();
+
+    expect(publishSpy).not.toHaveBeenCalled();
+  });
+
+  it('does not publish before PUBLISH_DELAY_MS has elapsed', async () => {
+    const { store, publishSpy } = await startPublisher();
+
+    store.actions.completeTask(task.id);
+    await jest.advanceTimersByTimeAsync(PUBLISH_DELAY_MS - 1);
+
+    expect(publishSpy).not.toHaveBeenCalled();
+  });
+
+  it('publishes once for a burst of changes', async () => {
+    const { store, publishSpy } = await startPublisher();
+
+    store.actions.updateTask(task.id, { title: 'Draft' });
+    store.actions.updateTask(task.id, { title: 'Final' });
+    await waitForPublish();
+
+    expect(publishSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('retries a failed publish', async () => {
+    const { store, widgetHost, publishSpy } = await startPublisher();
+    publishSpy.mockRejectedValueOnce(writeError);
+
+    store.actions.updateTask(task.id, { title: 'Final' });
+    await jest.advanceTimersByTimeAsync(PUBLISH_DELAY_MS + RETRY_DELAY_MS);
+
+    expect(await readTitles(widgetHost)).toEqual(['Final']);
+  });
+
+  it('does not delay a change made during a publish that fails', async () => {
+    const { store, device, widgetHost, publishSpy } = await startPublisher();
+    publishSpy.mockImplementationOnce(() => rejectAfter(10));
+    device.enterForeground();
+    await waitForPublish();
+
+    store.actions.updateTask(task.id, { title: 'Final' });
+    await waitForPublish();
+
+    expect(await readTitles(widgetHost)).toEqual(['Final']);
+  });
+
+  it('cancels a scheduled publish on unsubscribe', async () => {
+    const { device, stopPublisher } = await startPublisher();
+    device.enterForeground();
+
+    stopPublisher();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('schedules no retry for a publish that fails after unsubscribe', async () => {
+    const { device, publishSpy, stopPublisher } = await startPublisher();
+    publishSpy.mockImplementationOnce(() => rejectAfter(10));
+    device.enterForeground();
+    await waitForPublish();
+
+    stopPublisher();
+    await jest.advanceTimersByTimeAsync(10);
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+});
