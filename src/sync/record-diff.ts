@@ -1,0 +1,31 @@
+import { mapInBatches } from '@/domain/batches';
+import { indexRecords, isNewerVersion } from '@/domain/records';
+import type { RecordSet, SyncRecord } from '@/domain/types';
+
+function filterNewerRecords<T extends SyncRecord>(
+  candidates: readonly T[],
+  baseRecords: readonly T[],
+  signal: AbortSignal,
+): Promise<T[]> {
+  const baseRecordsById = indexRecords(baseRecords);
+  function isNewerThanBase(candidate: T): boolean {
+    const baseRecord = baseRecordsById.get(candidate.id);
+    return !baseRecord || (candidate !== baseRecord && isNewerVersion(candidate, baseRecord));
+  }
+  return mapInBatches(candidates, (batch) => batch.filter(isNewerThanBase), signal);
+}
+
+/**
+ * Returns the records of `candidateSet` that a merge into `baseSet` would take. Comparing equal
+ * versions is the slow part of a merge, so this does it in batches.
+ */
+export async function findNewerRecords(
+  candidateSet: RecordSet,
+  baseSet: RecordSet,
+  signal: AbortSignal,
+): Promise<RecordSet> {
+  return {
+    tasks: await filterNewerRecords(candidateSet.tasks, baseSet.tasks, signal),
+    presets: await filterNewerRecords(candidateSet.presets, baseSet.presets, signal),
+  };
+}

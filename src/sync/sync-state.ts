@@ -1,0 +1,18 @@
+import type { DocumentProblem } from '@/domain/sync-document';
+
+/** `syncing` lasts until iCloud has finished its uploads and downloads. */
+export type SyncStatus =
+  | 'unsupported'
+  | 'off'
+  | 'syncing'
+  | 'synced'
+  | 'signed-out'
+  | 'full'
+  | 'unreachable'
+  | 'account-changed';
+
+export interface SyncState {
+  readonly status: SyncStatus;
+  /** Set for as long as the cloud holds a document that this app cannot read in full. */
+  readonly documentProblem: DocumentProblem | null;
+}
