@@ -1,0 +1,95 @@
+/** Decides from the text before a phrase whether it is a deadline, and where the title ends. */
+import { type DeadlinePhrase, findLastPart } from './deadline-phrase';
+import type { DateContext } from './parse-date';
+
+const SEPARATOR_PATTERN = /[ ,;:@|·•→([-]+$/;
+const PREPOSITION_PATTERN = /(?:^| |\()(?:on or before|no later than|by|on|at|before|until|till)$/i;
+const LABEL_PATTERN =
+  /(?:^| |\(|\[)(?:(?:is |are )?due(?: date)?|(?<!\b(?:the|a) )deadline(?: is)?)$/i;
+
+/** Words after which a date is a topic, a start, a recurrence or one of several. */
+const NON_DEADLINE_WORD_PATTERN =
+  /(?:^| )(?:the|an|my|our|your|his|their|that|some|every|each|other|last|past|previous|next|since|from|after|of|for|about|in|under|with|to|through|thru|or|and|&|not|except|than|(?:a|next|last) (?:week|month|year))$/i;
+/** Words that form a name with a weekday or with "today". */
+const NAMED_DAY_PATTERN =
+  /\b(?:(?:black|good|casual|freaky) friday|(?:cyber|easter|blue|whit|meatless) monday|(?:super|taco|giving|shrove|fat|patch|pancake) tuesday|ash wednesday|(?:maundy|throwback) thursday|(?:holy|business) saturday|(?:easter|palm|bowl|mothering) sunday|(?:usa|psychology) today)$/i;
+/** Words after which "4/5" is a fraction, a score or a pair of numbers. */
+const COUNTED_NOUN_PATTERN =
+  /\b(?:part|pt|chapter|ch|page|step|section|unit|lesson|lecture|module|exercise|problem|question|episode|season|round|phase|sprint|week|day|session|level|grade|year|size|room|score|scored|rated?|rating|version|volume|dose|batch|ratio|fraction)s?\.?$/i;
+
+const ZONE_MENTION_PATTERN =
+  /\b(?:aoe|utc|gmt|anywhere on earth|(?:pacific|eastern|central|mountain|standard|daylight) time)\b/i;
+const ZONE_ABBREVIATION_PATTERN = /\b(?:[ECMP][SD]T|CES?T|[BIJK]ST|AE[SD]T)\b|\([ECMP]T\)/;
+const TIME_MENTION_PATTERN = /\d:\d\d|\d ?[ap]\.?m\b|\b(?:noon|midnight)\b/i;
+const DATE_MENTION_PATTERN =
+  /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun|yester)day|mon|tues?|wed|thu|thurs?|fri|sat|sun|tomorrow|weekend|weeks?|months?|days?|daily|january|february|march|april|june|july|august|september|october|november|december|jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|\d+(?:st|nd|rd|th)|\d+[/.-]\d+)\b/i;
+
+function removeSeparators(text: string): string {
+  return text.replace(SEPARATOR_PATTERN, '');
+}
+
+/** Removes "by", "is due on" or "deadline:" from the end of `text`. */
+function removeIntroduction(text: string, { firstPart }: DeadlinePhrase): string {
+  // In "Turn the heating on tomorrow", "on" belongs to the title.
+  const canFollowOn = firstPart.kind === 'date' && !/^(?:to|tm|in |within )/i.test(firstPart.text);
+  if (/ on$/i.test(text) && !canFollowOn && !/due on$/i.test(text)) return text;
+  const withoutPreposition = removeSeparators(text.replace(PREPOSITION_PATTERN, ''));
+  return removeSeparators(withoutPreposition.replace(LABEL_PATTERN, ''));
+}
+
+/** Returns whether a `phrase` that no word introduces reads as the end of `title`. */
+function isPartOfTitle(title: string, phrase: DeadlinePhrase): boolean {
+  const { firstPart, date, time, period, zones } = phrase;
+  if (NON_DEADLINE_WORD_PATTERN.test(title)) return true;
+  if (NAMED_DAY_PATTERN.test(`${title} ${firstPart.text}`)) return true;
+  if (/^\d+[/.]\d+(?:\.\d\d)?$/.test(firstPart.text)) {
+    return firstPart.text.includes('.') ? !time : COUNTED_NOUN_PATTERN.test(title);
+  }
+  if (firstPart.kind === 'time') {
+    const isRoundTimeOnDate = date !== undefined && /(?:[03]0|[14]5|59)$/.test(firstPart.time);
+    return !firstPart.isUnmistakable && !isRoundTimeOnDate && zones.length === 0;
+  }
+  return /^(?:SAT|[Ss]un)$/.test(firstPart.text) && !time && !period;
+}
+
+/** Returns whether `title` holds a zone, time or date for which `phrase` would use a default. */
+function hasOmittedPart(title: string, phrase: DeadlinePhrase, context: DateContext): boolean {
+  if (phrase.duration) return false;
+  if (!phrase.time && TIME_MENTION_PATTERN.test(title)) return true;
+  if (!phrase.date && !phrase.period && DATE_MENTION_PATTERN.test(title)) return true;
+  if (phrase.zones.length > 0) return false;
+  if (ZONE_MENTION_PATTERN.test(title) || ZONE_ABBREVIATION_PATTERN.test(title)) return true;
+  return /(?: time|\/\w+)\)?$/i.test(title) && findLastPart(title, context)?.kind === 'zone';
+}
+
+/** Returns whether `phrase` ends a range or a list: "3 - 5pm", "Mon, Wed", "15 - 17 May". */
+function isEndOfRange(
+  precedingText: string,
+  { firstPart }: DeadlinePhrase,
+  context: DateContext,
+): boolean {
+  const rangeStart = precedingText.replace(/ (?:until|till) +$/i, '');
+  const previousPart = findLastPart(rangeStart, context);
+  if (!previousPart || previousPart.kind === 'zone' || previousPart.kind === 'period') return false;
+  return (
+    previousPart.text !== 'SAT' && (previousPart.kind === firstPart.kind || /- *$/.test(rangeStart))
+  );
+}
+
+/**
+ * Returns the length of the title in `precedingText`, the normalized text before `phrase`. Returns
+ * null when `phrase` is not a complete deadline.
+ */
+export function findTitleLength(
+  precedingText: string,
+  phrase: DeadlinePhrase,
+  context: DateContext,
+): number | null {
+  const trimmedText = removeSeparators(precedingText);
+  const title = removeIntroduction(trimmedText, phrase);
+  const isIntroduced = title !== trimmedText || /@ *$/.test(precedingText);
+
+  if (!isIntroduced && isPartOfTitle(title, phrase)) return null;
+  if (hasOmittedPart(title, phrase, context)) return null;
+  return isEndOfRange(precedingText, phrase, context) ? null : title.length;
+}

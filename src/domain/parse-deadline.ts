@@ -1,0 +1,141 @@
+import { isMonthFirst } from './date-format';
+import {
+  type DeadlinePhrase,
+  findDeadlinePhrase,
+  normalizePunctuation,
+  type ZonePart,
+} from './deadline-phrase';
+import { findTitleLength } from './deadline-title';
+import { formatInstant, truncateToMinute } from './instant';
+import { resolveMeridiem } from './parse-time';
+import {
+  getOffsetMinutes,
+  getWallClock,
+  getZonedDate,
+  isKnownZone,
+  resolveWallClock,
+} from './time-zone';
+import { addDays, DEFAULT_DEADLINE_TIME, END_OF_DAY_TIME, joinWallClock } from './wall-clock';
+import { ANYWHERE_ON_EARTH_ZONE, getFixedOffsetMinutes } from './zone-ids';
+import { parseUtcOffset } from './zone-offset';
+
+export interface ParseContext {
+  readonly nowMs: number;
+  /** The zone that defines "today", and the zone of a phrase that names none. */
+  readonly timeZone: string;
+  readonly locale: string;
+}
+
+export interface ParsedDeadline {
+  /** The text without the phrase and the words that introduce it. Never empty. */
+  readonly title: string;
+  readonly deadlineUtc: string;
+  readonly timeZone: string;
+  /** As typed, before any adjustment for a DST gap. */
+  readonly wallClock: string;
+  /** The typed zone, such as "CST", when `timeZone` is only the best of several candidates. */
+  readonly ambiguousZoneQuery: string | null;
+}
+
+type Candidate = Pick<ParsedDeadline, 'deadlineUtc' | 'timeZone' | 'wallClock'>;
+
+/** Only this many trailing characters are read, which bounds the cost of a keystroke. */
+const MAX_SCANNED_LENGTH = 200;
+
+function createCandidate(date: string, time: string, timeZone: string): Candidate {
+  const wallClock = joinWallClock(date, time);
+  return { deadlineUtc: resolveWallClock(wallClock, timeZone).deadlineUtc, timeZone, wallClock };
+}
+
+/** Returns the time that `phrase` states or implies, or undefined if it gives only a day. */
+function getPhraseTime(
+  { date, time, period }: DeadlinePhrase,
+  timeZone: string,
+  hasZone: boolean,
+): string | undefined {
+  const periodTime = /^tonight$/i.test(date?.text ?? '') ? END_OF_DAY_TIME : period?.time;
+  if (!time) {
+    // By convention, a day given in AoE lasts until it has ended everywhere.
+    return periodTime ?? (timeZone === ANYWHERE_ON_EARTH_ZONE ? END_OF_DAY_TIME : undefined);
+  }
+  // "4:59 UTC" is on the 24-hour clock.
+  const is24HourClock = hasZone && getFixedOffsetMinutes(timeZone) !== null && !periodTime;
+  return is24HourClock ? time.time : resolveMeridiem(time, periodTime);
+}
+
+function resolvePhrase(phrase: DeadlinePhrase, timeZone: string, nowMs: number): Candidate {
+  if (phrase.duration) {
+    const deadlineUtc = formatInstant(truncateToMinute(nowMs) + phrase.duration.durationMs);
+    return { deadlineUtc, timeZone, wallClock: getWallClock(deadlineUtc, timeZone) };
+  }
+
+  const today = getZonedDate(nowMs, timeZone);
+  const date = phrase.date?.date ?? today;
+  const phraseTime = getPhraseTime(phrase, timeZone, phrase.zones.length > 0);
+  const time = phraseTime ?? DEFAULT_DEADLINE_TIME;
+  const candidate = createCandidate(date, time, timeZone);
+  if (Date.parse(candidate.deadlineUtc) > nowMs) return candidate;
+
+  if (!phrase.date && !phrase.period) return createCandidate(addDays(date, 1), time, timeZone);
+  if (phrase.date?.isWeekdayOnly) return createCandidate(addDays(date, 7), time, timeZone);
+  if (!phrase.time && date === today) return createCandidate(date, END_OF_DAY_TIME, timeZone);
+  return candidate;
+}
+
+function listZoneCandidates(phrase: DeadlinePhrase, zone: ZonePart, nowMs: number): Candidate[] {
+  const candidates = zone.zoneIds.filter(isKnownZone).map((id) => resolvePhrase(phrase, id, nowMs));
+  const offsetMinutes = parseUtcOffset(zone.text);
+  if (offsetMinutes === null) return candidates;
+  // "UTC+9:30" is Adelaide for only half of the year.
+  return candidates.filter(
+    ({ deadlineUtc, timeZone }) =>
+      getOffsetMinutes(Date.parse(deadlineUtc), timeZone) === offsetMinutes,
+  );
+}
+
+/** Returns the readings of `phrase` on which all of its zones agree, best first. */
+function listCandidates(phrase: DeadlinePhrase, { nowMs, timeZone }: ParseContext): Candidate[] {
+  const [candidates, ...restatements] = phrase.zones.map((zone) =>
+    listZoneCandidates(phrase, zone, nowMs),
+  );
+  if (!candidates) return [resolvePhrase(phrase, timeZone, nowMs)];
+  return candidates.filter(({ deadlineUtc }) =>
+    restatements.every((others) => others.some((other) => other.deadlineUtc === deadlineUtc)),
+  );
+}
+
+function isConsistent({ date, time, period, duration, zones }: DeadlinePhrase): boolean {
+  if (duration) return !date && !time && !period;
+  if (date) return !date.hasWeekdayConflict;
+  // "Raise the price by 5" has no deadline.
+  return period !== undefined || zones.length > 0 || !/^\d+$/.test(time?.text ?? '');
+}
+
+/** Returns the deadline that ends `text`, or null if there is none or its meaning is in doubt. */
+export function parseDeadline(text: string, context: ParseContext): ParsedDeadline | null {
+  if (!isKnownZone(context.timeZone)) return null;
+  const dateContext = {
+    today: getZonedDate(context.nowMs, context.timeZone),
+    isMonthFirst: isMonthFirst(context.locale),
+  };
+
+  const trimmedText = text.trim();
+  const scanIndex = Math.max(0, trimmedText.length - MAX_SCANNED_LENGTH);
+  const scannedText = normalizePunctuation(trimmedText.slice(scanIndex));
+  const phrase = findDeadlinePhrase(scannedText, dateContext);
+  if (!phrase || !isConsistent(phrase)) return null;
+
+  const precedingText = scannedText.slice(0, phrase.firstPart.startIndex);
+  const titleLength = findTitleLength(precedingText, phrase, dateContext);
+  if (titleLength === null) return null;
+  const title = trimmedText.slice(0, scanIndex + titleLength).trim();
+
+  const [best, ...others] = listCandidates(phrase, context);
+  if (!best || title === '') return null;
+  const isAmbiguous = others.some(({ deadlineUtc }) => deadlineUtc !== best.deadlineUtc);
+  return {
+    title,
+    ...best,
+    ambiguousZoneQuery: isAmbiguous ? (phrase.zones[0]?.text ?? null) : null,
+  };
+}

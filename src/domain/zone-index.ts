@@ -1,0 +1,149 @@
+/** The search terms of every zone in the catalog. Built on first use. */
+import { normalizeSearchText } from './text';
+import { ZONE_ABBREVIATIONS } from './zone-abbreviations';
+import { COUNTRY_ALIASES, EXTRA_LOCATIONS } from './zone-aliases';
+import { findZoneGroup, getCatalogId, listCatalogZones, type TimeZoneOption } from './zone-catalog';
+import { ANYWHERE_ON_EARTH_ZONE, getFixedOffsetMinutes, getZoneName, UTC_ZONE } from './zone-ids';
+
+/** Kinds of search term, best first. */
+export const TERM_RANKS = { abbreviation: 0, name: 1, country: 2, city: 3, alias: 4 } as const;
+
+export interface SearchTerm {
+  /** Normalized with `normalizeZoneText`. */
+  readonly text: string;
+  readonly rank: number;
+  /** The row to show when this term matches. */
+  readonly option: TimeZoneOption;
+}
+
+export interface IndexedZone {
+  readonly option: TimeZoneOption;
+  /** In rank order. */
+  readonly terms: readonly SearchTerm[];
+  /** The text of all terms, with a space before every word. */
+  readonly words: string;
+  readonly offsetsMinutes: readonly number[];
+}
+
+/** Zones that win a tie, best first. Includes the main zone of each country that has several. */
+const PREFERRED_ZONES = [
+  'America/Toronto',
+  'America/Vancouver',
+  ...ZONE_ABBREVIATIONS.map(([, , timeZone]) => timeZone),
+  ANYWHERE_ON_EARTH_ZONE,
+  'Europe/Paris',
+  'Europe/Madrid',
+  'Europe/Kyiv',
+  'America/Mexico_City',
+  'America/Phoenix',
+  'America/Guayaquil',
+  'America/Nuuk',
+  'Asia/Nicosia',
+  'Asia/Tashkent',
+  'Asia/Ulaanbaatar',
+  'Pacific/Port_Moresby',
+  'Pacific/Tahiti',
+];
+
+/** Daylight offsets that no `Etc/GMT` id can express. The zone data has standard offsets only. */
+const FRACTIONAL_DAYLIGHT_OFFSETS: Readonly<Record<string, number>> = {
+  'America/St_Johns': -150,
+  'Australia/Adelaide': 630,
+  'Pacific/Chatham': 825,
+};
+
+/** Returns lower-case words without punctuation, and "pacific time" for "Pacific Daylight Time". */
+export function normalizeZoneText(text: string): string {
+  return normalizeSearchText(text)
+    .replace(/['.]/g, '')
+    .replace(/[\s/_,()&\u2010-\u2015-]+/g, ' ')
+    .replace(/ (?:standard|daylight|daylight savings?|summer) time\b/, ' time')
+    .replace(/\bsaint /, 'st ')
+    .trim();
+}
+
+function createTerms(texts: readonly string[], rank: number, option: TimeZoneOption): SearchTerm[] {
+  return texts.map((text) => ({ text: normalizeZoneText(text), rank, option }));
+}
+
+function listAbbreviationTerms(option: TimeZoneOption): SearchTerm[] {
+  return ZONE_ABBREVIATIONS.filter(([, , timeZone]) => timeZone === option.id).flatMap(
+    ([abbreviations, longName]) => {
+      const shortName = /^(Eastern|Central|Mountain|Pacific) Time$/.exec(longName)?.[1];
+      const texts = [...abbreviations.split(' '), longName, ...(shortName ? [shortName] : [])];
+      return createTerms(texts, TERM_RANKS.abbreviation, { ...option, description: longName });
+    },
+  );
+}
+
+function listFixedOffsetNames({ id, name, description }: TimeZoneOption): string[] {
+  if (id === UTC_ZONE) return [name, description, 'Etc/UTC', 'Zulu'];
+  return id === ANYWHERE_ON_EARTH_ZONE ? [name, description] : [name];
+}
+
+function listNameTerms(option: TimeZoneOption): SearchTerm[] {
+  const { id, name, description: country } = option;
+  const group = findZoneGroup(id);
+  if (!group) return createTerms(listFixedOffsetNames(option), TERM_RANKS.name, option);
+
+  const aliasIds = group.group.filter((alias) => alias !== id && getCatalogId(alias) === id);
+  const countryAliases = COUNTRY_ALIASES[group.countryCode]?.split(', ') ?? [];
+  const cities = [
+    ...(group.name === id ? group.mainCities.filter(Boolean) : []),
+    ...(EXTRA_LOCATIONS[id]?.split(', ') ?? []),
+    // Ids such as "Brazil/West" and "Australia/North" do not end in a city.
+    ...aliasIds
+      .filter((alias) => /^(?:Africa|America|Asia|Atlantic|Europe|Pacific)\//.test(alias))
+      .map(getZoneName),
+  ];
+  return [
+    ...createTerms([name], TERM_RANKS.name, option),
+    ...createTerms([country, ...countryAliases], TERM_RANKS.country, option),
+    ...cities.flatMap((city) =>
+      createTerms([city], TERM_RANKS.city, { ...option, description: `${city}, ${country}` }),
+    ),
+    ...createTerms([id, ...aliasIds], TERM_RANKS.alias, option),
+    ...createTerms([group.alternativeName], TERM_RANKS.alias, {
+      ...option,
+      description: `${group.alternativeName}, ${country}`,
+    }),
+  ];
+}
+
+function indexZone(option: TimeZoneOption): IndexedZone {
+  const terms = [...listAbbreviationTerms(option), ...listNameTerms(option)];
+  const offsetsMinutes = [
+    getFixedOffsetMinutes(option.id) ?? findZoneGroup(option.id)?.rawOffsetInMinutes,
+    FRACTIONAL_DAYLIGHT_OFFSETS[option.id],
+  ].filter((offsetMinutes) => offsetMinutes !== undefined);
+  return { option, terms, words: terms.map(({ text }) => ` ${text}`).join(''), offsetsMinutes };
+}
+
+function buildZoneIndex(): IndexedZone[] {
+  const optionsById = new Map(listCatalogZones().map((option) => [option.id, option]));
+  const orderedIds = new Set([...PREFERRED_ZONES, ...optionsById.keys()]);
+  return [...orderedIds].flatMap((id) => optionsById.get(id) ?? []).map(indexZone);
+}
+
+let zoneIndex: readonly IndexedZone[] | undefined;
+let termsByText: ReadonlyMap<string, readonly SearchTerm[]> | undefined;
+
+/** Returns the preferred zones, then the others in alphabetical order. */
+export function getZoneIndex(): readonly IndexedZone[] {
+  zoneIndex ??= buildZoneIndex();
+  return zoneIndex;
+}
+
+function groupTermsByText(): Map<string, SearchTerm[]> {
+  const groups = new Map<string, SearchTerm[]>();
+  for (const term of getZoneIndex().flatMap(({ terms }) => terms)) {
+    groups.set(term.text, [...(groups.get(term.text) ?? []), term]);
+  }
+  return groups;
+}
+
+/** Returns the terms equal to `normalizedText`, in index order. */
+export function findTerms(normalizedText: string): readonly SearchTerm[] {
+  termsByText ??= groupTermsByText();
+  return termsByText.get(normalizedText) ?? [];
+}

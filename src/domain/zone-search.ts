@@ -1,0 +1,169 @@
+import {
+  getCatalogId,
+  getTimeZoneOption,
+  listCatalogZones,
+  type TimeZoneOption,
+} from './zone-catalog';
+import {
+  ANYWHERE_ON_EARTH_ZONE,
+  formatUtcOffset,
+  getFixedOffsetMinutes,
+  UTC_ZONE,
+} from './zone-ids';
+import {
+  findTerms,
+  getZoneIndex,
+  type IndexedZone,
+  normalizeZoneText,
+  TERM_RANKS,
+} from './zone-index';
+import { parseUtcOffset } from './zone-offset';
+
+export { getTimeZoneOption, type TimeZoneOption };
+
+const MAX_SUGGESTED_TASK_ZONES = 3;
+
+/** How a query matches a zone, best first. */
+const MATCH_LEVELS = { exact: 0, prefix: 1, wordPrefix: 2, separateWords: 3 } as const;
+
+interface ZoneMatch {
+  readonly option: TimeZoneOption;
+  readonly level: number;
+  readonly rank: number;
+}
+
+function compareMatches(left: ZoneMatch, right: ZoneMatch): number {
+  return left.level - right.level || left.rank - right.rank;
+}
+
+function getMatchLevel(termText: string, queryText: string): number | null {
+  if (termText === queryText) return MATCH_LEVELS.exact;
+  if (termText.startsWith(queryText)) return MATCH_LEVELS.prefix;
+  return termText.includes(` ${queryText}`) ? MATCH_LEVELS.wordPrefix : null;
+}
+
+/** Returns the best match for a `zone` that has every word of `queryText`. */
+function getBestMatch(zone: IndexedZone, queryText: string): ZoneMatch {
+  const [bestMatch] = zone.terms
+    .flatMap(({ text, rank, option }) => {
+      const level = getMatchLevel(text, queryText);
+      return level === null ? [] : { option, level, rank };
+    })
+    .sort(compareMatches);
+  return (
+    bestMatch ?? { option: zone.option, level: MATCH_LEVELS.separateWords, rank: TERM_RANKS.alias }
+  );
+}
+
+function searchByText(queryText: string): TimeZoneOption[] {
+  const wordPrefixes = queryText.split(' ').map((word) => ` ${word}`);
+  return getZoneIndex()
+    .filter(({ words }) => wordPrefixes.every((prefix) => words.includes(prefix)))
+    .map((zone) => getBestMatch(zone, queryText))
+    .sort(compareMatches)
+    .map(({ option }) => option);
+}
+
+function isFixedOffset({ id }: TimeZoneOption): boolean {
+  return getFixedOffsetMinutes(id) !== null;
+}
+
+/** Returns the zones with an offset that satisfies `isMatch`, fixed offsets first. */
+function searchByOffset(isMatch: (offsetMinutes: number) => boolean): TimeZoneOption[] {
+  const options = getZoneIndex()
+    .filter(({ offsetsMinutes }) => offsetsMinutes.some(isMatch))
+    .map(({ option }) => option);
+  return [...options.filter(isFixedOffset), ...options.filter((option) => !isFixedOffset(option))];
+}
+
+/** Returns the zones that complete an unfinished offset such as "UTC+" or "+05:3". */
+function searchByOffsetPrefix(query: string): TimeZoneOption[] | null {
+  const match = /^(?:utc|gmt)?([+−–-])(?:0?(\d{1,2}):(\d?))?$/i.exec(query.replace(/\s/g, ''));
+  if (!match) return null;
+  const [, sign, hours, minuteTens] = match;
+  const prefix = `UTC${sign === '+' ? '+' : '−'}${hours ? `${hours}:${minuteTens}` : ''}`;
+  return searchByOffset((offsetMinutes) =>
+    `${formatUtcOffset(offsetMinutes)}:00`.startsWith(prefix),
+  );
+}
+
+function searchByExactOffset(query: string): TimeZoneOption[] | null {
+  const isEtcId = /^etc\//i.test(query);
+  const queryMinutes = isEtcId
+    ? getFixedOffsetMinutes(query.toUpperCase().replace('ETC', 'Etc'))
+    : parseUtcOffset(query);
+  if (queryMinutes === null) return null;
+  return searchByOffset((offsetMinutes) => offsetMinutes === queryMinutes);
+}
+
+/** Removes the words after the first that begin "standard", "daylight", "summer" or "time zone". */
+function removeGenericWords(queryText: string): string {
+  return queryText
+    .split(' ')
+    .filter(
+      (word, index) =>
+        index === 0 || !' standard daylight summer timezone zone'.includes(` ${word}`),
+    )
+    .join(' ');
+}
+
+/** Returns the zones that match `query`, best first, or every zone alphabetically if it is blank. */
+export function searchTimeZones(query: string): TimeZoneOption[] {
+  const offsetOptions = searchByExactOffset(query.trim()) ?? searchByOffsetPrefix(query);
+  if (offsetOptions) return offsetOptions;
+
+  const queryText = normalizeZoneText(query);
+  if (queryText === '') return [...listCatalogZones()];
+  const options = searchByText(queryText);
+  return options.length > 0 ? options : searchByText(removeGenericWords(queryText));
+}
+
+function findZonesByTerm(queryText: string): string[] {
+  const terms = findTerms(queryText);
+  const bestRank = Math.min(...terms.map(({ rank }) => rank));
+  // A name, a country and a city are equally likely to be meant: "San Juan" is two of them.
+  const maxRank =
+    bestRank === TERM_RANKS.abbreviation ? bestRank : Math.max(bestRank, TERM_RANKS.city);
+  const ids = terms
+    .filter(({ rank }) => rank <= maxRank)
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ option }) => option.id);
+  return [...new Set(ids)];
+}
+
+/**
+ * Returns the ids of the zones that `query` names in full, best first: one for "Berlin time" or
+ * "UTC+9", several for "CST" or "Australia", and none for "Berl".
+ */
+export function findExactZones(query: string): string[] {
+  const offsetOptions = searchByExactOffset(query.trim());
+  if (offsetOptions) {
+    const fixedOption = offsetOptions.find(isFixedOffset);
+    return fixedOption ? [fixedOption.id] : offsetOptions.map(({ id }) => id);
+  }
+
+  const queryText = normalizeZoneText(query);
+  const ids = findZonesByTerm(queryText.replace(/ time ?zone$/, ' time'));
+  return ids.length > 0
+    ? ids
+    : findZonesByTerm(queryText.replace(/ (?:local )?time(?: ?zone)?$/, ''));
+}
+
+/** Returns `deviceZone`, the most used of `taskZones` (one entry per task), AoE and UTC. */
+export function listSuggestedZones(
+  deviceZone: string,
+  taskZones: readonly string[],
+): TimeZoneOption[] {
+  const deviceId = getCatalogId(deviceZone);
+  const standardIds = [ANYWHERE_ON_EARTH_ZONE, UTC_ZONE].filter((id) => id !== deviceId);
+
+  const taskCounts = new Map<string, number>();
+  for (const id of taskZones.map(getCatalogId)) taskCounts.set(id, (taskCounts.get(id) ?? 0) + 1);
+  const taskIds = [...taskCounts]
+    .filter(([id]) => id !== deviceId && !standardIds.includes(id))
+    .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
+    .slice(0, MAX_SUGGESTED_TASK_ZONES)
+    .map(([id]) => id);
+
+  return [deviceZone, ...taskIds, ...standardIds].map(getTimeZoneOption);
+}
