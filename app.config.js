@@ -43,6 +43,7 @@ const androidWidgetOptions = {
       name: 'NextDeadline',
       label: 'Next deadline',
       description: 'See the time left on your nearest deadline.',
+      previewImage: './assets/widget-preview-small.png',
       targetCellWidth: 2,
       targetCellHeight: 2,
       minWidth: '110dp',
@@ -54,6 +55,7 @@ const androidWidgetOptions = {
       name: 'UpcomingDeadlines',
       label: 'Upcoming deadlines',
       description: 'Compare your next three deadlines.',
+      previewImage: './assets/widget-preview-medium.png',
       targetCellWidth: 4,
       targetCellHeight: 2,
       minWidth: '250dp',
@@ -137,8 +139,9 @@ module.exports = {
     ],
   },
   plugins: [
-    // Must precede expo-notifications and expo-widgets.
+    // The first two must precede expo-notifications and expo-widgets, whose output they change.
     './plugins/without-unused-capabilities',
+    './plugins/with-widget-privacy-manifest',
     './plugins/with-offline-release',
     ['./plugins/with-async-storage-size', { sizeMegabytes: 256 }],
     ['expo-router', { sitemap: false }],

@@ -8,7 +8,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chro
  * @returns {string}
  */
 function findChromium() {
-  const { CHROMIUM_PATH: configuredPath, PATH: searchPath = '' } = process.env;
+  const configuredPath = process.env.CHROMIUM_PATH;
   if (configuredPath) {
     if (!fs.existsSync(configuredPath)) {
       throw new Error(`CHROMIUM_PATH must name an existing file, got "${configuredPath}"`);
@@ -16,7 +16,7 @@ function findChromium() {
     return configuredPath;
   }
 
-  const directories = searchPath.split(path.delimiter);
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.resolve(directory, name)),
   ).find((candidatePath) => fs.existsSync(candidatePath));

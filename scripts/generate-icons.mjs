@@ -1,13 +1,16 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 
 import { chromium } from '@playwright/test';
-import ts from 'typescript';
 
 import appConfig from '../app.config.js';
 import { findChromium } from './find-chromium.js';
+import { BRAND_MARK, PALETTES } from './theme.mjs';
+import { WIDGET_PREVIEW_PAGES } from './widget-previews.mjs';
 
-const { BRAND_MARK } = await importThemeModule('brand-mark.ts');
-const { PALETTES } = await importThemeModule('colors.ts');
+/**
+ * An HTML page whose screenshot, `width` by `height` pixels, becomes assets/`fileName`.
+ * @typedef {{ fileName: string, html: string, width: number, height: number }} ImagePage
+ */
 
 /** @typedef {Record<'axis' | 'urgent' | 'near' | 'calm', string>} MarkColors */
 
@@ -46,17 +49,6 @@ const ICONS = [
 ];
 
 /**
- * Imports a file of src/theme that has no runtime imports. Node 20 cannot load TypeScript itself.
- * @param {string} fileName
- * @returns {Promise<object>}
- */
-async function importThemeModule(fileName) {
-  const source = await readFile(new URL(`../src/theme/${fileName}`, import.meta.url), 'utf8');
-  const javaScript = ts.transpile(source, { target: ts.ScriptTarget.ES2022 });
-  return import(`data:text/javascript,${encodeURIComponent(javaScript)}`);
-}
-
-/**
  * @param {import('../src/theme/colors').Palette} palette
  * @param {string} axisColor
  * @returns {MarkColors}
@@ -77,15 +69,14 @@ function renderShape(tagName, geometry, fillColor) {
 }
 
 /**
- * Returns an HTML page whose viewport is the icon.
  * @param {Icon} icon
- * @returns {string}
+ * @returns {ImagePage}
  */
-function renderIconPage({ scale, colors, backgroundColor = 'transparent' }) {
+function createIconPage({ fileName, sizePx, scale, colors, backgroundColor = 'transparent' }) {
   const { size, pin, axis, bars } = BRAND_MARK;
   const viewSize = size / scale;
   const origin = (size - viewSize) / 2;
-  return `
+  const html = `
     <body style="margin: 0; background: ${backgroundColor}">
       <svg viewBox="${origin} ${origin} ${viewSize} ${viewSize}" style="display: block">
         ${renderShape('rect', axis, colors.axis)}
@@ -93,17 +84,19 @@ function renderIconPage({ scale, colors, backgroundColor = 'transparent' }) {
         ${bars.map((bar) => renderShape('rect', bar.rect, colors[bar.tone])).join('')}
       </svg>
     </body>`;
+  return { fileName, html, width: sizePx, height: sizePx };
 }
 
+const imagePages = [...ICONS.map(createIconPage), ...WIDGET_PREVIEW_PAGES];
 const browser = await chromium.launch({ executablePath: findChromium() });
 try {
   const page = await browser.newPage();
-  for (const icon of ICONS) {
-    await page.setViewportSize({ width: icon.sizePx, height: icon.sizePx });
-    await page.setContent(renderIconPage(icon));
-    const png = await page.screenshot({ omitBackground: !icon.backgroundColor });
-    await writeFile(new URL(`../assets/${icon.fileName}`, import.meta.url), png);
-    console.log(`Wrote assets/${icon.fileName}`);
+  for (const { fileName, html, width, height } of imagePages) {
+    await page.setViewportSize({ width, height });
+    await page.setContent(html);
+    const png = await page.screenshot({ omitBackground: true });
+    await writeFile(new URL(`../assets/${fileName}`, import.meta.url), png);
+    console.log(`Wrote assets/${fileName}`);
   }
 } finally {
   await browser.close();
