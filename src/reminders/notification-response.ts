@@ -6,6 +6,11 @@ import { selectOpenTask } from '@/store/selectors';
 
 import type { ReminderStatus } from './reminder-status';
 
+/** Returns a key that is equal for the same action on the same delivery. */
+export function getResponseKey({ notification, action }: NotificationResponse): string {
+  return `${notification.id}:${notification.fireAtMs}:${action}`;
+}
+
 /** Applies `response` to `store`. Returns the status changes, or null when it has no effect. */
 export function applyResponse(
   store: AppStore,
@@ -22,7 +27,7 @@ export function applyResponse(
     return { actionResult: { type: 'completed', taskId } };
   }
 
-  // Android can replay a response, which must not postpone the task a second time.
+  // Android can replay a response on a later launch, which must not postpone the task again.
   if (task.deadlineUtc !== notification.deadlineUtc) return null;
   const deadlineUtc = shiftDeadline(task, HOUR_MS, store.getState().region.timeZone);
   store.actions.updateTask(taskId, { deadlineUtc });

@@ -6,7 +6,7 @@ import type { AppState } from '@/store/app-state';
 import { createSerialJob } from '@/store/serial-job';
 
 import { createDeferredJob, type DeferredJob } from './deferred-job';
-import { applyResponse } from './notification-response';
+import { applyResponse, getResponseKey } from './notification-response';
 import { createReconciler, type ReminderDependencies } from './reconciler';
 import type { ReminderStatus } from './reminder-status';
 
@@ -31,6 +31,7 @@ export function createReminderController(dependencies: ReminderDependencies): Re
     openedTaskId: null,
     actionResult: null,
   }));
+  const handledResponseKeys = new Set<string>();
   let reconciliationJob: DeferredJob | undefined;
 
   function requestReconciliation(): void {
@@ -48,6 +49,11 @@ export function createReminderController(dependencies: ReminderDependencies): Re
   }
 
   function handleResponse(response: NotificationResponse): void {
+    // A response can arrive twice: as the launch response, and as an event.
+    const responseKey = getResponseKey(response);
+    if (handledResponseKeys.has(responseKey)) return;
+    handledResponseKeys.add(responseKey);
+
     const statusChanges = applyResponse(store, response);
     if (statusChanges) statusStore.setState(statusChanges);
     // A tap on the overflow notice while the app is open causes no foreground event.

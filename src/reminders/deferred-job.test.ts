@@ -1,0 +1,54 @@
+import { createDeferredJob, RETRY_DELAYS_MS, START_DELAY_MS } from './deferred-job';
+
+function createFailingJob() {
+  const runTimesMs: number[] = [];
+  const abortController = new AbortController();
+  const job = createDeferredJob(async () => {
+    runTimesMs.push(Date.now());
+    throw new Error('Simulated failure');
+  }, abortController.signal);
+  return { job, runTimesMs, abortController };
+}
+
+beforeEach(() => jest.useFakeTimers({ now: 0 }));
+
+it('runs once for several requests', async () => {
+  const runJob = jest.fn(async () => {});
+  const job = createDeferredJob(runJob, new AbortController().signal);
+
+  job.requestRun();
+  job.requestRun();
+  await jest.runAllTimersAsync();
+
+  expect(runJob).toHaveBeenCalledTimes(1);
+});
+
+it('retries four times with increasing delays', async () => {
+  const { job, runTimesMs } = createFailingJob();
+
+  job.requestRun();
+  await jest.runAllTimersAsync();
+
+  expect(runTimesMs).toEqual([50, 1050, 6050, 36_050, 336_050]);
+});
+
+it('resets the retry count on a new request', async () => {
+  const { job, runTimesMs } = createFailingJob();
+  job.requestRun();
+  await jest.runAllTimersAsync();
+
+  job.requestRun();
+  await jest.runAllTimersAsync();
+
+  expect(runTimesMs).toHaveLength(2 * (1 + RETRY_DELAYS_MS.length));
+});
+
+it('clears a scheduled retry when the signal aborts', async () => {
+  const { job, abortController } = createFailingJob();
+  job.requestRun();
+  await jest.advanceTimersByTimeAsync(START_DELAY_MS);
+
+  abortController.abort();
+
+  expect(jest.getTimerCount()).toBe(0);
+});
