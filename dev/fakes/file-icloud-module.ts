@@ -79,7 +79,7 @@ export class FileICloudModule implements ICloudSyncModule {
     await this.files.writeFile(path, JSON.stringify([key, value]));
   }
 
-  addListener(_eventName: 'onChange', listener: () => void): { remove(): void } {
+  addListener(_eventName: 'onICloudChange', listener: () => void): { remove(): void } {
     this.listeners.add(listener);
     return { remove: () => this.listeners.delete(listener) };
   }

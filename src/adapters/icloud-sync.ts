@@ -79,7 +79,7 @@ export function createICloudSync(nativeModule: ICloudSyncModule): CloudSync {
     },
 
     subscribeToChanges(listener) {
-      const subscription = nativeModule.addListener('onChange', listener);
+      const subscription = nativeModule.addListener('onICloudChange', listener);
       return () => subscription.remove();
     },
   };
