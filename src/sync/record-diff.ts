@@ -1,5 +1,5 @@
 import { mapInBatches } from '@/domain/batches';
-import { indexRecords, isNewerVersion } from '@/domain/records';
+import { indexRecords, isNewerVersion, mergeRecords } from '@/domain/records';
 import type { RecordSet, SyncRecord } from '@/domain/types';
 
 function filterNewerRecords<T extends SyncRecord>(
@@ -28,4 +28,22 @@ export async function findNewerRecords(
     tasks: await filterNewerRecords(candidateSet.tasks, baseSet.tasks, signal),
     presets: await filterNewerRecords(candidateSet.presets, baseSet.presets, signal),
   };
+}
+
+/** Returns, once each, the latest versions in `recordSets` that are newer than `baseSet`. */
+export async function collectChanges(
+  recordSets: readonly RecordSet[],
+  baseSet: RecordSet,
+  signal: AbortSignal,
+): Promise<RecordSet> {
+  let changes: RecordSet = { tasks: [], presets: [] };
+  for (const recordSet of recordSets) {
+    const candidateSet = await findNewerRecords(recordSet, baseSet, signal);
+    const { tasks, presets } = await findNewerRecords(candidateSet, changes, signal);
+    changes = {
+      tasks: mergeRecords(changes.tasks, tasks),
+      presets: mergeRecords(changes.presets, presets),
+    };
+  }
+  return changes;
 }

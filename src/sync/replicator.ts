@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { AppStore } from '@/store/app-store';
 import { planRecoveryCopies } from '@/store/recovery';
 
-import { findNewerRecords } from './record-diff';
+import { collectChanges, findNewerRecords } from './record-diff';
 
 const RECOVERY_SOURCE_KEY = 'sync-document';
 
@@ -54,11 +54,7 @@ export function createReplicator(
 
     async pullChanges() {
       const result = await cloudSync.pullRecords(cursor, scope);
-      const pulledRecordSet: RecordSet = {
-        tasks: result.recordSets.flatMap(({ tasks }) => tasks),
-        presets: result.recordSets.flatMap(({ presets }) => presets),
-      };
-      const changes = await findNewerRecords(pulledRecordSet, getLocalRecordSet(), scope.signal);
+      const changes = await collectChanges(result.recordSets, getLocalRecordSet(), scope.signal);
       throwIfAborted(scope.signal);
       // One merge for all documents, or a task from an old one would appear before its deletion.
       store.actions.mergeRecordSet(changes);
