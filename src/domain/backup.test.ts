@@ -64,6 +64,7 @@ describe('parseBackup', () => {
     ['CSV', 'not-json', 'title,deadline\nReport,2027-01-15'],
     ['RTF', 'not-json', '{\\rtf1\\ansi'],
     ['a partial backup', 'truncated', backupText.slice(0, -40)],
+    ['a backup without its lists', 'truncated', '{"schemaVersion":1,"format":"dueline-backup"}'],
     ['a JSON array', 'not-backup', '[]'],
     ['JSON null', 'not-backup', 'null'],
     ["another app's JSON", 'not-backup', '{"schemaVersion":7,"tasks":[]}'],

@@ -15,7 +15,7 @@ import type { RecordSet, SyncRecord } from './types';
 
 export const MAX_BACKUP_SIZE_BYTES = 50 * 1024 * 1024;
 
-/** `truncated` is any backup that is no longer valid JSON, whether cut off or damaged. */
+/** `truncated` is any backup that cannot be read, whether cut off or damaged. */
 export type BackupError = 'empty' | 'not-json' | 'truncated' | 'not-backup' | 'newer-version';
 
 export type ParsedBackup =
@@ -69,8 +69,8 @@ export function getBackupFileName(today: string): string {
 
 function getBackupError(text: string, documentError: DocumentError): BackupError {
   const isBackup = text.startsWith('{') && FORMAT_FIELD_PATTERN.test(text);
-  if (documentError === 'not-json') return isBackup ? 'truncated' : 'not-json';
-  return isBackup && documentError === 'newer-version' ? 'newer-version' : 'not-backup';
+  if (isBackup) return documentError === 'newer-version' ? 'newer-version' : 'truncated';
+  return documentError === 'not-json' ? 'not-json' : 'not-backup';
 }
 
 /** Skips and counts invalid records. */
