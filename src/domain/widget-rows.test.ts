@@ -29,6 +29,14 @@ describe('getWidgetRows', () => {
     expect(row?.deadlineText).toBe('Tue 21:20 Berlin · 15:20 local');
   });
 
+  it('returns one deadline line for each zone', () => {
+    const task = createTaskDueIn('Report', HOUR_MS, { timeZone: 'Europe/Berlin' });
+
+    const [row] = getWidgetRows(createPayloadFixture([task]), NOW_MS);
+
+    expect(row?.deadlineLines).toEqual(['Tue 15:20', '21:20 Berlin']);
+  });
+
   it('percent-encodes the task id in the URL', () => {
     const task = createTaskDueIn('Report', HOUR_MS, { id: 'a b&c' });
 

@@ -16,6 +16,8 @@ export interface WidgetRow {
   readonly title: string;
   readonly deadlineUtc: string;
   readonly deadlineText: string;
+  /** `deadlineText` with each zone on a line of its own. */
+  readonly deadlineLines: readonly string[];
   readonly urgency: Urgency;
   /** In [0, 1], on a scale that ends at the furthest deadline shown. */
   readonly barFraction: number;
@@ -66,6 +68,7 @@ export function getWidgetRows(payload: WidgetPayload, nowMs: number): WidgetRow[
       title: item.title,
       deadlineUtc: item.deadlineUtc,
       deadlineText,
+      deadlineLines: deadlineText.split(' · '),
       urgency,
       barFraction: getBarFraction(remainingMs, scaleMs),
       accessibilityLabel: `${item.title}, ${isOverdue ? 'was due' : 'due'} ${deadlineText}`,
