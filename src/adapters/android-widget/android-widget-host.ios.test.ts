@@ -1,0 +1,3 @@
+it('can be imported on iOS', () => {
+  expect(() => require('./android-widget-host')).not.toThrow();
+});

@@ -1,0 +1,70 @@
+import { PixelRatio } from 'react-native';
+import {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+  type WidgetInfo,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
+
+import { serializeDocument } from '@/domain/documents';
+import { parseWidgetPayload, type WidgetPayload } from '@/domain/widget-snapshot';
+import type { Device } from '@/services/device';
+import type { KeyValueStorage } from '@/services/key-value-storage';
+import type { WidgetHost } from '@/services/widget-host';
+
+import { ANDROID_WIDGET_NAMES, renderWidget } from './render-widget';
+
+const PAYLOAD_KEY = 'dueline/widget/payload';
+
+interface AndroidWidgetServices {
+  readonly device: Device;
+  readonly storage: KeyValueStorage;
+}
+
+/** Resolves to null when the payload is missing, invalid or unreadable. */
+async function readPayload(storage: KeyValueStorage): Promise<WidgetPayload | null> {
+  try {
+    const text = new Map(await storage.readEntries(PAYLOAD_KEY)).get(PAYLOAD_KEY);
+    return text === undefined ? null : parseWidgetPayload(text);
+  } catch {
+    return null;
+  }
+}
+
+/** Uses the device's current region, because the user may have traveled since the last publish. */
+function renderCurrentWidget(
+  payload: WidgetPayload | null,
+  widgetInfo: WidgetInfo,
+  device: Device,
+): WidgetRepresentation {
+  return renderWidget(payload && { ...payload, region: device.getRegion() }, {
+    ...widgetInfo,
+    nowMs: device.getNowMs(),
+    fontScale: PixelRatio.getFontScale(),
+  });
+}
+
+export function createAndroidWidgetHost({ device, storage }: AndroidWidgetServices): WidgetHost {
+  return {
+    async publishSnapshot(payload) {
+      await storage.writeEntries([[PAYLOAD_KEY, serializeDocument(payload)]]);
+      for (const widgetName of Object.values(ANDROID_WIDGET_NAMES)) {
+        await requestWidgetUpdate({
+          widgetName,
+          renderWidget: (widgetInfo) => renderCurrentWidget(payload, widgetInfo, device),
+        });
+      }
+    },
+  };
+}
+
+/**
+ * Registers the headless task that draws a widget when it is added, resized or due for its periodic
+ * update. Call it at the top level of the entry file, because Android mounts no component for it.
+ */
+export function registerAndroidWidgetHandler({ device, storage }: AndroidWidgetServices): void {
+  registerWidgetTaskHandler(async (event) => {
+    if (event.widgetAction === 'WIDGET_DELETED') return;
+    event.renderWidget(renderCurrentWidget(await readPayload(storage), event.widgetInfo, device));
+  });
+}

@@ -1,0 +1,60 @@
+import { DAY_MS, HOUR_MS } from '@/domain/instant';
+import { PALETTES } from '@/theme/colors';
+import { BAR_HEIGHT } from '@/theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
+
+import { NOW_MS } from '../../../test/support/fixtures';
+import { renderWidgetTree, type WidgetOptions } from '../../../test/support/render-widget';
+import { createPayloadFixture, createTaskDueIn } from '../../../test/support/widget-fixtures';
+import {
+  getTextColor,
+  listNodes,
+  listTexts,
+  type WidgetNode,
+} from '../../../test/support/widget-tree';
+
+const payload = createPayloadFixture([
+  createTaskDueIn('Invoice', HOUR_MS),
+  createTaskDueIn('Report', 5 * DAY_MS),
+  createTaskDueIn('Visa', 10 * DAY_MS),
+]);
+
+function renderLayout(options: Partial<WidgetOptions> = {}) {
+  return renderWidgetTree('android', payload, { family: 'medium', nowMs: NOW_MS, ...options });
+}
+
+/** The bar is the last rectangle of a row's SVG. */
+function listBarWidths(tree: WidgetNode) {
+  return listNodes(tree)
+    .filter(({ type }) => type === 'SvgWidget')
+    .map(({ props }) => Number(/.*<rect width="(\d+)"/.exec(String(props.svgString))?.[1]));
+}
+
+describe('renderWidget', () => {
+  it.each([
+    ['1h', 'urgent'],
+    ['5d', 'near'],
+    ['10d', 'calm'],
+  ] as const)('draws the countdown "%s" in the %s color', (countdownText, urgency) => {
+    expect(getTextColor(renderLayout(), countdownText)).toBe(PALETTES.light[urgency].text);
+  });
+
+  it('scales the bars to the track, down to BAR_HEIGHT', () => {
+    const tree = renderLayout({ size: { width: 332, height: 190 } });
+
+    expect(listBarWidths(tree)).toEqual([BAR_HEIGHT, 150, 300]);
+  });
+
+  it.each([
+    ['small', { width: 110, height: 110 }],
+    ['medium', { width: 250, height: 110 }],
+  ] as const)('keeps the deadline at the minimum size of the %s family', (family, size) => {
+    expect(listTexts(renderLayout({ family, size }))).toContain('Tue 15:20');
+  });
+
+  it('limits the font scale', () => {
+    expect(renderLayout({ fontScale: 2 })).toEqual(
+      renderLayout({ fontScale: COMPACT_MAX_FONT_SCALE }),
+    );
+  });
+});

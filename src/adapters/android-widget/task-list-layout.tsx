@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { FlexWidget, SvgWidget } from 'react-native-android-widget';
+
+import type { CoarseWidgetRow } from '@/domain/widget-coarse-rows';
+import { BAR_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
+
+import { FILL_PARENT, type WidgetCanvas, WidgetLink, WidgetText } from './widget-primitives';
+import { createBarSvg } from './widget-svg';
+
+/** The list and each row have this padding, so that a row's ripple clears its text. */
+const INSET = SPACING.sm;
+/** The row height that fits the deadline on a line of its own. */
+const FULL_ROW_HEIGHT = 52;
+
+interface TaskRowProps {
+  readonly row: CoarseWidgetRow;
+  readonly canvas: WidgetCanvas;
+  readonly isCompact: boolean;
+}
+
+function TaskRow({ row, canvas, isCompact }: TaskRowProps): ReactElement {
+  const trackWidth = Math.max(canvas.width - 4 * INSET, BAR_HEIGHT);
+  // A distant or past deadline includes its date, which would leave no room for the title.
+  const hasInlineDeadline = isCompact && (row.urgency === 'urgent' || row.urgency === 'near');
+
+  return (
+    <WidgetLink
+      url={row.url}
+      label={row.accessibilityLabel}
+      style={{
+        width: 'match_parent',
+        height: 0,
+        flex: 1,
+        justifyContent: 'center',
+        paddingHorizontal: INSET,
+        borderRadius: RADIUS.card,
+      }}
+    >
+      <FlexWidget
+        style={{
+          width: 'match_parent',
+          flexDirection: 'row',
+          alignItems: 'center',
+          flexGap: SPACING.sm,
+        }}
+      >
+        <FlexWidget style={{ width: 0, flex: 1 }}>
+          <WidgetText canvas={canvas} variant="rowTitle" text={row.title} />
+        </FlexWidget>
+        {hasInlineDeadline && (
+          <WidgetText canvas={canvas} variant="caption" text={row.shortDeadlineText} />
+        )}
+        <WidgetText
+          canvas={canvas}
+          variant="rowCountdown"
+          text={row.countdownText}
+          style={{ color: canvas.palette[row.urgency].text }}
+        />
+      </FlexWidget>
+      {!isCompact && <WidgetText canvas={canvas} variant="caption" text={row.deadlineText} />}
+      <SvgWidget
+        svg={createBarSvg(row, trackWidth, canvas.palette)}
+        style={{ width: trackWidth, height: BAR_HEIGHT, marginVertical: 3 }}
+      />
+    </WidgetLink>
+  );
+}
+
+interface TaskListLayoutProps {
+  readonly rows: readonly CoarseWidgetRow[];
+  readonly canvas: WidgetCanvas;
+}
+
+export function TaskListLayout({ rows, canvas }: TaskListLayoutProps): ReactElement {
+  const rowHeight = (canvas.height - 2 * INSET) / rows.length;
+  const isCompact = rowHeight < FULL_ROW_HEIGHT * canvas.fontScale;
+
+  return (
+    <FlexWidget style={{ ...FILL_PARENT, padding: INSET }}>
+      {rows.map((row) => (
+        <TaskRow key={row.url} row={row} canvas={canvas} isCompact={isCompact} />
+      ))}
+    </FlexWidget>
+  );
+}

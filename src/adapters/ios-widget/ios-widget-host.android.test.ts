@@ -1,0 +1,3 @@
+it('can be imported on Android', () => {
+  expect(() => require('./ios-widget-host')).not.toThrow();
+});
