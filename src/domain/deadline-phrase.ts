@@ -29,6 +29,8 @@ export interface DeadlinePhrase {
 
 const MAX_PART_WORDS = 7;
 const MAX_ZONE_PARTS = 3;
+/** Unlike a hyphen, an em dash separates words without spaces. Between digits it is a range. */
+const SEPARATING_EM_DASH_PATTERN = /(?<!\d)—|—(?!\d)/g;
 const TRAILING_PUNCTUATION_PATTERN = /[ ,.;:!@|·•()[\]-]+$/;
 
 /** The word that may join a part of each kind to the part before it. */
@@ -44,6 +46,7 @@ const JOINING_WORD_PATTERNS: Readonly<Record<PhrasePart['kind'], RegExp>> = {
 export function normalizePunctuation(text: string): string {
   return text
     .replace(/[\s\u200b\u200e\u200f\u2060]/g, ' ')
+    .replace(SEPARATING_EM_DASH_PATTERN, '|')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\uff01-\uff5e]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
     .replaceAll('’', "'");
@@ -92,8 +95,7 @@ function parsePart(span: TextSpan, precedingText: string, context: DateContext):
   const durationMs = parseDurationMs(text);
   if (durationMs) return { ...span, kind: 'duration', durationMs };
 
-  // chrono would include a leading "on", which is evidence that the title's checks need.
-  const date = /^on /i.test(text) ? null : parseDate(text, context);
+  const date = parseDate(text, context);
   return date && { ...span, ...date, kind: 'date' };
 }
 

@@ -9,7 +9,10 @@ const LABEL_PATTERN =
 
 /** Words after which a date is a topic, a start, a recurrence or one of several. */
 const NON_DEADLINE_WORD_PATTERN =
-  /(?:^| )(?:the|an|my|our|your|his|their|that|some|every|each|other|last|past|previous|next|since|from|after|of|for|about|in|under|with|to|through|thru|or|and|&|not|except|than|(?:a|next|last) (?:week|month|year))$/i;
+  /(?:^| )(?:the|an|my|our|your|his|their|that|some|every|each|other|last|past|previous|next|since|from|after|of|for|about|under|with|to|through|thru|or|and|&|not|except|than)$/i;
+/** Words that move or repeat the date after them: "a week on friday". */
+const DATE_MODIFIER_PATTERN =
+  /\b(?:(?:a|one|next|last|every|each) (?:week|fortnight|month|year)|weeks|(?:minute|hour|day|week|month)s? before)$/i;
 /** Words that form a name with a weekday or with "today". */
 const NAMED_DAY_PATTERN =
   /\b(?:(?:black|good|casual|freaky) friday|(?:cyber|easter|blue|whit|meatless) monday|(?:super|taco|giving|shrove|fat|patch|pancake) tuesday|ash wednesday|(?:maundy|throwback) thursday|(?:holy|business) saturday|(?:easter|palm|bowl|mothering) sunday|(?:usa|psychology) today)$/i;
@@ -46,10 +49,20 @@ function isPartOfTitle(title: string, phrase: DeadlinePhrase): boolean {
     return firstPart.text.includes('.') ? !time : COUNTED_NOUN_PATTERN.test(title);
   }
   if (firstPart.kind === 'time') {
+    if (!date && / in$/i.test(title) && !/m$/i.test(firstPart.text)) return true;
     const isRoundTimeOnDate = date !== undefined && /(?:[03]0|[14]5|59)$/.test(firstPart.time);
     return !firstPart.isUnmistakable && !isRoundTimeOnDate && zones.length === 0;
   }
-  return /^(?:SAT|[Ss]un)$/.test(firstPart.text) && !time && !period;
+  return /^(?:SAT|[Ss]un|[Tt]he \d+\w\w)$/.test(firstPart.text) && !time && !period;
+}
+
+/** True for "Berlin time" or "1700 Berlin". A city alone is a topic, as in "Fly to Berlin". */
+function endsInZone(title: string, phrase: DeadlinePhrase, context: DateContext): boolean {
+  const part = findLastPart(title, context);
+  if (part?.kind !== 'zone') return false;
+  const followsNumber = /\dh? +\(?$/.test(title.slice(0, part.startIndex));
+  const isAbbreviationWithTime = phrase.time !== undefined && /^[A-Z]{3,4}$/.test(part.text);
+  return followsNumber || isAbbreviationWithTime || / time$|\//i.test(part.text);
 }
 
 /** Returns whether `title` holds a zone, time or date for which `phrase` would use a default. */
@@ -59,7 +72,7 @@ function hasOmittedPart(title: string, phrase: DeadlinePhrase, context: DateCont
   if (!phrase.date && !phrase.period && DATE_MENTION_PATTERN.test(title)) return true;
   if (phrase.zones.length > 0) return false;
   if (ZONE_MENTION_PATTERN.test(title) || ZONE_ABBREVIATION_PATTERN.test(title)) return true;
-  return /(?: time|\/\w+)\)?$/i.test(title) && findLastPart(title, context)?.kind === 'zone';
+  return endsInZone(title, phrase, context);
 }
 
 /** Returns whether `phrase` ends a range or a list: "3 - 5pm", "Mon, Wed", "15 - 17 May". */
@@ -90,6 +103,13 @@ export function findTitleLength(
   const isIntroduced = title !== trimmedText || /@ *$/.test(precedingText);
 
   if (!isIntroduced && isPartOfTitle(title, phrase)) return null;
+  if (DATE_MODIFIER_PATTERN.test(trimmedText.replace(/,? on$/i, ''))) return null;
   if (hasOmittedPart(title, phrase, context)) return null;
   return isEndOfRange(precedingText, phrase, context) ? null : title.length;
+}
+
+/** Restores the parenthesis that followed the phrase in "Paper (round 1, May 15)". */
+export function closeParenthesis(title: string, removedText: string): string {
+  const isUnclosed = title.lastIndexOf('(') > title.lastIndexOf(')');
+  return isUnclosed && removedText.includes(')') ? `${title})` : title;
 }

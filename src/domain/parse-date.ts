@@ -5,7 +5,15 @@
 import { casual, GB } from 'chrono-node/en';
 
 import { DAY_MS, formatInstant } from './instant';
-import { getDatePart, getDayOfMonth, getMonthIndex, getWeekdayIndex, getYear } from './wall-clock';
+import {
+  addDays,
+  getDatePart,
+  getDayOfMonth,
+  getMonthIndex,
+  getMonthStart,
+  getWeekdayIndex,
+  getYear,
+} from './wall-clock';
 
 export interface DateContext {
   readonly today: string;
@@ -32,6 +40,9 @@ const REFERENCE_HOUR = 12;
 const DURATION_REFERENCE_DATE = '2023-06-01';
 const MAX_DURATION_MS = 90 * DAY_MS;
 
+/** A cheap test that spares most words of a title a call to chrono. */
+const DATE_START_PATTERN =
+  /^(?:\d|jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec|mon|tue|wed|thu|fri|sat|sun|to[dmn]|tmr|(?:this|next|in|within|end|day|the|a|one|two|three) )/i;
 const NUMERIC_DATE_PATTERN = /(?:^|[ ,])\d{1,2}[/.-]\d/;
 const NON_DEADLINE_PATTERN =
   /\b(?:last|past|ago|yesterday|weekend|weekday|for|morning|afternoon|evening|night)\b|^24\/7$/i;
@@ -81,11 +92,32 @@ function hasPlausibleYear({ text, start }: ChronoResult, context: DateContext): 
   return yearsAfter >= -MAX_YEARS_BEFORE && yearsAfter <= MAX_YEARS_AFTER;
 }
 
+/** Rewrites "the 1st of May", "next week on fri" and "May 15 (Sat" in forms that chrono knows. */
+function rewriteForChrono(text: string): string {
+  return text
+    .replace(/\bthe (?=\d)/i, '')
+    .replace(/^((?:this|next) week),? (?:on )?([a-z]+)$/i, '$2 $1')
+    .replace(/^(.+) \(((?:mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/i, '$2 $1');
+}
+
+/** Returns the next date with the day in "the 15th", a form that chrono does not know. */
+function parseDayOfMonth(text: string, today: string): ParsedDate | null {
+  const match = /^the (\d\d?)(?:st|nd|rd|th)$/i.exec(text);
+  if (!match) return null;
+  const day = Number(match[1]);
+  const date = [0, 1, 2]
+    .map((monthOffset) => addDays(getMonthStart(today, monthOffset), day - 1))
+    .find((candidate) => candidate >= today && getDayOfMonth(candidate) === day);
+  return date ? { date, isWeekdayOnly: false, hasWeekdayConflict: false } : null;
+}
+
 /** Returns the day that all of `text` names. Without a year it is `context.today` or later. */
 export function parseDate(text: string, context: DateContext): ParsedDate | null {
+  if (!DATE_START_PATTERN.test(text) || text.includes(':')) return null;
   if (NON_DEADLINE_PATTERN.test(text) || LEADING_YEAR_PATTERN.test(text)) return null;
-  const result = parseWholeText(text, context);
-  if (!result || !isSingleDay(result) || !hasPlausibleYear(result, context)) return null;
+  const result = parseWholeText(rewriteForChrono(text), context);
+  if (!result) return parseDayOfMonth(text, context.today);
+  if (!isSingleDay(result) || !hasPlausibleYear(result, context)) return null;
 
   const { start } = result;
   const date = getDatePart(formatInstant(getFieldsMs(result)));

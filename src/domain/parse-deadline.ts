@@ -5,9 +5,9 @@ import {
   normalizePunctuation,
   type ZonePart,
 } from './deadline-phrase';
-import { findTitleLength } from './deadline-title';
+import { closeParenthesis, findTitleLength } from './deadline-title';
 import { formatInstant, truncateToMinute } from './instant';
-import { resolveMeridiem } from './parse-time';
+import { isAfterMidnight, resolveMeridiem } from './parse-time';
 import {
   getOffsetMinutes,
   getWallClock,
@@ -47,20 +47,22 @@ function createCandidate(date: string, time: string, timeZone: string): Candidat
   return { deadlineUtc: resolveWallClock(wallClock, timeZone).deadlineUtc, timeZone, wallClock };
 }
 
-/** Returns the time that `phrase` states or implies, or undefined if it gives only a day. */
-function getPhraseTime(
-  { date, time, period }: DeadlinePhrase,
-  timeZone: string,
-  hasZone: boolean,
-): string | undefined {
-  const periodTime = /^tonight$/i.test(date?.text ?? '') ? END_OF_DAY_TIME : period?.time;
-  if (!time) {
+function getPeriodTime({ date, period }: DeadlinePhrase): string | undefined {
+  return date?.text.toLowerCase() === 'tonight' ? END_OF_DAY_TIME : period?.time;
+}
+
+function getPhraseTime(phrase: DeadlinePhrase, timeZone: string): string {
+  const periodTime = getPeriodTime(phrase);
+  if (!phrase.time) {
     // By convention, a day given in AoE lasts until it has ended everywhere.
-    return periodTime ?? (timeZone === ANYWHERE_ON_EARTH_ZONE ? END_OF_DAY_TIME : undefined);
+    const isAnywhereOnEarth = timeZone === ANYWHERE_ON_EARTH_ZONE;
+    return periodTime ?? (isAnywhereOnEarth ? END_OF_DAY_TIME : DEFAULT_DEADLINE_TIME);
   }
   // "4:59 UTC" is on the 24-hour clock.
-  const is24HourClock = hasZone && getFixedOffsetMinutes(timeZone) !== null && !periodTime;
-  return is24HourClock ? time.time : resolveMeridiem(time, periodTime);
+  const hasFixedOffset = phrase.zones.length > 0 && getFixedOffsetMinutes(timeZone) !== null;
+  return hasFixedOffset && !periodTime
+    ? phrase.time.time
+    : resolveMeridiem(phrase.time, periodTime);
 }
 
 function resolvePhrase(phrase: DeadlinePhrase, timeZone: string, nowMs: number): Candidate {
@@ -70,9 +72,9 @@ function resolvePhrase(phrase: DeadlinePhrase, timeZone: string, nowMs: number):
   }
 
   const today = getZonedDate(nowMs, timeZone);
-  const date = phrase.date?.date ?? today;
-  const phraseTime = getPhraseTime(phrase, timeZone, phrase.zones.length > 0);
-  const time = phraseTime ?? DEFAULT_DEADLINE_TIME;
+  const time = getPhraseTime(phrase, timeZone);
+  const dayOffset = isAfterMidnight(time, getPeriodTime(phrase)) ? 1 : 0;
+  const date = addDays(phrase.date?.date ?? today, dayOffset);
   const candidate = createCandidate(date, time, timeZone);
   if (Date.parse(candidate.deadlineUtc) > nowMs) return candidate;
 
@@ -134,7 +136,7 @@ export function parseDeadline(text: string, context: ParseContext): ParsedDeadli
   if (!best || title === '') return null;
   const isAmbiguous = others.some(({ deadlineUtc }) => deadlineUtc !== best.deadlineUtc);
   return {
-    title,
+    title: closeParenthesis(title, scannedText.slice(titleLength)),
     ...best,
     ambiguousZoneQuery: isAmbiguous ? (phrase.zones[0]?.text ?? null) : null,
   };

@@ -10,12 +10,13 @@ export interface ParsedTime {
 }
 
 const NOON_TIME = '12:00';
+const NIGHT_END_TIME = '05:00';
 /** "5:30" means the afternoon, and "7:30" the morning. */
 const EARLIEST_MORNING_TIME = '07:00';
 
 const NAMED_TIMES: readonly (readonly [pattern: RegExp, time: string])[] = [
   [/^(?:12(?::00)? ?)?(?:noon|midday)$/i, NOON_TIME],
-  [/^(?:(?:12(?::00)? ?)?midnight|24:00(?::00)?)$/i, END_OF_DAY_TIME],
+  [/^(?:(?:12(?::00)? ?)?midnight|23\.59|24:00(?::00)?)$/i, END_OF_DAY_TIME],
   [/^(?:eod|cob|(?:the )?end of (?:the )?day|close of business)$/i, DEFAULT_DEADLINE_TIME],
 ];
 
@@ -58,12 +59,18 @@ export function parseDayPeriod(text: string): string | null {
   return DAY_PERIOD_TIMES.get(text.toLowerCase().replace(/^(?:in the|this) /, '')) ?? null;
 }
 
+/** Returns whether `time` falls on the next day, as in "tonight at 1am". */
+export function isAfterMidnight(time: string, periodTime?: string): boolean {
+  return periodTime === END_OF_DAY_TIME && time < NIGHT_END_TIME;
+}
+
 /** Returns the time in the half of the day of `periodTime`, or else in waking hours. */
 export function resolveMeridiem(
   { time, isMeridiemUnknown }: ParsedTime,
   periodTime?: string,
 ): string {
   if (!isMeridiemUnknown) return time;
+  if (isAfterMidnight(time, periodTime)) return time;
   if (time === NOON_TIME && periodTime === END_OF_DAY_TIME) return END_OF_DAY_TIME;
   const isAfterNoon = periodTime ? periodTime > NOON_TIME : time < EARLIEST_MORNING_TIME;
   return isAfterNoon ? formatClockTime((Number(time.slice(0, 2)) % 12) + 12, time.slice(3)) : time;

@@ -3,7 +3,7 @@
 /** Cities and regions by zone id, separated by commas. */
 export const EXTRA_LOCATIONS: Readonly<Record<string, string>> = {
   'America/New_York':
-    'NYC, NY, Boston, Washington, Washington DC, DC, Atlanta, Miami, Orlando, Philadelphia, Pittsburgh, Baltimore, Charlotte, Raleigh, Cleveland, Columbus, East Coast',
+    'NYC, NY, Boston, Washington, Washington DC, DC, Atlanta, Miami, Orlando, Philadelphia, Pittsburgh, Baltimore, Charlotte, Raleigh, Cleveland, Columbus, Cambridge, Georgia, East Coast',
   'America/Chicago':
     'Austin, Dallas, Houston, Minneapolis, Nashville, New Orleans, St. Louis, Kansas City, Milwaukee',
   'America/Denver': 'Salt Lake City, Boulder, Colorado, Utah',
@@ -14,7 +14,7 @@ export const EXTRA_LOCATIONS: Readonly<Record<string, string>> = {
   'Pacific/Honolulu': 'Hawaii',
   'America/Toronto': 'Ottawa, Québec',
   'America/Sao_Paulo': 'Brasília',
-  'Europe/London': 'Edinburgh, Manchester, Oxford, Cardiff',
+  'Europe/London': 'Edinburgh, Manchester, Oxford, Cambridge, Cardiff',
   'Europe/Berlin': 'Frankfurt, München, Cologne, Stuttgart, Düsseldorf',
   'Europe/Zurich': 'Geneva, Bern, Lausanne',
   'Europe/Rome': 'Roma, Milano, Florence, Venice',

@@ -2,7 +2,13 @@
 import { normalizeSearchText } from './text';
 import { ZONE_ABBREVIATIONS } from './zone-abbreviations';
 import { COUNTRY_ALIASES, EXTRA_LOCATIONS } from './zone-aliases';
-import { findZoneGroup, getCatalogId, listCatalogZones, type TimeZoneOption } from './zone-catalog';
+import {
+  findZoneGroup,
+  getCatalogId,
+  listCatalogZones,
+  type TimeZoneOption,
+  type ZoneGroup,
+} from './zone-catalog';
 import { ANYWHERE_ON_EARTH_ZONE, getFixedOffsetMinutes, getZoneName, UTC_ZONE } from './zone-ids';
 
 /** Kinds of search term, best first. */
@@ -27,6 +33,8 @@ export interface IndexedZone {
 
 /** Zones that win a tie, best first. Includes the main zone of each country that has several. */
 const PREFERRED_ZONES = [
+  'America/New_York',
+  'America/Los_Angeles',
   'America/Toronto',
   'America/Vancouver',
   ...ZONE_ABBREVIATIONS.map(([, , timeZone]) => timeZone),
@@ -51,6 +59,14 @@ const FRACTIONAL_DAYLIGHT_OFFSETS: Readonly<Record<string, number>> = {
   'Australia/Adelaide': 630,
   'Pacific/Chatham': 825,
 };
+
+/** Ids that end in a location, unlike "Brazil/West" and "Australia/North". */
+const LOCATION_ID_PATTERN =
+  /^(?:Africa|America|Asia|Atlantic|Australia|Europe|Pacific)\/(?!North$|South$|West$)/;
+
+export function isPreferredZone(id: string): boolean {
+  return PREFERRED_ZONES.includes(id);
+}
 
 /** Returns lower-case words without punctuation, and "pacific time" for "Pacific Daylight Time". */
 export function normalizeZoneText(text: string): string {
@@ -81,6 +97,18 @@ function listFixedOffsetNames({ id, name, description }: TimeZoneOption): string
   return id === ANYWHERE_ON_EARTH_ZONE ? [name, description] : [name];
 }
 
+/** Returns the cities and regions in zone `id`, except cities that have a zone of their own. */
+function listLocations(id: string, group: ZoneGroup, aliasIds: readonly string[]): string[] {
+  const zoneNames = group.group
+    .filter((memberId) => getCatalogId(memberId) === memberId)
+    .map(getZoneName);
+  return [
+    ...(group.name === id ? group.mainCities : []),
+    ...(EXTRA_LOCATIONS[id]?.split(', ') ?? []),
+    ...aliasIds.filter((aliasId) => LOCATION_ID_PATTERN.test(aliasId)).map(getZoneName),
+  ].filter((location) => location !== '' && !zoneNames.includes(location));
+}
+
 function listNameTerms(option: TimeZoneOption): SearchTerm[] {
   const { id, name, description: country } = option;
   const group = findZoneGroup(id);
@@ -88,18 +116,10 @@ function listNameTerms(option: TimeZoneOption): SearchTerm[] {
 
   const aliasIds = group.group.filter((alias) => alias !== id && getCatalogId(alias) === id);
   const countryAliases = COUNTRY_ALIASES[group.countryCode]?.split(', ') ?? [];
-  const cities = [
-    ...(group.name === id ? group.mainCities.filter(Boolean) : []),
-    ...(EXTRA_LOCATIONS[id]?.split(', ') ?? []),
-    // Ids such as "Brazil/West" and "Australia/North" do not end in a city.
-    ...aliasIds
-      .filter((alias) => /^(?:Africa|America|Asia|Atlantic|Europe|Pacific)\//.test(alias))
-      .map(getZoneName),
-  ];
   return [
     ...createTerms([name], TERM_RANKS.name, option),
     ...createTerms([country, ...countryAliases], TERM_RANKS.country, option),
-    ...cities.flatMap((city) =>
+    ...listLocations(id, group, aliasIds).flatMap((city) =>
       createTerms([city], TERM_RANKS.city, { ...option, description: `${city}, ${country}` }),
     ),
     ...createTerms([id, ...aliasIds], TERM_RANKS.alias, option),

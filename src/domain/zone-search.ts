@@ -14,7 +14,9 @@ import {
   findTerms,
   getZoneIndex,
   type IndexedZone,
+  isPreferredZone,
   normalizeZoneText,
+  type SearchTerm,
   TERM_RANKS,
 } from './zone-index';
 import { parseUtcOffset } from './zone-offset';
@@ -23,8 +25,8 @@ export { getTimeZoneOption, type TimeZoneOption };
 
 const MAX_SUGGESTED_TASK_ZONES = 3;
 
-/** How a query matches a zone, best first. */
-const MATCH_LEVELS = { exact: 0, prefix: 1, wordPrefix: 2, separateWords: 3 } as const;
+/** How a query matches a term, best first. */
+const MATCH_LEVELS = { exact: 0, prefix: 1, wordPrefix: 2 } as const;
 
 interface ZoneMatch {
   readonly option: TimeZoneOption;
@@ -42,26 +44,24 @@ function getMatchLevel(termText: string, queryText: string): number | null {
   return termText.includes(` ${queryText}`) ? MATCH_LEVELS.wordPrefix : null;
 }
 
-/** Returns the best match for a `zone` that has every word of `queryText`. */
-function getBestMatch(zone: IndexedZone, queryText: string): ZoneMatch {
-  const [bestMatch] = zone.terms
-    .flatMap(({ text, rank, option }) => {
-      const level = getMatchLevel(text, queryText);
-      return level === null ? [] : { option, level, rank };
-    })
-    .sort(compareMatches);
-  return (
-    bestMatch ?? { option: zone.option, level: MATCH_LEVELS.separateWords, rank: TERM_RANKS.alias }
-  );
+function findBestMatch({ terms }: IndexedZone, queryText: string): ZoneMatch | undefined {
+  const matches = terms.flatMap(({ text, rank, option }) => {
+    const level = getMatchLevel(text, queryText);
+    return level === null ? [] : { option, level, rank };
+  });
+  return matches.sort(compareMatches)[0];
 }
 
 function searchByText(queryText: string): TimeZoneOption[] {
   const wordPrefixes = queryText.split(' ').map((word) => ` ${word}`);
-  return getZoneIndex()
-    .filter(({ words }) => wordPrefixes.every((prefix) => words.includes(prefix)))
-    .map((zone) => getBestMatch(zone, queryText))
-    .sort(compareMatches)
-    .map(({ option }) => option);
+  const zones = getZoneIndex().filter(({ words }) =>
+    wordPrefixes.every((prefix) => words.includes(prefix)),
+  );
+  const matches = zones
+    .flatMap((zone) => findBestMatch(zone, queryText) ?? [])
+    .sort(compareMatches);
+  // The words of "paris france" are in different terms, so no single term matches.
+  return (matches.length > 0 ? matches : zones).map(({ option }) => option);
 }
 
 function isFixedOffset({ id }: TimeZoneOption): boolean {
@@ -118,17 +118,18 @@ export function searchTimeZones(query: string): TimeZoneOption[] {
   return options.length > 0 ? options : searchByText(removeGenericWords(queryText));
 }
 
+/** Returns the worst rank at which another term is still a plausible meaning beside this one. */
+function getMaxCandidateRank({ rank, option }: SearchTerm): number {
+  // "EST" is not Panama and "Sydney" is not in Canada, but "San Juan" has two meanings.
+  return isPreferredZone(option.id) ? rank : Math.max(rank, TERM_RANKS.city);
+}
+
 function findZonesByTerm(queryText: string): string[] {
-  const terms = findTerms(queryText);
-  const bestRank = Math.min(...terms.map(({ rank }) => rank));
-  // A name, a country and a city are equally likely to be meant: "San Juan" is two of them.
-  const maxRank =
-    bestRank === TERM_RANKS.abbreviation ? bestRank : Math.max(bestRank, TERM_RANKS.city);
-  const ids = terms
-    .filter(({ rank }) => rank <= maxRank)
-    .sort((left, right) => left.rank - right.rank)
-    .map(({ option }) => option.id);
-  return [...new Set(ids)];
+  const terms = [...findTerms(queryText)].sort((left, right) => left.rank - right.rank);
+  const [bestTerm] = terms;
+  if (!bestTerm) return [];
+  const candidates = terms.filter(({ rank }) => rank <= getMaxCandidateRank(bestTerm));
+  return [...new Set(candidates.map(({ option }) => option.id))];
 }
 
 /**
