@@ -68,6 +68,7 @@ it.each([
   'Paper (due Sep 16 17:29 UTC+5:30)',
   'Paper Thu, 16 Sep 2027 11:59:00 +0000',
   'Paper sep 16 6:59 utc-5',
+  'Paper September 16, 2027, 4:59 PT',
   'Paper sep 15 aoe',
   'Paper Sep 16 19:59 CST (UTC+8)',
 ])('reads the title and instant in "%s"', (text) => {

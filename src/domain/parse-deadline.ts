@@ -58,11 +58,10 @@ function getPhraseTime(phrase: DeadlinePhrase, timeZone: string): string {
     const isAnywhereOnEarth = timeZone === ANYWHERE_ON_EARTH_ZONE;
     return periodTime ?? (isAnywhereOnEarth ? END_OF_DAY_TIME : DEFAULT_DEADLINE_TIME);
   }
-  // "4:59 UTC" is on the 24-hour clock.
+  // A formal phrase, such as "4:59 UTC" or "June 16, 2027, 4:59", is on the 24-hour clock.
   const hasFixedOffset = phrase.zones.length > 0 && getFixedOffsetMinutes(timeZone) !== null;
-  return hasFixedOffset && !periodTime
-    ? phrase.time.time
-    : resolveMeridiem(phrase.time, periodTime);
+  const isFormal = hasFixedOffset || /\d{4}/.test(phrase.date?.text ?? '');
+  return isFormal && !periodTime ? phrase.time.time : resolveMeridiem(phrase.time, periodTime);
 }
 
 function resolvePhrase(phrase: DeadlinePhrase, timeZone: string, nowMs: number): Candidate {
