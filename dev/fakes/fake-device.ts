@@ -5,6 +5,7 @@ import type { Device, Unsubscribe } from '@/services/device';
 export class FakeDevice implements Device {
   region: Region;
   clockSkewMs = 0;
+  hasOpenedSystemSettings = false;
   private readonly foregroundListeners = new Set<() => void>();
 
   constructor(region: Region) {
@@ -24,6 +25,10 @@ export class FakeDevice implements Device {
     return () => {
       this.foregroundListeners.delete(listener);
     };
+  }
+
+  openSystemSettings(): void {
+    this.hasOpenedSystemSettings = true;
   }
 
   /** Simulates a return to the foreground, after `regionChanges` were made in the background. */

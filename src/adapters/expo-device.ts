@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
@@ -11,10 +12,11 @@ export const expoDevice: Device = {
   getRegion() {
     // Hermes caches the zone of Date and Intl at launch; expo-localization asks the system.
     const [calendar] = getCalendars();
-    const [locale] = getLocales();
+    const [{ languageTag, languageCode, regionCode }] = getLocales();
     return {
       timeZone: getUsableZone(getCurrentZoneId(calendar.timeZone ?? UTC_ZONE), UTC_ZONE),
-      locale: locale.languageTag,
+      // On iOS, date order follows the Region setting, which `languageTag` may not include.
+      locale: languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag,
       uses24HourClock: calendar.uses24hourClock ?? true,
       // expo-localization numbers Sunday as 1.
       firstWeekday: (calendar.firstWeekday ?? 1) - 1,
@@ -26,5 +28,9 @@ export const expoDevice: Device = {
       if (appState === 'active') listener();
     });
     return () => subscription.remove();
+  },
+
+  openSystemSettings() {
+    void openSettings();
   },
 };

@@ -45,3 +45,18 @@ export function compareStrings(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }
+
+/** Joins pasted lines with a space, and trims white space and zero-width spaces from both ends. */
+export function normalizeLine(text: string): string {
+  return text
+    .split(/[\t\n\r\u2028\u2029]/)
+    .map((line) => line.replace(/^[\s\u200b]+|\u200b+$/g, '').trim())
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Returns whether the first letter of `text` belongs to a right-to-left script. */
+export function isRightToLeft(text: string): boolean {
+  const firstLetter = /\p{L}/u.exec(text)?.[0] ?? '';
+  return /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/.test(firstLetter);
+}

@@ -14,6 +14,12 @@ export interface ResolvedWallClock {
   readonly adjustment: 'none' | 'gap' | 'ambiguous';
 }
 
+/** A deadline as the user entered it, with the instant that it resolves to. */
+export interface EnteredDeadline extends ResolvedWallClock {
+  readonly wallClock: string;
+  readonly timeZone: string;
+}
+
 type OffsetLookup = (instantMs: number) => number;
 
 function readOffsetMinutes(instantMs: number, timeZone: string): number {

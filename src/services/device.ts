@@ -9,4 +9,6 @@ export interface Device {
   getRegion(): Region;
   /** Calls listeners in subscription order each time the app returns to the foreground. */
   subscribeToForeground(listener: () => void): Unsubscribe;
+  /** Opens the app's page in the system settings. */
+  openSystemSettings(): void;
 }

@@ -4,7 +4,14 @@ import { memoizeLatest } from '@/domain/memoize';
 import { isActiveRecord } from '@/domain/records';
 import { compareByDeadline } from '@/domain/task-order';
 import { compareStrings } from '@/domain/text';
-import type { FocusState, PresetRecord, ReminderPreset, Task, TaskRecord } from '@/domain/types';
+import type {
+  FocusState,
+  PresetRecord,
+  RecordSet,
+  ReminderPreset,
+  Task,
+  TaskRecord,
+} from '@/domain/types';
 
 import type { StoredState } from './app-state';
 
@@ -62,4 +69,9 @@ export function selectOpenTask(state: TaskState, taskId: string | null): Task | 
 /** Returns `state.focus` while its task is open, and no focus otherwise. */
 export function selectValidFocus(state: Pick<StoredState, 'taskRecords' | 'focus'>): FocusState {
   return selectOpenTask(state, state.focus.taskId) ? state.focus : NO_FOCUS;
+}
+
+/** Returns every record that syncs, deleted ones included. Unlike the others, a new object each call. */
+export function selectRecordSet(state: StoredState): RecordSet {
+  return { tasks: state.taskRecords, presets: state.presetRecords };
 }

@@ -18,7 +18,7 @@ import { selectValidFocus } from './selectors';
 
 export const STATE_KEY_PREFIX = 'dueline/state/';
 /** Each task has its own key because Android cannot read a value over 2 MB. */
-const TASK_KEY_PREFIX = `${STATE_KEY_PREFIX}task/`;
+export const TASK_KEY_PREFIX = `${STATE_KEY_PREFIX}task/`;
 const PRESETS_KEY = `${STATE_KEY_PREFIX}presets`;
 const FOCUS_KEY = `${STATE_KEY_PREFIX}focus`;
 const SETTINGS_KEY = `${STATE_KEY_PREFIX}settings`;

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import { NO_FOCUS } from '@/domain/defaults';
 import { formatInstant } from '@/domain/instant';
 import { editRecord } from '@/domain/records';
 import type { Reminder, ReminderFields, Task, TaskFields } from '@/domain/types';
@@ -12,11 +13,13 @@ export interface TaskActions {
   createTask(fields: TaskFields): Task;
   /** Applies only `changes` to the current record, so other fields keep concurrent edits. */
   updateTask(taskId: string, changes: Partial<TaskFields>): void;
-  completeTask(taskId: string): void;
+  /** `completedAt` defaults to now. */
+  completeTask(taskId: string, completedAt?: string): void;
   reopenTask(taskId: string): void;
   deleteTask(taskId: string): void;
   undeleteTask(taskId: string): void;
   focusTask(taskId: string): void;
+  clearFocus(): void;
 }
 
 /** Returns full reminders for `fieldsList`. An offset in `previousReminders` keeps its id. */
@@ -71,9 +74,9 @@ export function createTaskActions({ getState, setState, getNowMs }: ActionContex
       editTask(task, { ...changes, reminders });
     },
 
-    completeTask(taskId) {
+    completeTask(taskId, completedAt = formatInstant(getNowMs())) {
       const task = selectOpenTask(getState(), taskId);
-      if (task) editTask(task, { status: 'done', completedAt: formatInstant(getNowMs()) });
+      if (task) editTask(task, { status: 'done', completedAt });
     },
 
     reopenTask(taskId) {
@@ -94,6 +97,10 @@ export function createTaskActions({ getState, setState, getNowMs }: ActionContex
     focusTask(taskId) {
       if (getState().focus.taskId === taskId || !selectOpenTask(getState(), taskId)) return;
       setState({ focus: { taskId, startedAt: formatInstant(getNowMs()) } });
+    },
+
+    clearFocus() {
+      setState({ focus: NO_FOCUS });
     },
   };
 }

@@ -74,3 +74,12 @@ export const PALETTES: Readonly<Record<ColorScheme, Palette>> = {
     overdue: { solid: '#FB4F7C', text: '#FF84A3', tint: '#33121C' },
   },
 };
+
+/** A colour for text or an icon. A tone name stands for that tone's `text`. */
+export type ForegroundName =
+  ToneName | 'text' | 'mutedText' | 'decorativeIcon' | 'onAccent' | 'onDestructive';
+
+export function getForegroundColor(palette: Palette, name: ForegroundName): HexColor {
+  const color = palette[name];
+  return typeof color === 'string' ? color : color.text;
+}
