@@ -1,0 +1,106 @@
+import WheelPicker, {
+  type RenderItemProps,
+  withVirtualized,
+} from '@quidone/react-native-wheel-picker';
+import { type ReactElement, useMemo, useState } from 'react';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+
+import { playSelectionHaptic } from '../ui/haptics';
+import { Text } from '../ui/text';
+
+export const WHEEL_ITEM_HEIGHT = 42;
+
+/** A cyclic wheel lists its items this many times and starts in the middle. */
+const CYCLE_COUNT = 5;
+const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const VirtualizedWheelPicker = withVirtualized(WheelPicker);
+
+interface WheelItem {
+  /** The position among the repeated items. */
+  readonly value: number;
+  readonly label: string;
+}
+
+interface WheelProps {
+  readonly label: string;
+  readonly itemLabels: readonly string[];
+  readonly initialIndex: number;
+  /** Called on every step, so the value is current even while the wheel is still spinning. */
+  readonly onChange: (index: number) => void;
+  readonly isCyclic?: boolean;
+}
+
+function renderItem({ item }: RenderItemProps<WheelItem>): ReactElement {
+  return (
+    <View style={styles.item}>
+      <Text variant="taskHeading" weight="semibold" isTabular isCompact>
+        {item.label}
+      </Text>
+    </View>
+  );
+}
+
+export function Wheel({
+  label,
+  itemLabels,
+  initialIndex,
+  onChange,
+  isCyclic,
+}: WheelProps): ReactElement {
+  const itemCount = itemLabels.length;
+  const cycleCount = isCyclic ? CYCLE_COUNT : 1;
+  const items = useMemo(
+    () =>
+      Array.from({ length: cycleCount }, () => itemLabels)
+        .flat()
+        .map((itemLabel, position): WheelItem => ({ value: position, label: itemLabel })),
+    [cycleCount, itemLabels],
+  );
+  const [position, setPosition] = useState(Math.floor(cycleCount / 2) * itemCount + initialIndex);
+
+  function handleAdjustment({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const nextPosition = (position + step + items.length) % items.length;
+    setPosition(nextPosition);
+    onChange(nextPosition % itemCount);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={itemCount - 1}
+      aria-valuenow={position % itemCount}
+      aria-valuetext={itemLabels[position % itemCount]}
+      accessibilityActions={ADJUSTMENT_ACTIONS}
+      onAccessibilityAction={handleAdjustment}
+    >
+      <View aria-hidden style={styles.clip}>
+        <VirtualizedWheelPicker
+          data={items}
+          value={position}
+          width={68}
+          itemHeight={WHEEL_ITEM_HEIGHT}
+          visibleItemCount={3}
+          windowSize={7}
+          enableScrollByTapOnItem
+          renderItem={renderItem}
+          renderOverlay={null}
+          onValueChanging={({ index }) => {
+            playSelectionHaptic();
+            onChange(index % itemCount);
+          }}
+          onValueChanged={({ index }) => setPosition(index)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  item: { height: WHEEL_ITEM_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+});

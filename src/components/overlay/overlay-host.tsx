@@ -1,0 +1,76 @@
+import { type PropsWithChildren, type ReactElement, useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Dialog } from './dialog';
+import {
+  type DialogOptions,
+  type DialogResult,
+  OverlayContext,
+  type Overlays,
+  type SheetOptions,
+} from './overlay-context';
+import { Sheet, type SheetHandle } from './sheet';
+
+interface DialogRequest {
+  readonly options: DialogOptions;
+  readonly resolve: (result: DialogResult) => void;
+}
+
+/**
+ * Shows one sheet and one dialog above `children`. The tabs and each modal stack have their own
+ * host, because on iOS a native modal covers everything hosted outside it.
+ */
+export function OverlayHost({ children }: PropsWithChildren): ReactElement {
+  const [sheet, setSheet] = useState<SheetOptions | null>(null);
+  const [sheetKey, setSheetKey] = useState(0);
+  const [dialog, setDialog] = useState<DialogRequest | null>(null);
+  const sheetRef = useRef<SheetHandle>(null);
+
+  const overlays = useMemo<Overlays>(
+    () => ({
+      openSheet(options) {
+        Keyboard.dismiss();
+        setSheetKey((key) => key + 1);
+        setSheet(options);
+      },
+      closeSheet(onClosed) {
+        sheetRef.current?.close(onClosed);
+      },
+      showDialog(options) {
+        Keyboard.dismiss();
+        return new Promise((resolve) => setDialog({ options, resolve }));
+      },
+    }),
+    [],
+  );
+
+  return (
+    <OverlayContext value={overlays}>
+      <GestureHandlerRootView>
+        {/* Without collapsable={false}, toggling aria-hidden would re-parent the native views. */}
+        <View
+          collapsable={false}
+          aria-hidden={sheet !== null || dialog !== null}
+          style={styles.content}
+        >
+          {children}
+        </View>
+        {sheet && (
+          <Sheet key={sheetKey} ref={sheetRef} {...sheet} onClosed={() => setSheet(null)} />
+        )}
+        {dialog && (
+          <Dialog
+            {...dialog.options}
+            onResult={(result) => {
+              setDialog(null);
+              dialog.resolve(result);
+            }}
+          />
+        )}
+      </GestureHandlerRootView>
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,23 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Dismisses a mounted overlay on Android's Back button, and when a link opens another screen. */
+export function useDismissTriggers(onDismiss: () => void): void {
+  const dismissOverlay = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismissOverlay();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+  useEffect(() => {
+    if (pathname !== initialPathname) dismissOverlay();
+  }, [pathname, initialPathname]);
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { describeCountdown, formatCountdown, getUrgency } from '@/domain/countdown';
+
+import { Text } from '../ui/text';
+
+/** The time left, in the colour of its urgency. */
+export function CountdownText({ remainingMs }: { remainingMs: number }): ReactElement {
+  return (
+    <Text
+      variant="rowCountdown"
+      color={getUrgency(remainingMs)}
+      isTabular
+      aria-label={describeCountdown(remainingMs)}
+    >
+      {formatCountdown(remainingMs)}
+    </Text>
+  );
+}

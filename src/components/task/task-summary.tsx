@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getRemainingMs } from '@/domain/countdown';
+import { formatDeadline } from '@/domain/deadline-format';
+import type { Task } from '@/domain/types';
+import { useDisplayContext } from '@/hooks/use-display-context';
+import { useTheme } from '@/hooks/use-theme';
+import { SPACING } from '@/theme/metrics';
+
+import { CountdownText } from './countdown-text';
+import { Text, UserText } from '../ui/text';
+
+/** The header of a sheet about one task. */
+export function TaskSummary({ task }: { task: Task }): ReactElement {
+  const { isLargeText } = useTheme();
+  const context = useDisplayContext();
+  return (
+    <View style={[styles.summary, !isLargeText && styles.inline]}>
+      <View style={[styles.texts, !isLargeText && styles.textsInline]}>
+        <UserText role="heading" variant="sheetTitle" numberOfLines={3}>
+          {task.title}
+        </UserText>
+        <Text variant="caption" color="mutedText">
+          Due {formatDeadline(task, context)}
+        </Text>
+      </View>
+      <CountdownText remainingMs={getRemainingMs(task.deadlineUtc, context.nowMs)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { gap: 2 },
+  textsInline: { flex: 1 },
+});

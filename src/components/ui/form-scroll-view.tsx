@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+
+import { useBottomInset } from '@/hooks/use-screen-metrics';
+import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
+
+interface FormScrollViewProps extends PropsWithChildren {
+  readonly ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+/** Keeps the focused field, and the message under it, above the keyboard. */
+export function FormScrollView({ ref, children }: FormScrollViewProps): ReactElement {
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardAwareScrollView
+      ref={ref}
+      bottomOffset={SPACING.huge}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={{
+        paddingHorizontal: SCREEN_GUTTER,
+        paddingBottom: bottomInset + SPACING.md,
+      }}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { createStylesHook } from '@/hooks/use-theme';
+import type { ForegroundName } from '@/theme/colors';
+import { MIN_TOUCH_TARGET, RADIUS } from '@/theme/metrics';
+
+import { Icon, type IconName } from './icon';
+import { Touchable } from './touchable';
+
+interface IconButtonProps {
+  readonly label: string;
+  readonly icon: IconName;
+  readonly onPress: () => void;
+  readonly iconSize?: number;
+  readonly color?: ForegroundName;
+  readonly isOutlined?: boolean;
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  iconSize = 20,
+  color,
+  isOutlined,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      style={[styles.button, isOutlined && styles.outlined]}
+    >
+      <Icon name={icon} size={iconSize} color={color} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+  outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { createStylesHook } from '@/hooks/use-theme';
+import { MIN_TOUCH_TARGET, PRESS_DURATION_MS, PRESSED_SCALE } from '@/theme/metrics';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** What a screen reader says. */
+  readonly label: string;
+  /** The visible surface, which may be smaller than the touch target. */
+  readonly style?: StyleProp<ViewStyle>;
+  /** The touch target, for its layout among siblings. */
+  readonly targetStyle?: StyleProp<ViewStyle>;
+  readonly children?: ReactNode;
+}
+
+const PRESS_TRANSITION = {
+  transitionProperty: 'transform',
+  transitionDuration: PRESS_DURATION_MS,
+} as const;
+
+/** The base of every control: a role, a label, a 44 pt target and feedback while pressed. */
+export function Touchable({
+  label,
+  role = 'button',
+  style,
+  targetStyle,
+  children,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={[styles.target, targetStyle]}
+      {...pressableProps}
+    >
+      {({ pressed }) => (
+        <Animated.View
+          style={[style, PRESS_TRANSITION, pressed && !isMotionReduced && styles.pressed]}
+        >
+          {children}
+          {pressed && (
+            <View
+              style={[
+                styles.pressedOverlay,
+                { borderRadius: StyleSheet.flatten([style]).borderRadius },
+              ]}
+            />
+          )}
+        </Animated.View>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  target: { minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  pressed: { transform: [{ scale: PRESSED_SCALE }] },
+  pressedOverlay: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.pressedOverlay,
+    pointerEvents: 'none',
+  },
+}));

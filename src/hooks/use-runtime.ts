@@ -1,0 +1,37 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+
+import type { ReminderController } from '@/reminders/reminder-controller';
+import type { BackupFiles } from '@/services/backup-files';
+import type { Device } from '@/services/device';
+import type { AppState } from '@/store/app-state';
+import type { Actions, AppStore } from '@/store/app-store';
+import type { SyncEngine } from '@/sync/sync-engine';
+
+/** The store, its subscribers and the services that screens call directly. */
+export interface Runtime {
+  readonly store: AppStore;
+  readonly reminders: ReminderController;
+  readonly sync: SyncEngine;
+  readonly device: Device;
+  readonly backupFiles: BackupFiles;
+  /** Loads the store, then starts its subscribers. Retries a failed load; otherwise runs once. */
+  start(): Promise<void>;
+  stop(): void;
+}
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime requires a RuntimeContext provider');
+  return runtime;
+}
+
+export function useAppState<T>(selector: (state: AppState) => T): T {
+  return useStore(useRuntime().store, selector);
+}
+
+export function useActions(): Actions {
+  return useRuntime().store.actions;
+}
