@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+
+import { OffsetField } from '@/components/reminder/offset-field';
+import { HelpText } from '@/components/ui/field-message';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
+import { BackButton, ModalHeader, SubmitButton } from '@/components/ui/modal-header';
+import { Screen } from '@/components/ui/screen';
+import { isPastDeadline } from '@/domain/countdown';
+import { type FormatContext, formatWallClock } from '@/domain/date-format';
+import { formatInstant, MINUTE_MS } from '@/domain/instant';
+import { type OffsetInput, parseOffset, validateNewReminder } from '@/domain/reminder-offset';
+import { getWallClock } from '@/domain/time-zone';
+import { useCloseScreen } from '@/hooks/use-close-screen';
+import { useDisplayContext } from '@/hooks/use-display-context';
+
+import { useEditorState, useEditorStore } from './editor-store';
+
+function describeFireTime(
+  deadlineUtc: string,
+  offsetMinutes: number,
+  context: FormatContext,
+): string {
+  const fireUtc = formatInstant(Date.parse(deadlineUtc) - offsetMinutes * MINUTE_MS);
+  const fireTime = formatWallClock(getWallClock(fireUtc, context.region.timeZone), context);
+  return isPastDeadline(fireUtc, context.nowMs)
+    ? `That is ${fireTime}, which has already passed.`
+    : `You’ll be reminded ${fireTime}.`;
+}
+
+export function CustomReminderScreen(): ReactElement {
+  const editorStore = useEditorStore();
+  const closeScreen = useCloseScreen();
+  const context = useDisplayContext();
+  const deadlineUtc = useEditorState((state) => state.deadline.deadlineUtc);
+  // Read once, so that the added reminder is not reported as its own duplicate.
+  const [reminders] = useState(editorStore.getState().reminders);
+  const [input, setInput] = useState<OffsetInput>({ amountText: '30', unit: 'minutes' });
+  const [hasAttemptedAdd, setHasAttemptedAdd] = useState(false);
+
+  const { offsetMinutes, error: parseError } = parseOffset(input);
+  const error = offsetMinutes === null ? parseError : validateNewReminder(reminders, offsetMinutes);
+
+  function addReminder(): void {
+    setHasAttemptedAdd(true);
+    if (offsetMinutes === null || error !== null) return;
+    editorStore.setState({ reminders: [...reminders, { offsetMinutes, presetId: null }] });
+    closeScreen();
+  }
+
+  return (
+    <Screen>
+      <ModalHeader
+        title="Custom reminder"
+        leading={<BackButton />}
+        trailing={<SubmitButton label="Add" onPress={addReminder} />}
+      />
+      <FormScrollView>
+        <OffsetField
+          value={input}
+          onChange={setInput}
+          error={hasAttemptedAdd ? error : null}
+          autoFocus
+        />
+        {offsetMinutes !== null && error === null && (
+          <HelpText>{describeFireTime(deadlineUtc, offsetMinutes, context)}</HelpText>
+        )}
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+
+import { type FormatContext, formatDate, formatTime } from '@/domain/date-format';
+import { type ParsedDeadline, parseDeadline } from '@/domain/parse-deadline';
+import { getWallClock } from '@/domain/time-zone';
+import type { Deadline } from '@/domain/types';
+import { getDatePart, getTimePart } from '@/domain/wall-clock';
+import { getZoneName } from '@/domain/zone-ids';
+
+import { applySuggestion, type EditorStore } from './editor-store';
+
+/** Returns the deadline typed at the end of `title`. One that names no zone is in `draftZone`. */
+export function findSuggestion(
+  title: string,
+  draftZone: string,
+  context: FormatContext,
+): ParsedDeadline | null {
+  return parseDeadline(title, {
+    nowMs: context.nowMs,
+    timeZone: draftZone,
+    locale: context.region.locale,
+  });
+}
+
+/** Returns "Fri 15 Jan, 17:00 Berlin", without the zone when it is the device's. */
+export function formatInOwnZone(
+  { deadlineUtc, timeZone }: Deadline,
+  context: FormatContext,
+): string {
+  const wallClock = getWallClock(deadlineUtc, timeZone);
+  const text = `${formatDate(getDatePart(wallClock), context)}, ${formatTime(getTimePart(wallClock), context.region)}`;
+  return timeZone === context.region.timeZone ? text : `${text} ${getZoneName(timeZone)}`;
+}
+
+/** Applies `suggestion`, then lets the user pick the zone if the typed one is ambiguous. */
+export function acceptSuggestion(editorStore: EditorStore, suggestion: ParsedDeadline): void {
+  applySuggestion(editorStore, suggestion);
+  if (suggestion.ambiguousZoneQuery !== null) {
+    router.navigate({
+      pathname: '/editor/time-zone',
+      params: { query: suggestion.ambiguousZoneQuery },
+    });
+  }
+}

@@ -1,0 +1,100 @@
+import { useOverlays } from '@/components/overlay/overlay-context';
+import { useTaskCommands } from '@/components/task/use-task-commands';
+import { isPastDeadline } from '@/domain/countdown';
+import type { FormatContext } from '@/domain/date-format';
+import type { Task } from '@/domain/types';
+import { useRuntime } from '@/hooks/use-runtime';
+import { selectTask } from '@/store/selectors';
+
+import { acceptSuggestion, findSuggestion, formatInOwnZone } from './deadline-suggestion';
+import { useEditorStore } from './editor-store';
+import { type FieldKey, findInvalidField, getChangedFields, getDraftFields } from './task-draft';
+
+/** Resolves to the saved task, or to undefined when the user stays in the editor. */
+export type SaveTask = () => Promise<Task | undefined>;
+
+/** Each step of the returned function resolves to whether saving may continue. */
+export function useSaveTask(onInvalidField: (fieldKey: FieldKey) => void): SaveTask {
+  const { store, device, reminders } = useRuntime();
+  const editorStore = useEditorStore();
+  const commands = useTaskCommands();
+  const { showDialog } = useOverlays();
+
+  async function resolveUnusedSuggestion(context: FormatContext): Promise<boolean> {
+    const { taskId, title, deadline, isDateSetAfterTitle } = editorStore.getState();
+    if (taskId !== null || isDateSetAfterTitle) return true;
+    const suggestion = findSuggestion(title, deadline.timeZone, context);
+    if (!suggestion) return true;
+    if (
+      suggestion.deadlineUtc === deadline.deadlineUtc &&
+      suggestion.timeZone === deadline.timeZone
+    )
+      return true;
+
+    const result = await showDialog({
+      icon: 'calendarCheck',
+      title: 'Which deadline?',
+      message: `You typed ${formatInOwnZone(suggestion, context)}, but the date is set to ${formatInOwnZone(deadline, context)}.`,
+      cancelLabel: 'Keep as set',
+      confirmLabel: 'Use typed',
+    });
+    if (result !== 'confirm') return result === 'cancel';
+    acceptSuggestion(editorStore, suggestion);
+    // An ambiguous zone or a clock change needs the user's attention first.
+    return (
+      suggestion.ambiguousZoneQuery === null &&
+      editorStore.getState().deadline.adjustment === 'none'
+    );
+  }
+
+  function validateFields(): boolean {
+    editorStore.setState({ hasAttemptedSave: true });
+    const invalidField = findInvalidField(editorStore.getState());
+    if (invalidField !== undefined) onInvalidField(invalidField);
+    return invalidField === undefined;
+  }
+
+  async function confirmPastDeadline(context: FormatContext): Promise<boolean> {
+    const { taskId, deadline, initialDraft } = editorStore.getState();
+    const isUnchanged =
+      taskId !== null && deadline.deadlineUtc === initialDraft.deadline.deadlineUtc;
+    if (isUnchanged || !isPastDeadline(deadline.deadlineUtc, context.nowMs)) return true;
+
+    const result = await showDialog({
+      icon: 'past',
+      tone: 'near',
+      title: 'This deadline has passed',
+      message: `${formatInOwnZone(deadline, context)} is in the past.`,
+      cancelLabel: 'Change it',
+      confirmLabel: 'Save anyway',
+    });
+    return result === 'confirm';
+  }
+
+  function writeTask(): Task | undefined {
+    const draft = editorStore.getState();
+    // Both calls of a double tap get this far.
+    if (draft.isFinished) return undefined;
+    editorStore.setState({ isFinished: true });
+    if (draft.reminders.length > 0) void reminders.requestPermission();
+
+    // A task that was deleted on another device meanwhile is saved as a new one.
+    const currentTask = selectTask(store.getState(), draft.taskId);
+    if (!currentTask) {
+      const newTask = store.actions.createTask(getDraftFields(draft));
+      commands.showAddedToast(newTask);
+      return newTask;
+    }
+    store.actions.updateTask(currentTask.id, getChangedFields(draft, draft.initialDraft));
+    return selectTask(store.getState(), currentTask.id);
+  }
+
+  return async function saveTask() {
+    const context = { nowMs: device.getNowMs(), region: store.getState().region };
+    const canSave =
+      (await resolveUnusedSuggestion(context)) &&
+      validateFields() &&
+      (await confirmPastDeadline(context));
+    return canSave ? writeTask() : undefined;
+  };
+}

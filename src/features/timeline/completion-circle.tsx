@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import type { Urgency } from '@/domain/countdown';
+import { useTheme } from '@/hooks/use-theme';
+import { RADIUS } from '@/theme/metrics';
+
+import { AXIS_CENTER_X, CARD_LEFT } from './timeline-layout';
+
+const CIRCLE_SIZE = 22;
+
+interface CompletionCircleProps {
+  readonly taskTitle: string;
+  readonly urgency: Urgency;
+  readonly isChecked: boolean;
+  readonly onPress: () => void;
+}
+
+/** The task's point on the axis, which is also its checkbox. */
+export function CompletionCircle({
+  taskTitle,
+  urgency,
+  isChecked,
+  onPress,
+}: CompletionCircleProps): ReactElement {
+  const { colors } = useTheme();
+  const { solid } = colors[urgency];
+  return (
+    <Touchable
+      label={`Mark ${taskTitle} done`}
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={onPress}
+      targetStyle={styles.target}
+      style={[
+        styles.circle,
+        {
+          borderColor: solid,
+          backgroundColor: isChecked ? solid : colors.background,
+          outlineColor: colors.background,
+        },
+      ]}
+    >
+      {isChecked && <Icon name="check" size={14} color="onDestructive" strokeWidth={3.5} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { width: CARD_LEFT, height: 48, paddingLeft: AXIS_CENTER_X - CIRCLE_SIZE / 2 },
+  circle: {
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    // Leaves a gap in the axis around the circle.
+    outlineWidth: 3,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,79 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTaskCommands } from '@/components/task/use-task-commands';
+import { Icon } from '@/components/ui/icon';
+import { Text, UserText } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { formatCompletion, getCompletionMargin } from '@/domain/completion';
+import type { FormatContext } from '@/domain/date-format';
+import type { Task } from '@/domain/types';
+import { openEditor } from '@/hooks/navigation';
+import { useTheme } from '@/hooks/use-theme';
+import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
+
+interface DoneTaskRowProps {
+  readonly task: Task;
+  readonly context: FormatContext;
+}
+
+export const DoneTaskRow = memo(function DoneTaskRow({
+  task,
+  context,
+}: DoneTaskRowProps): ReactElement {
+  const { colors, isLargeText } = useTheme();
+  const commands = useTaskCommands();
+  const completion = formatCompletion(task, context);
+  const margin = getCompletionMargin(task);
+  const tone = margin.isLate ? 'overdue' : 'calm';
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        label={`Reopen ${task.title}`}
+        role="checkbox"
+        aria-checked
+        onPress={() => commands.reopenTask(task)}
+        targetStyle={styles.checkboxTarget}
+        style={styles.checkbox}
+      >
+        <Icon name="done" size={24} color="mutedText" strokeWidth={1.6} />
+      </Touchable>
+      <Touchable
+        label={`${task.title}, ${completion}, ${margin.description}`}
+        onPress={() => openEditor({ taskId: task.id })}
+        targetStyle={styles.flexible}
+        style={[styles.content, !isLargeText && styles.contentInline]}
+      >
+        <View style={!isLargeText && styles.flexible}>
+          <UserText variant="rowTitle" numberOfLines={2}>
+            {task.title}
+          </UserText>
+          <Text variant="caption" color="mutedText">
+            {completion}
+          </Text>
+        </View>
+        <View style={[styles.badge, { backgroundColor: colors[tone].tint }]}>
+          <Text variant="caption" weight="semibold" color={tone}>
+            {margin.label}
+          </Text>
+        </View>
+      </Touchable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  checkboxTarget: { width: 48, alignItems: 'center', paddingLeft: 2 },
+  checkbox: { borderRadius: RADIUS.round },
+  flexible: { flex: 1 },
+  content: {
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+    paddingRight: CARD_PADDING,
+  },
+  contentInline: { flexDirection: 'row', alignItems: 'center' },
+  badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADIUS.round },
+});

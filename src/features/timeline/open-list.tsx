@@ -1,0 +1,82 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import { memo, type ReactElement, useCallback, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { SectionHeader } from '@/components/ui/section-header';
+import { getBarScaleMs } from '@/domain/bar-scale';
+import { getRemainingMs } from '@/domain/countdown';
+import type { DisplayContext } from '@/domain/deadline-format';
+import { type GroupedItem, groupOpenTasks, isGroupLabel } from '@/domain/task-groups';
+import type { Task } from '@/domain/types';
+import { useAppState } from '@/hooks/use-runtime';
+import { createStylesHook } from '@/hooks/use-theme';
+import { selectOpenTasks } from '@/store/selectors';
+import { SPACING } from '@/theme/metrics';
+
+import { GestureHint } from './gesture-hint';
+import { NowMarker } from './now-marker';
+import { OpenTaskRow } from './open-task-row';
+import { TaskList } from './task-list';
+import { AXIS_CENTER_X, AXIS_WIDTH, CARD_LEFT, useBarWidth } from './timeline-layout';
+
+interface OpenListProps {
+  /** The open tasks that match `query`, in deadline order. */
+  readonly tasks: readonly Task[];
+  readonly query: string;
+  readonly context: DisplayContext;
+}
+
+export const OpenList = memo(function OpenList({
+  tasks,
+  query,
+  context,
+}: OpenListProps): ReactElement {
+  const styles = useStyles();
+  const barWidth = useBarWidth();
+  // The scale covers every open task, so a search does not change the length of a bar.
+  const scaleMs = useAppState((state) => {
+    const furthestTask = selectOpenTasks(state).at(-1);
+    return getBarScaleMs(
+      furthestTask ? getRemainingMs(furthestTask.deadlineUtc, context.nowMs) : 0,
+    );
+  });
+  const isHintDismissed = useAppState((state) => state.settings.isGestureHintDismissed);
+  const hintTaskId = isHintDismissed || query !== '' ? undefined : tasks[0]?.id;
+  const items = useMemo(() => groupOpenTasks(tasks, context), [tasks, context]);
+
+  const renderItem = useCallback<ListRenderItem<GroupedItem>>(
+    ({ item }) =>
+      isGroupLabel(item) ? (
+        <SectionHeader title={item} style={styles.groupHeader} />
+      ) : (
+        <>
+          <OpenTaskRow task={item} context={context} scaleMs={scaleMs} barWidth={barWidth} />
+          {item.id === hintTaskId && <GestureHint />}
+        </>
+      ),
+    [styles, context, scaleMs, barWidth, hintTaskId],
+  );
+
+  return (
+    <>
+      <NowMarker scaleMs={scaleMs} barWidth={barWidth} />
+      <View style={styles.list}>
+        <View style={styles.axis} />
+        <TaskList items={items} renderItem={renderItem} query={query} />
+      </View>
+    </>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  list: { flex: 1 },
+  axis: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: AXIS_CENTER_X - AXIS_WIDTH / 2,
+    width: AXIS_WIDTH,
+    backgroundColor: colors.border,
+  },
+  groupHeader: { marginLeft: CARD_LEFT - 2, paddingTop: SPACING.sm, paddingBottom: 6 },
+}));

@@ -1,0 +1,100 @@
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { playSelectionHaptic } from '@/components/ui/haptics';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { ShiftDirection } from '@/domain/shift';
+import { createStylesHook } from '@/hooks/use-theme';
+import { LAYOUT_DURATION_MS, RADIUS } from '@/theme/metrics';
+
+const ACTIVATION_DISTANCE = 12;
+const THRESHOLD_DISTANCE = 64;
+const TILE_WIDTH = 88;
+const MAX_DISTANCE = 120;
+const RETURN_SPRING = { duration: LAYOUT_DURATION_MS, dampingRatio: 1 };
+
+interface SwipeToShiftProps {
+  /** A change resets the swipe, because the list recycles this component. */
+  readonly taskId: string;
+  readonly onSwipe: (direction: ShiftDirection) => void;
+  readonly children: (isSwiping: boolean) => ReactElement;
+}
+
+/** Slides a card over a labelled tile. Released past the threshold, it calls `onSwipe`. */
+export function SwipeToShift({ taskId, onSwipe, children }: SwipeToShiftProps): ReactElement {
+  const styles = useStyles();
+  const offsetX = useSharedValue(0);
+  const [swipingTaskId, setSwipingTaskId] = useState<string | null>(null);
+  const isSwiping = swipingTaskId === taskId;
+
+  useLayoutEffect(() => offsetX.set(0), [offsetX, taskId]);
+
+  const pan = Gesture.Pan()
+    .withTestId(`swipe-${taskId}`)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      scheduleOnRN(setSwipingTaskId, taskId);
+    })
+    .onUpdate(({ translationX }) => {
+      const wasPastThreshold = Math.abs(offsetX.get()) >= THRESHOLD_DISTANCE;
+      const isPastThreshold = Math.abs(translationX) >= THRESHOLD_DISTANCE;
+      if (isPastThreshold !== wasPastThreshold) scheduleOnRN(playSelectionHaptic);
+      offsetX.set(clamp(translationX, -MAX_DISTANCE, MAX_DISTANCE));
+    })
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) >= THRESHOLD_DISTANCE) {
+        scheduleOnRN(onSwipe, translationX > 0 ? 'postpone' : 'advance');
+      }
+      offsetX.set(withSpring(0, RETURN_SPRING, () => scheduleOnRN(setSwipingTaskId, null)));
+    });
+
+  const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} style={styles.container}>
+        {isSwiping && (
+          <View aria-hidden style={styles.tiles}>
+            <Tile direction="postpone" label="Postpone" />
+            <Tile direction="advance" label="Advance" />
+          </View>
+        )}
+        <Animated.View style={cardStyle}>{children(isSwiping)}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+function Tile({ direction, label }: { direction: ShiftDirection; label: string }): ReactElement {
+  return (
+    <View style={useStyles().tile}>
+      <Icon name={direction} size={22} color="onAccent" />
+      <Text variant="footnote" color="onAccent" isCompact>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { flex: 1 },
+  tiles: {
+    position: 'absolute',
+    inset: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.accent.solid,
+  },
+  tile: { width: TILE_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
+}));

@@ -1,0 +1,112 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CountdownText } from '@/components/task/countdown-text';
+import { Icon } from '@/components/ui/icon';
+import { Text, UserText } from '@/components/ui/text';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { describeCountdown, getRemainingMs } from '@/domain/countdown';
+import { type DisplayContext, formatDeadline } from '@/domain/deadline-format';
+import type { Task } from '@/domain/types';
+import { createStylesHook, useTheme } from '@/hooks/use-theme';
+import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
+
+import { CountdownBar } from './countdown-bar';
+import { CARD_BORDER_WIDTH } from './timeline-layout';
+
+const LONG_PRESS_DELAY_MS = 400;
+/** Keeps a card from flashing as pressed at the start of a scroll or a swipe. */
+const PRESS_FEEDBACK_DELAY_MS = 70;
+
+export interface TaskCardContent {
+  readonly task: Task;
+  readonly context: DisplayContext;
+  readonly scaleMs: number;
+  readonly barWidth: number;
+}
+
+function hasNotesOrDetails(task: Task): boolean {
+  return task.notes !== '' || task.details.length > 0;
+}
+
+/** Returns the one sentence that a screen reader says for the card. */
+function describeTask(task: Task, context: DisplayContext): string {
+  const parts = [
+    task.title,
+    describeCountdown(getRemainingMs(task.deadlineUtc, context.nowMs)),
+    `due ${formatDeadline(task, context).replace(' · ', ', ')}`,
+    hasNotesOrDetails(task) && 'has notes',
+    task.reminders.length > 0 && 'has reminders',
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+export function TaskCard({
+  task,
+  context,
+  scaleMs,
+  barWidth,
+  ...touchableProps
+}: TaskCardContent & Omit<TouchableProps, 'label'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...touchableProps}
+      label={describeTask(task, context)}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      unstable_pressDelay={PRESS_FEEDBACK_DELAY_MS}
+      style={styles.card}
+    >
+      <CardBody task={task} context={context} scaleMs={scaleMs} barWidth={barWidth} />
+    </Touchable>
+  );
+}
+
+const CardBody = memo(function CardBody({
+  task,
+  context,
+  scaleMs,
+  barWidth,
+}: TaskCardContent): ReactElement {
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const remainingMs = getRemainingMs(task.deadlineUtc, context.nowMs);
+  return (
+    <>
+      <View style={!isLargeText && styles.titleLine}>
+        <UserText variant="rowTitle" numberOfLines={2} style={!isLargeText && styles.flexible}>
+          {task.title}
+        </UserText>
+        <CountdownText remainingMs={remainingMs} />
+      </View>
+      <View style={styles.deadlineLine}>
+        <Text variant="caption" color="mutedText" style={styles.flexible}>
+          {formatDeadline(task, context)}
+        </Text>
+        {hasNotesOrDetails(task) && <Icon name="notes" size={14} color="mutedText" />}
+        {task.reminders.length > 0 && <Icon name="reminder" size={14} color="mutedText" />}
+      </View>
+      <CountdownBar remainingMs={remainingMs} scaleMs={scaleMs} width={barWidth} />
+    </>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    paddingVertical: SPACING.md,
+    paddingHorizontal: CARD_PADDING,
+    borderRadius: RADIUS.card,
+    borderWidth: CARD_BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  titleLine: { flexDirection: 'row', gap: SPACING.md },
+  deadlineLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: 2,
+    marginBottom: 10,
+  },
+  flexible: { flex: 1 },
+}));
