@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { describeCountdown, getRemainingMs, getUrgency } from '@/domain/countdown';
+import { getFocusCountdown, getTimeUsedFraction, isFinalHour } from '@/domain/focus-countdown';
+import { MINUTE_MS, SECOND_MS } from '@/domain/instant';
+import type { Task } from '@/domain/types';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { SPACING } from '@/theme/metrics';
+import { TYPOGRAPHY } from '@/theme/typography';
+
+import { ProgressRing } from './progress-ring';
+
+const MIN_DIAL_SIZE = 196;
+const MAX_DIAL_SIZE = 320;
+const DIAL_SHARE_OF_WINDOW_HEIGHT = 0.31;
+/** The share of the dial's width that the digits may take without touching its ticks. */
+const DIGITS_SHARE_OF_DIAL = 0.66;
+/** The mean advance of a countdown character in Inter Bold, in em. */
+const CHARACTER_WIDTH_EM = 0.6;
+
+interface CountdownDialProps {
+  readonly task: Task;
+  readonly currentMinuteMs: number;
+}
+
+/** The live countdown inside the ring of time used. Only this component ticks each second. */
+export function CountdownDial({ task, currentMinuteMs }: CountdownDialProps): ReactElement {
+  const showsSeconds = isFinalHour(getRemainingMs(task.deadlineUtc, currentMinuteMs));
+  const nowMs = useCurrentTime(showsSeconds ? SECOND_MS : MINUTE_MS);
+  const preferredSize = Math.round(useWindowDimensions().height * DIAL_SHARE_OF_WINDOW_HEIGHT);
+  const size = Math.min(Math.max(preferredSize, MIN_DIAL_SIZE), MAX_DIAL_SIZE);
+
+  const remainingMs = getRemainingMs(task.deadlineUtc, nowMs);
+  const urgency = getUrgency(remainingMs);
+  const usedFraction = getTimeUsedFraction(task, nowMs);
+  const usage = `${Math.floor(usedFraction * 100)}% of time used`;
+  const { heading, digits } = getFocusCountdown(task.deadlineUtc, nowMs);
+  const fittingFontSize = (size * DIGITS_SHARE_OF_DIAL) / (digits.length * CHARACTER_WIDTH_EM);
+  const fontSize = Math.min(Math.floor(fittingFontSize), TYPOGRAPHY.focusDigits.fontSize);
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={`${describeCountdown(remainingMs)}, ${usage}`}
+      style={[styles.dial, { width: size, height: size }]}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <ProgressRing size={size} fraction={usedFraction} urgency={urgency} />
+      </View>
+      <Text variant="overline" color="mutedText" isCompact>
+        {heading}
+      </Text>
+      <Text
+        variant="focusDigits"
+        color={urgency === 'overdue' ? 'overdue' : 'text'}
+        isTabular
+        maxFontSizeMultiplier={1}
+        style={{ fontSize, lineHeight: fontSize + SPACING.sm }}
+      >
+        {digits}
+      </Text>
+      <Text variant="caption" weight="semibold" color={urgency} isCompact>
+        {usage}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: SPACING.lg,
+    marginBottom: SPACING.xl,
+  },
+});

@@ -1,0 +1,62 @@
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Text, UserText } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { type DisplayContext, formatDeadline } from '@/domain/deadline-format';
+import type { Task } from '@/domain/types';
+import { openEditor } from '@/hooks/navigation';
+import { RADIUS, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
+
+import { CountdownDial } from './countdown-dial';
+import { FocusButtons } from './focus-buttons';
+import { TaskNotesCard } from './task-notes-card';
+
+interface FocusTaskProps {
+  readonly task: Task;
+  /** Whether `task` is the nearest one, offered because none is in focus. */
+  readonly isOffer: boolean;
+  readonly context: DisplayContext;
+}
+
+export const FocusTask = memo(function FocusTask({
+  task,
+  isOffer,
+  context,
+}: FocusTaskProps): ReactElement {
+  const deadline = formatDeadline(task, context);
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <Text role="heading" variant="overline" color="mutedText" isCentered>
+          {isOffer ? 'Nearest deadline' : 'In focus'}
+        </Text>
+        <Touchable
+          label={`Edit ${task.title}, due ${deadline}`}
+          onPress={() => openEditor({ taskId: task.id })}
+          style={styles.heading}
+        >
+          <UserText variant="taskHeading" isCentered numberOfLines={4}>
+            {task.title}
+          </UserText>
+          <Text color="mutedText" isCentered>
+            {deadline}
+          </Text>
+        </Touchable>
+        <CountdownDial task={task} currentMinuteMs={context.nowMs} />
+        <TaskNotesCard task={task} />
+      </ScrollView>
+      <FocusButtons task={task} isOffer={isOffer} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.md,
+  },
+  heading: { gap: 2, paddingVertical: SPACING.xs, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,61 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import type { ListRenderItemInfo } from 'react-native';
+
+import { type SheetOptions, useOverlays } from '@/components/overlay/overlay-context';
+import { SheetHeader, useSheetPadding } from '@/components/overlay/sheet-content';
+import { CardSegment } from '@/components/ui/card';
+import { ChoiceRow } from '@/components/ui/list-row';
+import { describeCountdown, formatCountdown, getRemainingMs, getUrgency } from '@/domain/countdown';
+import { formatDeadline } from '@/domain/deadline-format';
+import { orderByNearest } from '@/domain/task-order';
+import type { Task } from '@/domain/types';
+import { useDisplayContext } from '@/hooks/use-display-context';
+import { useActions, useAppState } from '@/hooks/use-runtime';
+import { selectOpenTasks } from '@/store/selectors';
+
+const TITLE = 'Focus on';
+
+export function createTaskPickerSheet(): SheetOptions {
+  return { label: TITLE, content: <TaskPickerSheet /> };
+}
+
+function TaskPickerSheet(): ReactElement {
+  const actions = useActions();
+  const { closeSheet } = useOverlays();
+  const context = useDisplayContext();
+  const padding = useSheetPadding();
+  const focusedTaskId = useAppState((state) => state.focus.taskId);
+  const tasks = orderByNearest(useAppState(selectOpenTasks), context.nowMs);
+
+  function renderTask({ item: task, index }: ListRenderItemInfo<Task>): ReactElement {
+    const remainingMs = getRemainingMs(task.deadlineUtc, context.nowMs);
+    return (
+      <CardSegment items={tasks} index={index}>
+        <ChoiceRow
+          label={`${task.title}, ${describeCountdown(remainingMs)}`}
+          title={task.title}
+          subtitle={formatDeadline(task, context)}
+          value={formatCountdown(remainingMs)}
+          valueColor={getUrgency(remainingMs)}
+          isSelected={task.id === focusedTaskId}
+          onPress={() => {
+            actions.focusTask(task.id);
+            closeSheet();
+          }}
+        />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <BottomSheetFlatList
+      data={tasks}
+      renderItem={renderTask}
+      initialNumToRender={14}
+      windowSize={3}
+      contentContainerStyle={padding}
+      ListHeaderComponent={<SheetHeader title={TITLE} />}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useOverlays } from '@/components/overlay/overlay-context';
+import { OffsetField } from '@/components/reminder/offset-field';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FieldError, LengthCounter } from '@/components/ui/field-message';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
+import { SwitchRow } from '@/components/ui/list-row';
+import { BackButton, ModalHeader, SubmitButton } from '@/components/ui/modal-header';
+import { Screen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { CardTextInput } from '@/components/ui/text-input';
+import { MAX_PRESET_LABEL_LENGTH } from '@/domain/limits';
+import { SPACING } from '@/theme/metrics';
+
+import { usePresetForm } from './use-preset-form';
+
+export function PresetFormScreen(): ReactElement {
+  const { showDialog } = useOverlays();
+  const { presetId } = useLocalSearchParams<{ presetId?: string }>();
+  const { preset, input, defaultName, errors, updateInput, savePreset, deletePreset } =
+    usePresetForm(presetId);
+
+  async function confirmDelete(): Promise<void> {
+    const result = await showDialog({
+      icon: 'delete',
+      tone: 'overdue',
+      title: 'Delete this preset?',
+      message: 'Tasks that use it keep their reminders.',
+      cancelLabel: 'Keep',
+      confirmLabel: 'Delete',
+    });
+    if (result === 'confirm') deletePreset();
+  }
+
+  return (
+    <Screen>
+      <ModalHeader
+        title={preset ? 'Edit preset' : 'New preset'}
+        leading={<BackButton />}
+        trailing={<SubmitButton label="Save" onPress={savePreset} />}
+      />
+      <FormScrollView>
+        <OffsetField
+          value={input}
+          onChange={updateInput}
+          error={errors.offset}
+          autoFocus={!preset}
+        />
+        <SectionHeader title="Name" detail="Optional" />
+        <CardTextInput
+          label="Name"
+          placeholder={defaultName ?? 'Name'}
+          value={input.name}
+          onChangeText={(name) => updateInput({ name })}
+          returnKeyType="done"
+          hasError={errors.name !== null}
+        />
+        {errors.name === null ? (
+          <LengthCounter text={input.name} maxLength={MAX_PRESET_LABEL_LENGTH} />
+        ) : (
+          <FieldError message={errors.name} />
+        )}
+        <Card style={styles.section}>
+          <SwitchRow
+            title="Default for new tasks"
+            isOn={input.isDefault}
+            onChange={(isDefault) => updateInput({ isDefault })}
+          />
+        </Card>
+        {errors.isDefault !== null && <FieldError message={errors.isDefault} />}
+        {preset && (
+          <Button
+            label="Delete preset"
+            icon="delete"
+            variant="secondaryDestructive"
+            onPress={confirmDelete}
+            style={styles.section}
+          />
+        )}
+      </FormScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { marginTop: SPACING.lg } });

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import { useDiscardGuard } from '@/components/overlay/use-discard-guard';
+import {
+  getOffsetCaption,
+  validateDefaultCapacity,
+  validatePresetCapacity,
+  validatePresetLabel,
+  validatePresetOffset,
+} from '@/domain/presets';
+import {
+  formatOffset,
+  getOffsetInput,
+  type OffsetInput,
+  parseOffset,
+} from '@/domain/reminder-offset';
+import { normalizeLine } from '@/domain/text';
+import type { ReminderPreset } from '@/domain/types';
+import { useRuntime } from '@/hooks/use-runtime';
+import { selectPresets } from '@/store/selectors';
+
+const NEW_PRESET_OFFSET_MINUTES = 360;
+
+interface PresetInput extends OffsetInput {
+  /** Empty names the preset after its offset. */
+  readonly name: string;
+  readonly isDefault: boolean;
+}
+
+interface PresetForm {
+  /** The preset as it was when the form opened. Undefined for a new one. */
+  readonly preset: ReminderPreset | undefined;
+  readonly input: PresetInput;
+  readonly defaultName: string | null;
+  readonly errors: Readonly<Record<'offset' | 'name' | 'isDefault', string | null>>;
+  readonly updateInput: (changes: Partial<PresetInput>) => void;
+  readonly savePreset: () => void;
+  readonly deletePreset: () => void;
+}
+
+function createInput(preset: ReminderPreset | undefined): PresetInput {
+  return {
+    ...getOffsetInput(preset?.offsetMinutes ?? NEW_PRESET_OFFSET_MINUTES),
+    name: preset && getOffsetCaption(preset) !== undefined ? preset.label : '',
+    isDefault: preset?.isDefault ?? false,
+  };
+}
+
+export function usePresetForm(presetId: string | undefined): PresetForm {
+  const { store } = useRuntime();
+  // Read once, so that a saved preset is not reported as its own duplicate.
+  const [presets] = useState(() => selectPresets(store.getState()));
+  const preset = presets.find(({ id }) => id === presetId);
+  const [input, setInput] = useState(() => createInput(preset));
+  const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
+  useDiscardGuard({ hasChanges: !shallow(input, createInput(preset)), isFinished });
+
+  const { offsetMinutes, error: parseError } = parseOffset(input);
+
+  // Only changed values are checked, because a merge can leave duplicates or exceed a limit.
+  function validateOffset(): string | null {
+    if (offsetMinutes === null) return parseError;
+    if (offsetMinutes === preset?.offsetMinutes) return null;
+    return (
+      validatePresetOffset(offsetMinutes, presets) ??
+      (preset ? null : validatePresetCapacity(presets))
+    );
+  }
+  const errors = {
+    offset: validateOffset(),
+    name: validatePresetLabel(input.name),
+    isDefault: input.isDefault && !preset?.isDefault ? validateDefaultCapacity(presets) : null,
+  };
+
+  function savePreset(): void {
+    setHasAttemptedSave(true);
+    if (isFinished || offsetMinutes === null || Object.values(errors).some(Boolean)) return;
+    const label = normalizeLine(input.name) || formatOffset(offsetMinutes);
+    const fields = { label, offsetMinutes, isDefault: input.isDefault };
+    // A preset that was deleted on another device meanwhile is saved as a new one.
+    const currentPreset = selectPresets(store.getState()).find(({ id }) => id === presetId);
+    if (currentPreset) store.actions.updatePreset(currentPreset.id, fields);
+    else store.actions.createPreset(fields);
+    setIsFinished(true);
+  }
+
+  return {
+    preset,
+    input,
+    defaultName: offsetMinutes === null ? null : formatOffset(offsetMinutes),
+    errors: { ...errors, offset: hasAttemptedSave ? errors.offset : null },
+    updateInput: (changes) => setInput((currentInput) => ({ ...currentInput, ...changes })),
+    savePreset,
+    deletePreset() {
+      if (preset) store.actions.deletePreset(preset.id);
+      setIsFinished(true);
+    },
+  };
+}

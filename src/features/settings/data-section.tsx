@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Card, Divider } from '@/components/ui/card';
+import { HelpText } from '@/components/ui/field-message';
+import { NavigationRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { SectionHeader } from '@/components/ui/section-header';
+import { formatCount } from '@/domain/text';
+import { useAppState, useRuntime } from '@/hooks/use-runtime';
+import { SPACING } from '@/theme/metrics';
+
+import { useBackup } from './use-backup';
+
+export function DataSection(): ReactElement {
+  const { exportBackup, restoreBackup } = useBackup();
+  const hasICloud = useStore(
+    useRuntime().sync.statusStore,
+    ({ status }) => status !== 'unsupported',
+  );
+  const skippedRecordCount = useAppState((state) => state.skippedRecordCount);
+  const dataLocation = hasICloud ? 'on your devices and in your own iCloud' : 'on your device';
+
+  return (
+    <>
+      <SectionHeader title="Your data" />
+      <Card>
+        <NavigationRow icon="export" title="Export backup" onPress={exportBackup} />
+        <Divider />
+        <NavigationRow icon="restore" title="Restore from backup" onPress={restoreBackup} />
+      </Card>
+      {skippedRecordCount > 0 && (
+        <Notice
+          icon="warning"
+          message={`${formatCount(skippedRecordCount, 'saved item')} couldn’t be read. A copy has been kept. Update Dueline, or restore from a backup.`}
+          style={styles.notice}
+        />
+      )}
+      <HelpText>{`Dueline collects nothing. Your tasks stay ${dataLocation}.`}</HelpText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { marginTop: SPACING.sm } });
