@@ -1,0 +1,1 @@
+export { UnknownLinkScreen as default } from '@/features/shell/error-screens';

@@ -1,0 +1,1 @@
+export { PresetFormScreen as default } from '@/features/presets/preset-form-screen';

@@ -1,0 +1,23 @@
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { type Runtime, RuntimeContext } from '@/hooks/use-runtime';
+import { ThemeProvider } from '@/hooks/use-theme';
+
+/** Starts `runtime` and provides it, with the theme, to every screen. */
+export function AppProviders({
+  runtime,
+  children,
+}: PropsWithChildren<{ runtime: Runtime }>): ReactElement {
+  useEffect(() => {
+    void runtime.start();
+  }, [runtime]);
+
+  return (
+    <RuntimeContext value={runtime}>
+      <ThemeProvider>
+        <KeyboardProvider>{children}</KeyboardProvider>
+      </ThemeProvider>
+    </RuntimeContext>
+  );
+}
