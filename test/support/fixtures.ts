@@ -1,17 +1,12 @@
-import { DEFAULT_SETTINGS, NO_FOCUS, STARTER_PRESETS } from '@/domain/defaults';
+import { STARTER_PRESETS } from '@/domain/defaults';
 import { DAY_MS, formatInstant } from '@/domain/instant';
-import type {
-  FocusState,
-  PresetRecord,
-  Region,
-  ReminderPreset,
-  Settings,
-  Task,
-  TaskRecord,
-} from '@/domain/types';
-import { encodeChanges } from '@/store/storage-format';
+import type { Region, ReminderPreset, Task } from '@/domain/types';
 
 import { MemoryStorage } from '../../dev/fakes/memory-storage';
+import { createSampleTask, type SampleTaskFields } from '../../dev/sample-data/sample-task';
+import { encodeStoredData, type StoredData } from '../../dev/sample-data/stored-data';
+
+export type { StoredData };
 
 /** Tuesday 12 January 2027, 14:20 in New York. */
 export const NOW_MS = Date.parse('2027-01-12T19:20:00.000Z');
@@ -30,31 +25,17 @@ export function getInstantFromNow(offsetMs: number) {
   return formatInstant(NOW_MS + offsetMs);
 }
 
-export function createTaskFixture({
-  reminderOffsetsMinutes = [],
-  ...overrides
-}: Partial<Task> & { reminderOffsetsMinutes?: number[] } = {}): Task {
-  const id = overrides.id ?? `task-${++fixtureCount}`;
-  return {
-    id,
-    updatedAt: getInstantFromNow(-DAY_MS),
-    deleted: false,
+export function createTaskFixture(overrides: SampleTaskFields = {}): Task {
+  return createSampleTask({
+    id: `task-${++fixtureCount}`,
     title: 'Report',
     deadlineUtc: getInstantFromNow(2 * DAY_MS),
     timeZone: NEW_YORK_REGION.timeZone,
-    notes: '',
-    details: [],
-    reminders: reminderOffsetsMinutes.map((offsetMinutes) => ({
-      id: `${id}-reminder-${offsetMinutes}`,
-      taskId: id,
-      offsetMinutes,
-      presetId: null,
-    })),
-    status: 'open',
     createdAt: getInstantFromNow(-DAY_MS),
+    updatedAt: getInstantFromNow(-DAY_MS),
     completedAt: overrides.status === 'done' ? getInstantFromNow(0) : null,
     ...overrides,
-  };
+  });
 }
 
 export function createPresetFixture(overrides: Partial<ReminderPreset> = {}): ReminderPreset {
@@ -70,21 +51,6 @@ export function createPresetFixture(overrides: Partial<ReminderPreset> = {}): Re
   };
 }
 
-export interface StoredData {
-  tasks?: readonly TaskRecord[];
-  /** Merged with the starter presets at launch. */
-  presets?: readonly PresetRecord[];
-  focus?: FocusState;
-  settings?: Partial<Settings>;
-}
-
 export function createStorageFixture(data: StoredData = {}) {
-  return new MemoryStorage(
-    encodeChanges({
-      taskRecords: data.tasks ?? [],
-      presetRecords: data.presets ?? [],
-      focus: data.focus ?? NO_FOCUS,
-      settings: { ...DEFAULT_SETTINGS, ...data.settings },
-    }),
-  );
+  return new MemoryStorage(encodeStoredData(data));
 }

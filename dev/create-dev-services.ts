@@ -1,0 +1,86 @@
+import { asyncKeyValueStorage } from '@/adapters/async-key-value-storage';
+import { expoBackupFiles } from '@/adapters/expo-backup-files';
+import type { Services } from '@/create-runtime';
+import type { Device } from '@/services/device';
+import type { KeyValueStorage } from '@/services/key-value-storage';
+import { STATE_KEY_PREFIX, TASK_KEY_PREFIX } from '@/store/storage-format';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+
+import { createDevDevice } from './create-dev-device';
+import { browserBackupFiles } from './fakes/browser-backup-files';
+import { FakeCloudSync } from './fakes/fake-cloud-sync';
+import { FakeNotifier } from './fakes/fake-notifier';
+import { FileWidgetHost } from './fakes/file-widget-host';
+import { HttpFiles } from './fakes/http-files';
+import { MemoryStorage } from './fakes/memory-storage';
+import type { LaunchOptions } from './launch-options';
+import { createDemoTasks } from './sample-data/demo-tasks';
+import { generateTasks } from './sample-data/generated-tasks';
+import { encodeStoredData } from './sample-data/stored-data';
+
+const CLOUD_POLL_INTERVAL_MS = 1000;
+const LARGE_TASK_COUNT = 5000;
+
+export interface DevServices extends Services {
+  readonly notifier: FakeNotifier;
+}
+
+/** Returns `newValue`, or else the value stored at `key`, or else a new id, and stores it. */
+async function rememberId(key: string, newValue?: string): Promise<string> {
+  const value = newValue ?? (await AsyncStorage.getItem(key)) ?? createUuid();
+  await AsyncStorage.setItem(key, value);
+  return value;
+}
+
+async function createStorage(
+  { scenario, storage: mode }: LaunchOptions,
+  device: Device,
+): Promise<KeyValueStorage> {
+  if (scenario && (await asyncKeyValueStorage.readEntries(TASK_KEY_PREFIX)).length === 0) {
+    const tasks =
+      scenario === 'demo'
+        ? createDemoTasks(device.getNowMs(), device.getRegion().timeZone)
+        : generateTasks({ taskCount: LARGE_TASK_COUNT, seed: 1, nowMs: device.getNowMs() });
+    await asyncKeyValueStorage.writeEntries(encodeStoredData({ tasks }));
+  }
+  if (mode === 'available') return asyncKeyValueStorage;
+
+  const failingStorage = new MemoryStorage(
+    await asyncKeyValueStorage.readEntries(STATE_KEY_PREFIX),
+  );
+  failingStorage.shouldFailReads = mode === 'unreadable';
+  failingStorage.shouldFailWrites = mode === 'full';
+  return failingStorage;
+}
+
+export async function createDevServices(options: LaunchOptions): Promise<DevServices> {
+  const isBrowser = Platform.OS === 'web';
+  const files = new HttpFiles(
+    isBrowser ? location.origin : `http://${Constants.expoConfig?.hostUri}`,
+  );
+  const deviceId = await rememberId('dev/device-id');
+  const accountId = await rememberId('dev/account-id', options.account);
+  const notifier = new FakeNotifier({ permission: options.permission });
+  const device = createDevDevice(notifier);
+
+  return {
+    device,
+    notifier,
+    storage: await createStorage(options, device),
+    cloudSync:
+      options.cloud === 'none'
+        ? null
+        : new FakeCloudSync({
+            files,
+            accountId,
+            deviceId,
+            mode: options.cloud,
+            pollIntervalMs: CLOUD_POLL_INTERVAL_MS,
+          }),
+    widgetHost: new FileWidgetHost(files, `widgets/${deviceId}.json`),
+    backupFiles: isBrowser ? browserBackupFiles : expoBackupFiles,
+  };
+}

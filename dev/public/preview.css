@@ -1,0 +1,66 @@
+/* Makes the browser behave as a phone does. */
+:root {
+  color-scheme: light dark;
+  background: light-dark(#f7f7f8, #09090b);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  user-select: none;
+}
+
+/* A covered screen keeps its size. At zero height, FlashList would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none !important;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+textarea {
+  field-sizing: content;
+}
+
+/* The unit picker, as Android's menu. */
+select {
+  margin: 0 12px !important;
+  border: 0;
+  background: light-dark(#efeff1, #26262b);
+  font: 16px Inter_500Medium !important;
+}
+
+/* A switch, at the size that iOS draws it. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    top: 2px;
+    left: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: white !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    left: 22px;
+  }
+}
