@@ -1,0 +1,29 @@
+import { expect, type Page } from '@playwright/test';
+
+import { EDITOR_STATES } from './editor-states';
+import { FOCUS_STATES } from './focus-states';
+import { LAUNCH_STATES } from './launch-states';
+import { PRESET_STATES } from './preset-states';
+import type { ScreenState } from './screen-state';
+import { SETTINGS_STATES } from './settings-states';
+import { TIMELINE_STATES } from './timeline-states';
+import { launchApp } from '../support/launch-app';
+
+/** Longer than the app's longest animation. */
+const ANIMATION_TIMEOUT_MS = 750;
+
+export const SCREEN_STATES: readonly ScreenState[] = [
+  ...LAUNCH_STATES,
+  ...TIMELINE_STATES,
+  ...EDITOR_STATES,
+  ...FOCUS_STATES,
+  ...PRESET_STATES,
+  ...SETTINGS_STATES,
+];
+
+export async function enterState(page: Page, state: ScreenState): Promise<void> {
+  await launchApp(page, state);
+  await state.runSteps?.(page);
+  await expect(page.getByText(state.expectedText, { exact: true }).last()).toBeVisible();
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+}

@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+
+import type { LaunchOptions } from '../../dev/launch-options';
+import { encodeStoredData, type StoredData } from '../../dev/sample-data/stored-data';
+import { NOW_MS } from '../../test/support/fixtures';
+
+export interface AppLaunch extends StoredData {
+  readonly path?: string;
+  readonly options?: Partial<LaunchOptions>;
+  /** The page's clock starts here and runs. */
+  readonly nowMs?: number;
+}
+
+/** Replaces the stored data of the page's profile, without starting the app. */
+export async function seedStorage(page: Page, data: StoredData): Promise<void> {
+  await page.goto('/preview.css');
+  await page.evaluate((entries) => {
+    localStorage.clear();
+    entries.forEach(([key, value]) => localStorage.setItem(key, value));
+  }, encodeStoredData(data));
+}
+
+export async function launchApp(page: Page, launch: AppLaunch = {}): Promise<void> {
+  const { path = '/', options = {}, nowMs = NOW_MS } = launch;
+  const query = Object.entries(options).map(([name, value]) => `${name}=${value}`);
+  await page.clock.install({ time: nowMs });
+  await seedStorage(page, launch);
+  await page.goto(
+    query.length > 0 ? `${path}${path.includes('?') ? '&' : '?'}${query.join('&')}` : path,
+  );
+  await page.getByRole('heading').first().waitFor();
+}
