@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { formatInstant } from '@/domain/instant';
 import { editRecord, isActiveRecord } from '@/domain/records';
@@ -21,16 +22,20 @@ export function createPresetActions({
   setState,
   getNowMs,
 }: ActionContext): PresetActions {
-  /** Edits each active preset for which `getChanges` returns changes. */
+  /**
+   * Applies `getChanges` to each active preset. An unchanged preset keeps its `updatedAt`, or it
+   * would override another device's edit.
+   */
   function editPresets(
     getChanges: (preset: ReminderPreset) => Partial<ReminderPreset> | null,
   ): void {
     const presetRecords = getState().presetRecords.map((record) => {
       if (!isActiveRecord(record)) return record;
       const changes = getChanges(record);
-      return changes ? editRecord(record, changes, getNowMs()) : record;
+      if (!changes || shallow(record, { ...record, ...changes })) return record;
+      return editRecord(record, changes, getNowMs());
     });
-    setState({ presetRecords });
+    if (!shallow(presetRecords, getState().presetRecords)) setState({ presetRecords });
   }
 
   return {
@@ -59,7 +64,7 @@ export function createPresetActions({
     reorderPresets(orderedPresetIds) {
       editPresets((preset) => {
         const sortOrder = orderedPresetIds.indexOf(preset.id);
-        return sortOrder === -1 || sortOrder === preset.sortOrder ? null : { sortOrder };
+        return sortOrder === -1 ? null : { sortOrder };
       });
     },
   };
