@@ -1,6 +1,7 @@
 import { MAX_PRESET_COUNT, MAX_PRESET_LABEL_LENGTH, MAX_REMINDER_COUNT } from './limits';
 import { formatOffset } from './reminder-offset';
 import { validateLength } from './task-validation';
+import { normalizeLine } from './text';
 import type { ReminderFields, ReminderPreset } from './types';
 
 /** Returns the reminders of a new task: the first five distinct offsets among the defaults. */
@@ -40,7 +41,7 @@ export function getOffsetCaption({ label, offsetMinutes }: ReminderPreset): stri
 }
 
 export function validatePresetLabel(label: string): string | null {
-  return validateLength(label, MAX_PRESET_LABEL_LENGTH, 'name');
+  return validateLength(normalizeLine(label), MAX_PRESET_LABEL_LENGTH, 'name');
 }
 
 export function validatePresetOffset(

@@ -4,7 +4,7 @@ import {
   MAX_NOTES_LENGTH,
   MAX_TITLE_LENGTH,
 } from './limits';
-import { countCodePoints, formatInteger, normalizeLine } from './text';
+import { countCodePoints, formatInteger, isBlank, normalizeLine } from './text';
 import type { Detail, TaskFields } from './types';
 
 /** Each `validate` function returns a message for the user, or null when the input is valid. */
@@ -16,7 +16,7 @@ export function validateLength(text: string, maxLength: number, fieldName: strin
 
 export function validateTitle(title: string): string | null {
   const normalizedTitle = normalizeLine(title);
-  if (normalizedTitle === '') return 'Enter a title.';
+  if (isBlank(normalizedTitle)) return 'Enter a title.';
   return validateLength(normalizedTitle, MAX_TITLE_LENGTH, 'title');
 }
 
@@ -26,7 +26,7 @@ export function validateNotes(notes: string): string | null {
 
 export function validateDetail({ label, value }: Detail): string | null {
   return (
-    validateLength(label, MAX_DETAIL_LABEL_LENGTH, 'label') ??
+    validateLength(normalizeLine(label), MAX_DETAIL_LABEL_LENGTH, 'label') ??
     validateLength(value, MAX_DETAIL_VALUE_LENGTH, 'value')
   );
 }

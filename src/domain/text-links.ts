@@ -3,13 +3,15 @@ export interface TextSegment {
   readonly isLink: boolean;
 }
 
-const URL_PATTERN = /\bhttps?:\/\/[^\s<>"“”«»。，、（）]+/gi;
+/** A URL ends at white space, a quote, an em dash, CJK punctuation or the "](" of a Markdown link. */
+const URL_PATTERN =
+  /\bhttps?:\/\/(?:(?!\]\()[^\s\u200b<>"`“”«»—。，、！？；：（）「」『』【】])+/gi;
 const OPENING_BRACKETS: Readonly<Record<string, string>> = { ')': '(', ']': '[', '}': '{' };
 
 function endsWithSentencePunctuation(url: string): boolean {
   const lastCharacter = url.slice(-1);
   const openingBracket = OPENING_BRACKETS[lastCharacter];
-  if (openingBracket === undefined) return /[.,;:!?'’…]/.test(lastCharacter);
+  if (openingBracket === undefined) return /[.,;:!?'’…*]/.test(lastCharacter);
   return url.split(lastCharacter).length > url.split(openingBracket).length;
 }
 

@@ -2,7 +2,7 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Latin letters whose diacritic is not a combining mark, and the iOS keyboard's smart quotes. */
+/** Letter variants that Unicode does not decompose, and the iOS keyboard's smart quotes. */
 const PLAIN_CHARACTERS: Readonly<Record<string, string>> = {
   ø: 'o',
   ł: 'l',
@@ -11,6 +11,7 @@ const PLAIN_CHARACTERS: Readonly<Record<string, string>> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
+  ς: 'σ',
   '‘': "'",
   '’': "'",
   '“': '"',
@@ -21,11 +22,22 @@ const REPLACEABLE_CHARACTER_PATTERN = new RegExp(
   'g',
 );
 
+/** Combining accents, Hebrew vowel points and Arabic vowel marks. */
+const DIACRITIC_PATTERN = /[\u0300-\u036f\u05b0-\u05bd\u05c1\u05c2\u064b-\u065f]/g;
+/** Soft hyphens, zero-width and direction marks, and the placeholder of a pasted attachment. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufffc]/g;
+
+/** Returns whether `text` has no visible character. */
+export function isBlank(text: string): boolean {
+  return text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim() === '';
+}
+
 /** Returns `text` in lower case without accents, for comparison in a search. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(DIACRITIC_PATTERN, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .toLowerCase()
     .replace(REPLACEABLE_CHARACTER_PATTERN, (character) => PLAIN_CHARACTERS[character] ?? '');
 }
@@ -49,14 +61,17 @@ export function compareStrings(left: string, right: string): number {
 /** Joins pasted lines with a space, and trims white space and zero-width spaces from both ends. */
 export function normalizeLine(text: string): string {
   return text
-    .split(/[\t\n\r\u2028\u2029]/)
-    .map((line) => line.replace(/^[\s\u200b]+|\u200b+$/g, '').trim())
+    .split(/[\t\n\v\f\r\u0085\u2028\u2029]/)
+    .map((line) => /[^\s\u200b](.*[^\s\u200b])?/.exec(line)?.[0])
     .filter(Boolean)
     .join(' ');
 }
 
+/** The Unicode blocks of common scripts. Property escapes are a build option of Hermes. */
+const LETTER_PATTERN = /[A-Za-z\u00c0-\u1fff\u3040-\ud7ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
 /** Returns whether the first letter of `text` belongs to a right-to-left script. */
 export function isRightToLeft(text: string): boolean {
-  const firstLetter = /\p{L}/u.exec(text)?.[0] ?? '';
+  const firstLetter = LETTER_PATTERN.exec(text)?.[0] ?? '';
   return /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/.test(firstLetter);
 }
