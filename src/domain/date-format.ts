@@ -25,10 +25,12 @@ const MONTH_NAMES =
 
 /** Returns whether `locale` writes the month before the day. */
 export const isMonthFirst = memoizeByKey((locale: string): boolean => {
-  const parts = new Intl.DateTimeFormat(locale, { month: 'numeric', day: 'numeric' })
+  const formatter = new Intl.DateTimeFormat(locale, { month: 'numeric', day: 'numeric' });
+  // On iOS, Hermes splits parts at punctuation only, so the second field may have no part.
+  const firstField = formatter
     .formatToParts(0)
-    .map((part) => part.type);
-  return parts.indexOf('month') < parts.indexOf('day');
+    .find(({ type }) => type === 'month' || type === 'day');
+  return firstField?.type === 'month';
 });
 
 export function getToday({ nowMs, region }: FormatContext): string {
