@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 /** With neither parameter, the editor starts a new task. */
 export type EditorParams = {
@@ -11,8 +11,24 @@ export function openEditor(params: EditorParams = {}): void {
   router.navigate({ pathname: '/editor', params });
 }
 
-/** Takes the same route as the link `dueline://focus?taskId=…`, closing any modal. */
+/** Closes any modal on the way, which lets a form ask before it discards changes. */
+function openTab(href: Href): void {
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}
+
 export function openFocus(taskId: string): void {
-  if (router.canDismiss()) router.dismissTo({ pathname: '/focus', params: { taskId } });
-  else router.navigate({ pathname: '/focus', params: { taskId } });
+  openTab({ pathname: '/focus', params: { taskId } });
+}
+
+/**
+ * Receives each link before the router does. The router would close an open modal without asking
+ * its form, so in that case the link is followed here and null is returned.
+ */
+export function redirectSystemPath(link: { path: string; initial: boolean }): string | null {
+  if (link.initial || !router.canDismiss()) return link.path;
+  const href = link.path.replace(/^dueline:\/*/, '/');
+  if (href.startsWith('/editor')) return link.path;
+  openTab(href);
+  return null;
 }

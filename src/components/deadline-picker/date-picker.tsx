@@ -6,6 +6,7 @@ import { getMonthIndex, getMonthStart, getYear } from '@/domain/wall-clock';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { DAY_GRID_HEIGHT, DayGrid } from './day-grid';
+import { useInitialFocus } from '../overlay/use-initial-focus';
 import { Chip } from '../ui/chip';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
@@ -34,6 +35,7 @@ export const DatePicker = memo(function DatePicker({
   const title = isYearShown
     ? `${getYear(monthStart)}`
     : `${getMonthName(monthStart)} ${getYear(monthStart)}`;
+  const titleRef = useInitialFocus();
   const pageName = isYearShown ? 'year' : 'month';
 
   function turnPage(pageOffset: number): void {
@@ -49,6 +51,7 @@ export const DatePicker = memo(function DatePicker({
     <>
       <View style={styles.header}>
         <Touchable
+          ref={titleRef}
           label={`${title}, choose month and year`}
           aria-expanded={isYearShown}
           onPress={() => setIsYearShown(!isYearShown)}

@@ -34,7 +34,7 @@ interface WheelProps {
 function renderItem({ item }: RenderItemProps<WheelItem>): ReactElement {
   return (
     <View style={styles.item}>
-      <Text variant="taskHeading" weight="semibold" isTabular isCompact>
+      <Text variant="sheetTitle" weight="semibold" isTabular isCompact>
         {item.label}
       </Text>
     </View>
@@ -84,8 +84,8 @@ export function Wheel({
           value={position}
           width={68}
           itemHeight={WHEEL_ITEM_HEIGHT}
-          visibleItemCount={3}
-          windowSize={7}
+          visibleItemCount={5}
+          windowSize={3}
           enableScrollByTapOnItem
           renderItem={renderItem}
           renderOverlay={null}
@@ -101,6 +101,7 @@ export function Wheel({
 }
 
 const styles = StyleSheet.create({
-  clip: { overflow: 'hidden' },
+  // Shows the middle three of five items, which are less foreshortened than a wheel of three.
+  clip: { height: 112, justifyContent: 'center', overflow: 'hidden' },
   item: { height: WHEEL_ITEM_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
@@ -7,6 +7,7 @@ import { PRESS_DURATION_MS, RADIUS, SPACING } from '@/theme/metrics';
 
 import type { DialogOptions, DialogResult } from './overlay-context';
 import { useDismissTriggers } from './use-dismiss-triggers';
+import { useInitialFocus } from './use-initial-focus';
 import { Button, ButtonPair } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -29,9 +30,7 @@ export function Dialog({
   const dismissDialog = (): void => onResult('dismiss');
 
   useDismissTriggers(dismissDialog);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  const headingRef = useInitialFocus();
 
   const confirmButton = (
     <Button
@@ -45,6 +44,7 @@ export function Dialog({
     <Animated.View
       role="alertdialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={dismissDialog}
       entering={FadeIn.duration(PRESS_DURATION_MS)}
@@ -61,9 +61,11 @@ export function Dialog({
           <View style={[styles.iconCircle, { backgroundColor: colors[tone].tint }]}>
             <Icon name={icon} size={22} color={tone} />
           </View>
-          <Text role="heading" variant="sheetTitle" isCentered>
-            {title}
-          </Text>
+          <View ref={headingRef} accessible role="heading">
+            <Text variant="sheetTitle" isCentered>
+              {title}
+            </Text>
+          </View>
           <Text color="mutedText" isCentered style={styles.message}>
             {message}
           </Text>

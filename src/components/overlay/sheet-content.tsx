@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/use-screen-metrics';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
+import { useInitialFocus } from './use-initial-focus';
 import { Text } from '../ui/text';
 
 export const GRABBER_AREA_HEIGHT = 20;
@@ -36,7 +37,7 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
 
 export function SheetHeader({ title, message }: { title: string; message?: string }): ReactElement {
   return (
-    <View style={styles.header}>
+    <View ref={useInitialFocus()} accessible style={styles.header}>
       <Text role="heading" variant="sheetTitle">
         {title}
       </Text>

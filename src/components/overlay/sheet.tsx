@@ -2,7 +2,15 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -23,6 +31,7 @@ interface SheetProps extends SheetOptions {
   readonly onClosed: () => void;
 }
 
+const CLOSE_TIMEOUT_MS = LAYOUT_DURATION_MS + 100;
 const ANIMATION = { duration: LAYOUT_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 /** Opens when mounted and sizes itself to its content. */
@@ -53,6 +62,14 @@ export function Sheet({
     closeCallbackRef.current = undefined;
   }
 
+  // The library drops a close that comes before its first layout, or that a drag interrupts.
+  const finishClosing = useEffectEvent(handleClosed);
+  useEffect(() => {
+    if (!isClosing) return;
+    const timeoutId = setTimeout(() => finishClosing(), CLOSE_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isClosing]);
+
   useImperativeHandle(ref, () => ({ close: closeSheet }));
   useDismissTriggers(closeSheet);
 
@@ -60,6 +77,7 @@ export function Sheet({
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={() => closeSheet()}
       style={StyleSheet.absoluteFill}

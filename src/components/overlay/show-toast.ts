@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export const TOAST_TYPE = 'card';
@@ -29,6 +29,8 @@ function presentToast(content: ToastContent): void {
 
 /** Shows `content` in the most recently mounted `ToastHost`, in place of any other toast. */
 export function showToast(content: ToastContent): void {
+  // The library lifts a toast above the keyboard on iOS only.
+  if (Platform.OS === 'android') Keyboard.dismiss();
   presentToast(content);
   AccessibilityInfo.announceForAccessibility(
     [content.title, content.message].filter(Boolean).join('. '),

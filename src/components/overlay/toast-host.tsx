@@ -42,7 +42,12 @@ export function ToastHost({ bottomOffset = 0, trailingOffset = 0 }: ToastHostPro
     // The library only makes a hidden toast transparent, where a screen reader would still find it.
     if (!isVisible) return null;
     return (
-      <View style={[styles.column, { paddingRight: SCREEN_GUTTER + trailingOffset }]}>
+      <View
+        style={[
+          styles.column,
+          { paddingRight: SCREEN_GUTTER + trailingOffset, paddingBottom: bottomOffset },
+        ]}
+      >
         <ToastCard {...props} onHide={hide} />
       </View>
     );
@@ -52,7 +57,7 @@ export function ToastHost({ bottomOffset = 0, trailingOffset = 0 }: ToastHostPro
     <Toast
       type={TOAST_TYPE}
       position="bottom"
-      bottomOffset={bottomInset + bottomOffset + SPACING.lg}
+      bottomOffset={bottomInset + SPACING.lg}
       animationConfig={{ type: 'timing', duration }}
       config={{ [TOAST_TYPE]: renderToast }}
     />
@@ -88,6 +93,8 @@ function ToastCard({
       {onUndo && (
         <Touchable
           label="Undo"
+          // The toast's own swipe would take over a tap that moves by 2 pt.
+          cancelable={false}
           style={styles.undoButton}
           onPress={() => {
             onHide();

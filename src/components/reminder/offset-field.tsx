@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
-import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { Platform, type TextInput as NativeTextInput, View } from 'react-native';
 
 import { OFFSET_UNITS, type OffsetInput } from '@/domain/reminder-offset';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
@@ -27,17 +27,26 @@ interface OffsetFieldProps {
 export function OffsetField({ value, onChange, error, autoFocus }: OffsetFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const amountInputRef = useRef<NativeTextInput>(null);
+
+  /** Typing must replace the amount, and iOS ignores `selectTextOnFocus` under `autoFocus`. */
+  function selectAmount(): void {
+    if (Platform.OS === 'ios') amountInputRef.current?.setSelection(0, value.amountText.length);
+  }
+
   return (
     <>
       <SectionHeader title="Remind me" />
       <Card style={styles.card}>
         <TextInput
+          ref={amountInputRef}
           label="Amount"
           value={value.amountText}
           onChangeText={(amountText) => onChange({ ...value, amountText })}
           variant="sheetTitle"
           inputMode="decimal"
           autoFocus={autoFocus}
+          onFocus={selectAmount}
           selectTextOnFocus
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={[styles.amount, error !== null && styles.invalidAmount]}

@@ -9,14 +9,16 @@ import { useTheme } from '@/hooks/use-theme';
 import { SPACING } from '@/theme/metrics';
 
 import { CountdownText } from './countdown-text';
+import { useInitialFocus } from '../overlay/use-initial-focus';
 import { Text, UserText } from '../ui/text';
 
 /** The header of a sheet about one task. */
 export function TaskSummary({ task }: { task: Task }): ReactElement {
   const { isLargeText } = useTheme();
   const context = useDisplayContext();
+  const summaryRef = useInitialFocus();
   return (
-    <View style={[styles.summary, !isLargeText && styles.inline]}>
+    <View ref={summaryRef} accessible style={[styles.summary, !isLargeText && styles.inline]}>
       <View style={[styles.texts, !isLargeText && styles.textsInline]}>
         <UserText role="heading" variant="sheetTitle" numberOfLines={3}>
           {task.title}

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
+import { Platform } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -19,7 +20,7 @@ export function FormScrollView({ ref, children }: FormScrollViewProps): ReactEle
       ref={ref}
       bottomOffset={SPACING.huge}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
+      keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'on-drag'}
       contentContainerStyle={{
         paddingHorizontal: SCREEN_GUTTER,
         paddingBottom: bottomInset + SPACING.md,

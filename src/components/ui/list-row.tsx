@@ -8,7 +8,7 @@ import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
 
 import { Icon, type IconName } from './icon';
 import { Text, UserText } from './text';
-import { Touchable, type TouchableProps } from './touchable';
+import { ROW_PRESS_DELAY_MS, Touchable, type TouchableProps } from './touchable';
 
 interface RowContent {
   readonly title: string;
@@ -77,7 +77,11 @@ export function ActionRow({
   ...content
 }: PropsWithChildren<RowContent & { onPress: () => void }>): ReactElement {
   return (
-    <Touchable label={describeRow(content)} onPress={() => onPress()}>
+    <Touchable
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
+      label={describeRow(content)}
+      onPress={() => onPress()}
+    >
       <ListRow {...content} />
     </Touchable>
   );
@@ -96,6 +100,7 @@ export function NavigationRow({
   const styles = useStyles();
   return (
     <Touchable
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       label={describeRow(content)}
       onPress={() => onPress()}
       accessibilityActions={accessibilityActions}
@@ -129,6 +134,7 @@ export function ChoiceRow({
   const styles = useStyles();
   return (
     <Touchable
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       label={label ?? describeRow(content)}
       role={role}
       aria-checked={isSelected}

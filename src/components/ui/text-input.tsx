@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -36,6 +37,8 @@ export function TextInput({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.mutedText}
       cursorColor={colors.accent.solid}
+      // iOS takes the cursor's colour from this. Android would paint selections opaque with it.
+      selectionColor={Platform.OS === 'ios' ? colors.accent.solid : undefined}
       // A multiline input grows with its text, and the screen scrolls.
       scrollEnabled={!inputProps.multiline}
       {...inputProps}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -20,7 +20,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   /** The touch target, for its layout among siblings. */
   readonly targetStyle?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
+  readonly ref?: Ref<View>;
 }
+
+/** For `unstable_pressDelay`. Keeps a row from showing as pressed when a scroll or a swipe starts. */
+export const ROW_PRESS_DELAY_MS = 45;
 
 const PRESS_TRANSITION = {
   transitionProperty: 'transform',
@@ -38,6 +42,8 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  // A control can be disabled in the middle of a press, as a card is when its swipe starts.
+  const isEnabled = !pressableProps.disabled;
 
   return (
     <Pressable
@@ -48,10 +54,14 @@ export function Touchable({
     >
       {({ pressed }) => (
         <Animated.View
-          style={[style, PRESS_TRANSITION, pressed && !isMotionReduced && styles.pressed]}
+          style={[
+            style,
+            PRESS_TRANSITION,
+            pressed && isEnabled && !isMotionReduced && styles.pressed,
+          ]}
         >
           {children}
-          {pressed && (
+          {pressed && isEnabled && (
             <View
               style={[
                 styles.pressedOverlay,

@@ -33,6 +33,7 @@ function formatZone({ deadlineUtc, timeZone }: Deadline): string {
 
 export function DeadlineCard(): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const editorStore = useEditorStore();
   const context = useDisplayContext();
   const { openSheet, closeSheet } = useOverlays();
@@ -61,7 +62,7 @@ export function DeadlineCard(): ReactElement {
         <View style={styles.dueRow}>
           <IconTile icon="calendar" />
           <View style={styles.dueContent}>
-            <Text weight="medium" style={styles.dueLabel}>
+            <Text weight="medium" style={isLargeText ? styles.dueLabelStacked : styles.dueLabel}>
               Due
             </Text>
             <ValuePill
@@ -161,6 +162,7 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: 6,
   },
   dueLabel: { flexGrow: 1 },
+  dueLabelStacked: { width: '100%' },
   pill: {
     marginVertical: 2,
     paddingHorizontal: 10,

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { listDayShortcuts } from '@/domain/day-shortcuts';
 import { getTimePart } from '@/domain/wall-clock';
 import { useDisplayContext } from '@/hooks/use-display-context';
-import { createStylesHook } from '@/hooks/use-theme';
+import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { CARD_PADDING, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/theme/metrics';
 
 import { acceptSuggestion, findSuggestion, formatInOwnZone } from './deadline-suggestion';
@@ -30,7 +30,7 @@ export function DeadlineShortcuts(): ReactElement {
     <View style={styles.container}>
       {suggestion ? (
         <Touchable
-          label={`Use ${formatInOwnZone(suggestion, context)}`}
+          label={`${formatInOwnZone(suggestion, context)}, use as deadline`}
           onPress={() => acceptSuggestion(editorStore, suggestion)}
           style={styles.suggestion}
         >
@@ -51,6 +51,7 @@ export function DeadlineShortcuts(): ReactElement {
 
 const DayChips = memo(function DayChips({ nowMs }: { nowMs: number }): ReactElement {
   const editorStore = useEditorStore();
+  const { isLargeText } = useTheme();
   const deadline = useEditorState((state) => state.deadline);
   return (
     <ChipGroup>
@@ -62,6 +63,7 @@ const DayChips = memo(function DayChips({ nowMs }: { nowMs: number }): ReactElem
             role="radio"
             state={wallClock === deadline.wallClock ? 'selected' : 'unselected'}
             onPress={() => setWallClock(editorStore, wallClock)}
+            isStretched={!isLargeText}
           />
         ),
       )}

@@ -25,6 +25,9 @@ import type { RecordLayout } from './use-field-scroll';
 
 /** The number of details from which the header counts them. */
 const COUNTER_THRESHOLD = 15;
+/** A longer label or value puts the value under the label. */
+const MAX_INLINE_LABEL_LENGTH = 22;
+const MAX_INLINE_VALUE_LENGTH = 44;
 
 export function DetailsField({ onRowLayout }: { onRowLayout: RecordLayout }): ReactElement {
   const editorStore = useEditorStore();
@@ -63,7 +66,7 @@ export function DetailsField({ onRowLayout }: { onRowLayout: RecordLayout }): Re
         )}
       </Card>
       {isFull && (
-        <HelpText>{`A task can have ${MAX_DETAIL_COUNT} details. Put anything more in the notes.`}</HelpText>
+        <HelpText>{`A task can have ${MAX_DETAIL_COUNT} details. Use Notes for more.`}</HelpText>
       )}
     </>
   );
@@ -80,6 +83,10 @@ const DetailRow = memo(function DetailRow({
   const editorStore = useEditorStore();
   const valueInputRef = useRef<NativeTextInput>(null);
   const error = validateDetail(detail);
+  const isInline =
+    !isLargeText &&
+    detail.label.length <= MAX_INLINE_LABEL_LENGTH &&
+    detail.value.length <= MAX_INLINE_VALUE_LENGTH;
 
   function updateDetail(changes: Partial<Detail>): void {
     editorStore.setState(({ details }) => ({
@@ -98,7 +105,7 @@ const DetailRow = memo(function DetailRow({
   return (
     <>
       <View style={styles.row}>
-        <View style={[styles.inputs, !isLargeText && styles.inputsInline]}>
+        <View style={[styles.inputs, isInline && styles.inputsInline]}>
           <TextInput
             label={`Detail ${rowNumber} label`}
             placeholder="Label"
@@ -110,7 +117,7 @@ const DetailRow = memo(function DetailRow({
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => valueInputRef.current?.focus()}
-            style={[styles.input, !isLargeText && styles.labelInline, { color: colors.mutedText }]}
+            style={[styles.input, isInline && styles.labelInline, { color: colors.mutedText }]}
           />
           <TextInput
             ref={valueInputRef}
@@ -120,7 +127,7 @@ const DetailRow = memo(function DetailRow({
             onChangeText={(value) => updateDetail({ value })}
             autoCapitalize="none"
             multiline
-            style={[styles.input, !isLargeText && styles.valueInline]}
+            style={[styles.input, isInline && styles.valueInline]}
           />
         </View>
         <IconButton

@@ -10,7 +10,7 @@ import { BackButton, ModalHeader } from '@/components/ui/modal-header';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionHeader } from '@/components/ui/section-header';
-import { getCurrentZoneId } from '@/domain/zone-ids';
+import { getCatalogId } from '@/domain/zone-catalog';
 import { listSuggestedZones, searchTimeZones, type TimeZoneOption } from '@/domain/zone-search';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDisplayContext } from '@/hooks/use-display-context';
@@ -32,7 +32,7 @@ export function TimeZoneScreen(): ReactElement {
   const bottomInset = useBottomInset();
   const openTasks = useAppState(selectOpenTasks);
   const doneTasks = useAppState(selectDoneTasks);
-  const selectedZone = useEditorState((state) => getCurrentZoneId(state.deadline.timeZone));
+  const selectedZone = useEditorState((state) => state.deadline.timeZone);
   const initialQuery = useLocalSearchParams<{ query?: string }>().query ?? '';
   const [query, setQuery] = useState(initialQuery);
   const listRef = useRef<FlashListRef<ZoneListItem>>(null);
@@ -97,7 +97,7 @@ export function TimeZoneScreen(): ReactElement {
               <CardSegment items={items} index={index}>
                 <TimeZoneRow
                   option={item}
-                  isSelected={item.id === selectedZone}
+                  isSelected={getCatalogId(item.id) === getCatalogId(selectedZone)}
                   context={context}
                   onSelect={selectZone}
                 />

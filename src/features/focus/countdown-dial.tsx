@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { describeCountdown, getRemainingMs, getUrgency } from '@/domain/countdown';
@@ -12,25 +12,21 @@ import { TYPOGRAPHY } from '@/theme/typography';
 
 import { ProgressRing } from './progress-ring';
 
-const MIN_DIAL_SIZE = 196;
-const MAX_DIAL_SIZE = 320;
-const DIAL_SHARE_OF_WINDOW_HEIGHT = 0.31;
 /** The share of the dial's width that the digits may take without touching its ticks. */
-const DIGITS_SHARE_OF_DIAL = 0.66;
+const DIGITS_SHARE_OF_DIAL = 0.62;
 /** The mean advance of a countdown character in Inter Bold, in em. */
 const CHARACTER_WIDTH_EM = 0.6;
 
 interface CountdownDialProps {
   readonly task: Task;
   readonly currentMinuteMs: number;
+  readonly size: number;
 }
 
 /** The live countdown inside the ring of time used. Only this component ticks each second. */
-export function CountdownDial({ task, currentMinuteMs }: CountdownDialProps): ReactElement {
+export function CountdownDial({ task, currentMinuteMs, size }: CountdownDialProps): ReactElement {
   const showsSeconds = isFinalHour(getRemainingMs(task.deadlineUtc, currentMinuteMs));
   const nowMs = useCurrentTime(showsSeconds ? SECOND_MS : MINUTE_MS);
-  const preferredSize = Math.round(useWindowDimensions().height * DIAL_SHARE_OF_WINDOW_HEIGHT);
-  const size = Math.min(Math.max(preferredSize, MIN_DIAL_SIZE), MAX_DIAL_SIZE);
 
   const remainingMs = getRemainingMs(task.deadlineUtc, nowMs);
   const urgency = getUrgency(remainingMs);
@@ -62,7 +58,7 @@ export function CountdownDial({ task, currentMinuteMs }: CountdownDialProps): Re
       >
         {digits}
       </Text>
-      <Text variant="caption" weight="semibold" color={urgency} isCompact>
+      <Text variant="caption" weight="semibold" color={urgency} maxFontSizeMultiplier={1}>
         {usage}
       </Text>
     </View>

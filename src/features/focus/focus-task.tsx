@@ -1,16 +1,22 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text, UserText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { type DisplayContext, formatDeadline } from '@/domain/deadline-format';
 import type { Task } from '@/domain/types';
 import { openEditor } from '@/hooks/navigation';
+import { useTheme } from '@/hooks/use-theme';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { CountdownDial } from './countdown-dial';
 import { FocusButtons } from './focus-buttons';
 import { TaskNotesCard } from './task-notes-card';
+
+const MIN_DIAL_SIZE = 204;
+const MAX_DIAL_SIZE = 320;
+const DIAL_SHARE_OF_WINDOW_HEIGHT = 0.31;
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface FocusTaskProps {
   readonly task: Task;
@@ -25,6 +31,13 @@ export const FocusTask = memo(function FocusTask({
   context,
 }: FocusTaskProps): ReactElement {
   const deadline = formatDeadline(task, context);
+  const { height } = useWindowDimensions();
+  // A shorter title and a smaller dial keep the countdown in view without scrolling.
+  const isSpaceLimited = useTheme().isLargeText || height < SHORT_WINDOW_HEIGHT;
+  const dialSize = isSpaceLimited
+    ? MIN_DIAL_SIZE
+    : Math.min(Math.round(height * DIAL_SHARE_OF_WINDOW_HEIGHT), MAX_DIAL_SIZE);
+
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -32,18 +45,18 @@ export const FocusTask = memo(function FocusTask({
           {isOffer ? 'Nearest deadline' : 'In focus'}
         </Text>
         <Touchable
-          label={`Edit ${task.title}, due ${deadline}`}
+          label={`Edit ${task.title}, ${deadline}`}
           onPress={() => openEditor({ taskId: task.id })}
           style={styles.heading}
         >
-          <UserText variant="taskHeading" isCentered numberOfLines={4}>
+          <UserText variant="taskHeading" isCentered numberOfLines={isSpaceLimited ? 2 : 5}>
             {task.title}
           </UserText>
           <Text color="mutedText" isCentered>
             {deadline}
           </Text>
         </Touchable>
-        <CountdownDial task={task} currentMinuteMs={context.nowMs} />
+        <CountdownDial task={task} currentMinuteMs={context.nowMs} size={dialSize} />
         <TaskNotesCard task={task} />
       </ScrollView>
       <FocusButtons task={task} isOffer={isOffer} />

@@ -1,27 +1,24 @@
-import { useNavigation, useRoute } from 'expo-router';
-import type { NavigationProp, RouteProp } from 'expo-router/react-navigation';
+import { useRoute } from 'expo-router';
+import type { RouteProp } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
 import { showToast } from '@/components/overlay/show-toast';
 import { useRuntime } from '@/hooks/use-runtime';
 import { selectTask } from '@/store/selectors';
 
-type FocusRoutes = { focus: { taskId?: string } | undefined };
+type FocusRoute = RouteProp<{ focus: { taskId?: string } | undefined }>;
 
 /** Focuses the task that `dueline://focus?taskId=…` names. */
 export function useFocusLink(): void {
   const { store } = useRuntime();
-  const navigation = useNavigation<NavigationProp<FocusRoutes, 'focus'>>();
-  const taskId = useRoute<RouteProp<FocusRoutes, 'focus'>>().params?.taskId;
+  // Each navigation makes a new `params` object, so the same link works twice in a row.
+  const { params } = useRoute<FocusRoute>();
 
   useEffect(() => {
-    if (taskId === undefined) return;
-    // Clearing the parameter lets the same link work again.
-    navigation.setParams({ taskId: undefined });
-
-    const task = selectTask(store.getState(), taskId);
+    if (params?.taskId === undefined) return;
+    const task = selectTask(store.getState(), params.taskId);
     if (task?.status === 'open') {
-      store.actions.focusTask(taskId);
+      store.actions.focusTask(task.id);
     } else {
       store.actions.clearFocus();
       showToast(
@@ -30,5 +27,5 @@ export function useFocusLink(): void {
           : { title: 'That task is no longer here' },
       );
     }
-  }, [taskId, navigation, store]);
+  }, [params, store]);
 }

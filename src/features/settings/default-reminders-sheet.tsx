@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { type SheetOptions, useOverlays } from '@/components/overlay/overlay-context';
 import { SheetHeader, SheetScrollView } from '@/components/overlay/sheet-content';
@@ -10,6 +11,7 @@ import { getOffsetCaption, validateDefaultCapacity } from '@/domain/presets';
 import type { ReminderPreset } from '@/domain/types';
 import { useActions, useAppState } from '@/hooks/use-runtime';
 import { selectPresets } from '@/store/selectors';
+import { SPACING } from '@/theme/metrics';
 
 const TITLE = 'Default reminders';
 
@@ -50,7 +52,9 @@ function DefaultRemindersSheet(): ReactElement {
           </CardSegment>
         );
       })}
-      {presets.length === 0 && (
+      {presets.length > 0 ? (
+        <Button label="Done" onPress={closeSheet} style={styles.doneButton} />
+      ) : (
         <Button
           label="Add a preset first"
           icon="add"
@@ -61,3 +65,5 @@ function DefaultRemindersSheet(): ReactElement {
     </SheetScrollView>
   );
 }
+
+const styles = StyleSheet.create({ doneButton: { marginTop: SPACING.lg } });

@@ -16,7 +16,7 @@ export function AppProviders({
   return (
     <RuntimeContext value={runtime}>
       <ThemeProvider>
-        <KeyboardProvider>{children}</KeyboardProvider>
+        <KeyboardProvider preload={false}>{children}</KeyboardProvider>
       </ThemeProvider>
     </RuntimeContext>
   );

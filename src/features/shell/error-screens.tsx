@@ -14,7 +14,7 @@ export function StorageErrorScreen(): ReactElement {
         icon="storage"
         tone="overdue"
         title="Couldn’t open your deadlines"
-        message="Nothing has been erased. Check that this device has free space, then try again."
+        message="Nothing has been erased. Try again, or close Dueline and open it again."
       >
         <Button label="Retry" icon="retry" onPress={runtime.start} />
       </EmptyState>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { TabList } from '@/components/ui/tab-list';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useBottomInset } from '@/hooks/use-screen-metrics';
@@ -28,7 +29,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
   return (
     <View style={[styles.bar, { paddingBottom: bottomInset }]}>
-      <View role="tablist" style={styles.tabs}>
+      <TabList style={styles.tabs}>
         {TABS.map(({ routeName, label, icon }) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const color = isSelected ? 'accent' : 'mutedText';
@@ -49,7 +50,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

@@ -4,11 +4,15 @@ import type { ReactElement } from 'react';
 
 import { OverlayHost } from '@/components/overlay/overlay-host';
 import { ToastHost } from '@/components/overlay/toast-host';
+import { useContentWidth } from '@/hooks/use-screen-metrics';
+import { useTheme } from '@/hooks/use-theme';
 import { ADD_BUTTON_SIZE, SPACING, TAB_BAR_HEIGHT } from '@/theme/metrics';
 
 import { TabBar } from './tab-bar';
 import { useNotificationResponses } from './use-notification-responses';
 import { useStorageToasts } from './use-storage-toasts';
+
+const MIN_WIDTH_FOR_TOAST_BESIDE_BUTTON = 375;
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
@@ -26,12 +30,16 @@ export function TabsLayout(): ReactElement {
   );
 }
 
+/** Keeps toasts clear of the Timeline's add button: beside it, or above it when space is short. */
 function TabsToastHost(): ReactElement {
   const hasAddButton = usePathname() === '/';
-  return (
-    <ToastHost
-      bottomOffset={TAB_BAR_HEIGHT}
-      trailingOffset={hasAddButton ? ADD_BUTTON_SIZE + SPACING.md : 0}
-    />
+  const { isLargeText } = useTheme();
+  const fitsBesideButton = useContentWidth() >= MIN_WIDTH_FOR_TOAST_BESIDE_BUTTON && !isLargeText;
+  const buttonClearance = hasAddButton ? ADD_BUTTON_SIZE + SPACING.md : 0;
+
+  return fitsBesideButton ? (
+    <ToastHost bottomOffset={TAB_BAR_HEIGHT} trailingOffset={buttonClearance} />
+  ) : (
+    <ToastHost bottomOffset={TAB_BAR_HEIGHT + buttonClearance} />
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTaskCommands } from '@/components/task/use-task-commands';
 import { Icon } from '@/components/ui/icon';
 import { Text, UserText } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
 import { formatCompletion, getCompletionMargin } from '@/domain/completion';
 import type { FormatContext } from '@/domain/date-format';
 import type { Task } from '@/domain/types';
@@ -42,6 +42,7 @@ export const DoneTaskRow = memo(function DoneTaskRow({
       <Touchable
         label={`${task.title}, ${completion}, ${margin.description}`}
         onPress={() => openEditor({ taskId: task.id })}
+        unstable_pressDelay={ROW_PRESS_DELAY_MS}
         targetStyle={styles.flexible}
         style={[styles.content, !isLargeText && styles.contentInline]}
       >

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { TabList } from '@/components/ui/tab-list';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { formatCount, formatInteger } from '@/domain/text';
@@ -30,7 +30,7 @@ export const SegmentedControl = memo(function SegmentedControl({
   ] as const;
 
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {options.map(({ value, label, count }) => (
         <Touchable
           key={value}
@@ -56,7 +56,7 @@ export const SegmentedControl = memo(function SegmentedControl({
           )}
         </Touchable>
       ))}
-    </View>
+    </TabList>
   );
 });
 

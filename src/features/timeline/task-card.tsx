@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CountdownText } from '@/components/task/countdown-text';
 import { Icon } from '@/components/ui/icon';
 import { Text, UserText } from '@/components/ui/text';
-import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { ROW_PRESS_DELAY_MS, Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { describeCountdown, getRemainingMs } from '@/domain/countdown';
 import { type DisplayContext, formatDeadline } from '@/domain/deadline-format';
 import type { Task } from '@/domain/types';
@@ -15,8 +15,6 @@ import { CountdownBar } from './countdown-bar';
 import { CARD_BORDER_WIDTH } from './timeline-layout';
 
 const LONG_PRESS_DELAY_MS = 400;
-/** Keeps a card from flashing as pressed at the start of a scroll or a swipe. */
-const PRESS_FEEDBACK_DELAY_MS = 70;
 
 export interface TaskCardContent {
   readonly task: Task;
@@ -54,7 +52,7 @@ export function TaskCard({
       {...touchableProps}
       label={describeTask(task, context)}
       delayLongPress={LONG_PRESS_DELAY_MS}
-      unstable_pressDelay={PRESS_FEEDBACK_DELAY_MS}
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       style={styles.card}
     >
       <CardBody task={task} context={context} scaleMs={scaleMs} barWidth={barWidth} />
