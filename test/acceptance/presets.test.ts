@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+
+import { selectPresets } from '@/store/selectors';
+
+import { createPresetFixture } from '../support/fixtures';
+import { renderApp } from '../support/render-app';
+import {
+  enterOffset,
+  enterText,
+  pressButton,
+  runAccessibilityAction,
+  setSwitch,
+} from '../support/user-actions';
+
+function renderPresets(extraPresetCount = 0, fields = {}) {
+  const presets = Array.from({ length: extraPresetCount }, (_, index) =>
+    createPresetFixture({ label: `Preset ${index}`, offsetMinutes: index + 1, ...fields }),
+  );
+  return renderApp({ presets, launchUrl: 'dueline://presets' });
+}
+
+it('names a new preset after its offset', async () => {
+  await renderPresets();
+
+  await pressButton('Add preset');
+  enterOffset('1,5', 'hours');
+  await pressButton('Save');
+
+  expect(screen.getByText('1 hour 30 minutes before')).toBeOnTheScreen();
+});
+
+it('renames a preset, and still shows its offset', async () => {
+  await renderPresets();
+
+  await pressButton('1 week before');
+  enterText('Name', 'Start drafting');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Start drafting, 1 week before' })).toBeOnTheScreen();
+});
+
+it('refuses a duplicate offset, naming the preset that has it', async () => {
+  await renderPresets();
+
+  await pressButton('Add preset');
+  enterOffset('24', 'hours');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    '“1 day before” already reminds you at that time.',
+  );
+});
+
+it('refuses a sixth default', async () => {
+  await renderPresets(2, { isDefault: true });
+
+  await pressButton('1 week before');
+  await setSwitch('Default for new tasks', true);
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/You can have 5 default reminders/);
+});
+
+it('allows no 21st preset', async () => {
+  await renderPresets(16);
+
+  expect(screen.getByRole('button', { name: 'Add preset' })).toBeDisabled();
+});
+
+it('reorders with a screen-reader action', async () => {
+  const { store } = await renderPresets();
+
+  await runAccessibilityAction(screen.getByRole('button', { name: '1 week before' }), 'Move up');
+
+  expect(selectPresets(store.getState()).map((preset) => preset.label)).toEqual([
+    '1 day before',
+    '1 week before',
+    '2 hours before',
+    'At deadline',
+  ]);
+});
+
+it('asks before Back discards a typed name', async () => {
+  await renderPresets();
+  await pressButton('Add preset');
+  enterText('Name', 'Start drafting');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});

@@ -1,0 +1,139 @@
+/** What a user does on the screens. Each action waits for its animations. */
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { deliverUrl } from './linking';
+import { advanceClock } from './render-app';
+
+type Name = string | RegExp;
+
+export async function pressControl(role: string, name: Name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceClock();
+}
+
+export const pressButton = (name: Name) => pressControl('button', name);
+export const pressTab = (name: string) => pressControl('tab', name);
+
+export function enterText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export function getTaskRow(title: string) {
+  return screen.getByRole('button', { name: title });
+}
+
+/** Returns the titles in the current segment. A recycled row's position, not its order in the tree, is what the user sees. */
+export function listRowTitles() {
+  const getListIndex = (element) => element.props.index ?? getListIndex(element.parent);
+  return screen
+    .queryAllByRole('checkbox')
+    .sort((left, right) => getListIndex(left) - getListIndex(right))
+    .map((checkbox) =>
+      checkbox.props.accessibilityLabel.replace(/^Mark (.*) done$|^Reopen (.*)$/, '$1$2'),
+    );
+}
+
+export async function longPressRow(title: string) {
+  fireEvent(getTaskRow(title), 'longPress');
+  await advanceClock();
+}
+
+/** A positive `translationX` is to the right. */
+export async function swipeRow(taskId: string, translationX: number) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`swipe-${taskId}`), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { translationX },
+      { state: State.END, translationX },
+    ]),
+  );
+  await advanceClock();
+}
+
+export async function runAccessibilityAction(element, actionName: string) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  await advanceClock();
+}
+
+export async function openUrl(url: string) {
+  await act(async () => deliverUrl(url));
+  await advanceClock();
+}
+
+/** Steps a wheel as a screen reader does, since Jest cannot scroll it. */
+export function turnWheel(label: string, expectedText: string) {
+  const wheel = screen.getByLabelText(label);
+  for (let stepCount = 0; wheel.props['aria-valuetext'] !== expectedText; stepCount++) {
+    if (stepCount > 60) throw new Error(`Wheel "${label}" has no item "${expectedText}"`);
+    fireEvent(wheel, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  }
+}
+
+interface DateAndTime {
+  /** The name of a month of the year shown. */
+  month?: string;
+  /** Matches a day's label, such as "Wednesday 13 January". */
+  day?: RegExp;
+  time?: string;
+}
+
+/** Fills in and submits the open date and time sheet. */
+export async function submitDateSheet({ month, day, time }: DateAndTime) {
+  if (month) {
+    await pressButton(/choose month and year/);
+    await pressControl('radio', month);
+  }
+  if (day) await pressControl('radio', day);
+  if (time) {
+    turnWheel('Hour', time.slice(0, 2));
+    turnWheel('Minute', time.slice(3));
+  }
+  await pressButton('Set deadline');
+}
+
+export async function setDeadline(dateAndTime: DateAndTime) {
+  await pressButton(/^Date, /);
+  await submitDateSheet(dateAndTime);
+}
+
+export async function selectTimeZone(query: string) {
+  await pressButton(/^Time zone/);
+  enterText('Search time zones', query);
+  await pressControl('radio', new RegExp(query));
+}
+
+/** Opens a new task and fills it in, without saving. */
+export async function fillNewTask({
+  title,
+  zone,
+  ...dateAndTime
+}: DateAndTime & { title: string; zone?: string }) {
+  await pressButton('Add deadline');
+  enterText('Title', title);
+  if (zone) await selectTimeZone(zone);
+  if (Object.keys(dateAndTime).length > 0) await setDeadline(dateAndTime);
+}
+
+export async function addTask(fields: Parameters<typeof fillNewTask>[0]) {
+  await fillNewTask(fields);
+  await pressButton('Save');
+}
+
+export function enterOffset(amountText: string, unit: 'minutes' | 'hours' | 'days') {
+  enterText('Amount', amountText);
+  fireEvent(screen.getByLabelText('Unit'), 'valueChange', unit);
+}
+
+export async function addCustomReminder(...offset: Parameters<typeof enterOffset>) {
+  await pressButton('Custom reminder');
+  enterOffset(...offset);
+  await pressButton('Add');
+}
+
+export async function setSwitch(label: string, isOn: boolean) {
+  fireEvent(screen.getByRole('switch', { name: label }), 'valueChange', isOn);
+  await advanceClock();
+}
