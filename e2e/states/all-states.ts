@@ -24,6 +24,8 @@ export const SCREEN_STATES: readonly ScreenState[] = [
 export async function enterState(page: Page, state: ScreenState): Promise<void> {
   await launchApp(page, state);
   await state.runSteps?.(page);
-  await expect(page.getByText(state.expectedText, { exact: true }).last()).toBeVisible();
+  const expectedElement = page.getByText(state.expectedText, { exact: true }).last();
+  await expectedElement.waitFor();
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await expect(expectedElement).toBeVisible();
 }

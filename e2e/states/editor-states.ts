@@ -23,7 +23,7 @@ const FULL_TASK = {
 
 async function applyTypedDeadline(page: Page, title: string): Promise<void> {
   await getInput(page, 'Title').fill(title);
-  await getButton(page, /^Use /).tap();
+  await getButton(page, /use as deadline$/).tap();
 }
 
 async function searchZones(page: Page, query: string): Promise<void> {

@@ -21,6 +21,7 @@ export const PRESET_STATES: readonly ScreenState[] = [
   },
   {
     name: 'presets-dragging',
+    isMidGesture: true,
     ...PRESET_LIST,
     async runSteps(page) {
       const touch = await startTouch(page.getByTestId('drag-handle-starter-2-hours'));

@@ -10,6 +10,8 @@ export interface ScreenState extends AppLaunch {
   /** Text that is on screen once the state has been reached. */
   readonly expectedText: string | RegExp;
   readonly runSteps?: (page: Page) => Promise<unknown>;
+  /** A finger is still down, and other content is dimmed or covered. */
+  readonly isMidGesture?: boolean;
   /** Also captured on a small phone, on an iPad and with 200% text. */
   readonly isCapturedAtEverySize?: boolean;
 }

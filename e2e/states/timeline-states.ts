@@ -58,12 +58,14 @@ export const TIMELINE_STATES: readonly ScreenState[] = [
   },
   {
     name: 'timeline-mid-swipe',
+    isMidGesture: true,
     ...DEMO_DATA,
     runSteps: async (page) => (await startTouch(getTaskRow(page, INVOICE))).moveBy(104, 0),
     expectedText: 'Postpone',
   },
   {
     name: 'timeline-mid-swipe-left',
+    isMidGesture: true,
     ...DEMO_DATA,
     runSteps: async (page) => (await startTouch(getTaskRow(page, INVOICE))).moveBy(-104, 0),
     expectedText: 'Advance',

@@ -1,0 +1,119 @@
+import { expect } from '@playwright/test';
+
+import { generateTasks } from '../../dev/sample-data/generated-tasks';
+import { NOW_MS } from '../../test/support/fixtures';
+import { DEMO_DATA } from '../states/screen-state';
+import { launchApp } from '../support/launch-app';
+import { getButton, getTaskRow } from '../support/locators';
+import { test } from '../support/test';
+import { dragElement, longPressElement, startTouch } from '../support/touch';
+
+const INVOICE = 'Send December invoice';
+
+test('one swipe and one tap postpone a task, and Undo restores it', async ({ page }) => {
+  await launchApp(page, DEMO_DATA);
+
+  await dragElement(getTaskRow(page, INVOICE), 110);
+  await getButton(page, /^Postpone 1 hour/).tap();
+  await expect(getTaskRow(page, INVOICE)).toContainText('Tue 23:00');
+
+  await getButton(page, 'Undo').tap();
+  await expect(getTaskRow(page, INVOICE)).toContainText('Tue 22:00');
+});
+
+test('a swipe to the left advances a task', async ({ page }) => {
+  await launchApp(page, DEMO_DATA);
+
+  await dragElement(getTaskRow(page, INVOICE), -110);
+  await getButton(page, /15 minutes/)
+    .first()
+    .tap();
+
+  await expect(getTaskRow(page, INVOICE)).toContainText('Tue 21:45');
+});
+
+test('a shifted row moves to its new position', async ({ page }) => {
+  await launchApp(page, DEMO_DATA);
+  const getTop = async (title: string) => (await getTaskRow(page, title).boundingBox())?.y ?? NaN;
+
+  await dragElement(getTaskRow(page, INVOICE), 110);
+  await getButton(page, /^Postpone 1 week/).tap();
+
+  await expect
+    .poll(async () => (await getTop(INVOICE)) - (await getTop('Visa application')))
+    .toBeGreaterThan(80);
+});
+
+test('a long press opens the task menu', async ({ page }) => {
+  await launchApp(page, DEMO_DATA);
+
+  await longPressElement(getTaskRow(page, 'Visa application'));
+  await getButton(page, 'Focus').tap();
+
+  await expect(getButton(page, /^Edit Visa application/)).toBeVisible();
+});
+
+test('one tap completes a task', async ({ page }) => {
+  await launchApp(page, DEMO_DATA);
+
+  await page.getByRole('checkbox', { name: INVOICE }).tap();
+
+  await expect(page.getByRole('tab', { name: 'Done, 5 tasks' })).toBeVisible();
+});
+
+test('a vertical drag scrolls the list and opens nothing', async ({ page }) => {
+  await launchApp(page, DEMO_DATA);
+
+  await dragElement(getTaskRow(page, 'Visa application'), 20, -300);
+
+  await expect(getTaskRow(page, 'Submit abstract')).toBeInViewport();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a sheet closes when dragged down', async ({ page }) => {
+  await launchApp(page, DEMO_DATA);
+  await dragElement(getTaskRow(page, INVOICE), 110);
+
+  await dragElement(page.getByRole('heading', { name: INVOICE }), 0, 300);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a tap on the next minute turns the wheel', async ({ page }) => {
+  await launchApp(page, { path: '/editor' });
+  await getButton(page, 'Time, 17:00').tap();
+  const wheel = page.getByRole('slider', { name: 'Minute' });
+
+  await wheel.tap({ position: { x: 34, y: 96 } });
+  await expect(wheel).toHaveAttribute('aria-valuetext', '01');
+  await getButton(page, 'Set deadline').tap();
+
+  await expect(getButton(page, 'Time, 17:01')).toBeVisible();
+});
+
+test('a dragged preset keeps its position after a restart', async ({ page }) => {
+  await launchApp(page, { path: '/presets' });
+
+  const touch = await startTouch(page.getByTestId('drag-handle-starter-1-day'));
+  await page.waitForTimeout(400);
+  await touch.moveBy(0, 70);
+  await page.waitForTimeout(400);
+  await touch.release();
+  await page.waitForFunction(() =>
+    localStorage.getItem('dueline/state/presets')?.includes('starter'),
+  );
+  await page.reload();
+
+  await expect(getButton(page, /before/).first()).toContainText('2 hours before');
+});
+
+test('a list of 5,000 tasks mounts few rows, also behind the editor', async ({ page }) => {
+  await launchApp(page, { tasks: generateTasks({ taskCount: 5000, seed: 1, nowMs: NOW_MS }) });
+
+  await getButton(page, 'Add deadline').tap();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Essay');
+  await getButton(page, 'Save').tap();
+  await page.getByRole('tab', { name: 'Open, 1,001 tasks' }).waitFor();
+
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(30);
+});
