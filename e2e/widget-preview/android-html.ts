@@ -89,6 +89,8 @@ export function convertAndroidTree(node: WidgetNode): string {
         { ...boxStyle, ...getLinearLayoutStyle(props) },
         node.children.map(convertAndroidTree).join(''),
       );
+    case 'ListWidget':
+      return createDiv(boxStyle, node.children.map(convertAndroidTree).join(''));
     case 'TextWidget':
       return createDiv({ ...boxStyle, ...getTextStyle(props) }, escapeHtml(props.text ?? ''));
     case 'SvgWidget': {

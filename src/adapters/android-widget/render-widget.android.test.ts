@@ -10,6 +10,7 @@ import {
   getTextColor,
   listNodes,
   listTexts,
+  listUrls,
   type WidgetNode,
 } from '../../../test/support/widget-tree';
 
@@ -30,7 +31,23 @@ function listBarWidths(tree: WidgetNode) {
     .map(({ props }) => Number(/.*<rect width="(\d+)"/.exec(String(props.svgString))?.[1]));
 }
 
+function getListItems(tree: WidgetNode) {
+  return listNodes(tree).find(({ type }) => type === 'ListWidget')?.children ?? [];
+}
+
 describe('renderWidget', () => {
+  it('nests one link in each ListWidget item', () => {
+    const items = getListItems(renderLayout());
+
+    expect(items.map(({ children }) => children.flatMap(listUrls).length)).toEqual([1, 1, 1]);
+  });
+
+  it('rounds the item height down so that the list does not scroll', () => {
+    const items = getListItems(renderLayout({ size: { width: 332, height: 192 } }));
+
+    expect(items.map(({ props }) => props.height)).toEqual([58, 58, 58]);
+  });
+
   it.each([
     ['1h', 'urgent'],
     ['5d', 'near'],

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlexWidget, SvgWidget } from 'react-native-android-widget';
+import { FlexWidget, ListWidget, SvgWidget } from 'react-native-android-widget';
 
 import type { CoarseWidgetRow } from '@/domain/widget-coarse-rows';
 import { BAR_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
@@ -28,9 +28,7 @@ function TaskRow({ row, canvas, isCompact }: TaskRowProps): ReactElement {
       url={row.url}
       label={row.accessibilityLabel}
       style={{
-        width: 'match_parent',
-        height: 0,
-        flex: 1,
+        ...FILL_PARENT,
         justifyContent: 'center',
         paddingHorizontal: INSET,
         borderRadius: RADIUS.card,
@@ -71,15 +69,24 @@ interface TaskListLayoutProps {
   readonly canvas: WidgetCanvas;
 }
 
+/**
+ * Outside a `ListWidget`, the library keys click intents by the current millisecond, so one row's
+ * link can cancel another's. Each link is nested in its list item, because an item's own label and
+ * click action go to different views, which separates them for TalkBack.
+ */
 export function TaskListLayout({ rows, canvas }: TaskListLayoutProps): ReactElement {
-  const rowHeight = (canvas.height - 2 * INSET) / rows.length;
+  const rowHeight = Math.floor((canvas.height - 2 * INSET) / rows.length);
   const isCompact = rowHeight < FULL_ROW_HEIGHT * canvas.fontScale;
 
   return (
     <FlexWidget style={{ ...FILL_PARENT, padding: INSET }}>
-      {rows.map((row) => (
-        <TaskRow key={row.url} row={row} canvas={canvas} isCompact={isCompact} />
-      ))}
+      <ListWidget>
+        {rows.map((row) => (
+          <FlexWidget key={row.url} style={{ width: 'match_parent', height: rowHeight }}>
+            <TaskRow row={row} canvas={canvas} isCompact={isCompact} />
+          </FlexWidget>
+        ))}
+      </ListWidget>
     </FlexWidget>
   );
 }
