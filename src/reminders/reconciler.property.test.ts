@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { HOUR_MS } from '@/domain/instant';
 
-import { RETRY_DELAYS_MS } from './deferred-job';
+import { RETRY_DELAYS_MS } from './reminder-controller';
 import {
   getExpectedNotifications,
   IMMINENT_DELIVERY_MS,

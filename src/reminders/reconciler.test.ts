@@ -3,7 +3,7 @@ import { OVERFLOW_NOTICE_ID } from '@/domain/notification-plan';
 import type { Task } from '@/domain/types';
 import type { Actions } from '@/store/app-store';
 
-import { RETRY_DELAYS_MS } from './deferred-job';
+import { RETRY_DELAYS_MS } from './reminder-controller';
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../../test/support/fixtures';
 import { startReminders, waitForReconciliation } from '../../test/support/start-reminders';
 

@@ -1,14 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { MINUTE_MS, SECOND_MS } from '@/domain/instant';
 import type { Unsubscribe } from '@/services/device';
 import type { NotificationPermission, NotificationResponse } from '@/services/notifier';
 import type { AppState } from '@/store/app-state';
+import { createDeferredJob, type DeferredJob } from '@/store/deferred-job';
 import { createSerialJob } from '@/store/serial-job';
 
-import { createDeferredJob, type DeferredJob } from './deferred-job';
 import { applyResponse, getResponseKey } from './notification-response';
 import { createReconciler, type ReminderDependencies } from './reconciler';
 import type { ReminderStatus } from './reminder-status';
+
+/** Long enough for the frame that shows the user's action to be painted first. */
+export const RECONCILE_DELAY_MS = 50;
+export const RETRY_DELAYS_MS = [SECOND_MS, 5 * SECOND_MS, 30 * SECOND_MS, 5 * MINUTE_MS] as const;
 
 export interface ReminderController {
   readonly statusStore: StoreApi<ReminderStatus>;
@@ -82,7 +87,7 @@ export function createReminderController(dependencies: ReminderDependencies): Re
       const reconciler = createReconciler(dependencies, signal);
       reconciliationJob = createDeferredJob(
         async () => reconciler.reconcileNotifications(await refreshPermission(signal)),
-        signal,
+        { startDelayMs: RECONCILE_DELAY_MS, retryDelaysMs: RETRY_DELAYS_MS, signal },
       );
 
       const subscriptions = [

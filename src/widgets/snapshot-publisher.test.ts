@@ -1,6 +1,6 @@
 import { formatInstant, HOUR_MS } from '@/domain/instant';
 
-import { PUBLISH_DELAY_MS, RETRY_DELAY_MS, startSnapshotPublisher } from './snapshot-publisher';
+import { PUBLISH_DELAY_MS, RETRY_DELAYS_MS, startSnapshotPublisher } from './snapshot-publisher';
 import { FileWidgetHost } from '../../dev/fakes/file-widget-host';
 import { MemoryFiles } from '../../dev/fakes/memory-files';
 import { createTaskFixture, NEW_YORK_REGION, NOW_MS } from '../../test/support/fixtures';
@@ -112,7 +112,7 @@ describe('startSnapshotPublisher', () => {
     publishSpy.mockRejectedValueOnce(writeError);
 
     store.actions.updateTask(task.id, { title: 'Final' });
-    await jest.advanceTimersByTimeAsync(PUBLISH_DELAY_MS + RETRY_DELAY_MS);
+    await jest.advanceTimersByTimeAsync(PUBLISH_DELAY_MS + RETRY_DELAYS_MS[0]);
 
     expect(await readTitles(widgetHost)).toEqual(['Final']);
   });

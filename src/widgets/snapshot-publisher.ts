@@ -1,15 +1,15 @@
-import { SECOND_MS } from '@/domain/instant';
+import { MINUTE_MS, SECOND_MS } from '@/domain/instant';
 import { createWidgetPayload } from '@/domain/widget-snapshot';
 import type { Device, Unsubscribe } from '@/services/device';
 import type { WidgetHost } from '@/services/widget-host';
 import type { AppState } from '@/store/app-state';
 import type { AppStore } from '@/store/app-store';
+import { createDeferredJob } from '@/store/deferred-job';
 import { selectOpenTasks } from '@/store/selectors';
-import { createSerialJob } from '@/store/serial-job';
 
 /** Lets the screen paint a change first, and merges a burst of changes into one write. */
 export const PUBLISH_DELAY_MS = 100;
-export const RETRY_DELAY_MS = 30 * SECOND_MS;
+export const RETRY_DELAYS_MS = [30 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS] as const;
 
 interface SnapshotPublisherOptions {
   readonly store: AppStore;
@@ -34,45 +34,32 @@ export function startSnapshotPublisher({
   device,
   widgetHost,
 }: SnapshotPublisherOptions): Unsubscribe {
-  let timeoutId: ReturnType<typeof setTimeout> | undefined;
-  let isStopped = false;
-
-  const publishJob = createSerialJob(async () => {
-    if (isStopped) return;
+  async function publishSnapshot(): Promise<void> {
     const state = store.getState();
-    try {
-      await widgetHost.publishSnapshot(
-        createWidgetPayload(selectOpenTasks(state), {
-          nowMs: device.getNowMs(),
-          region: state.region,
-          zoneDisplay: state.settings.zoneDisplay,
-        }),
-      );
-    } catch {
-      // A publish that is already scheduled serves as the retry.
-      if (!isStopped && timeoutId === undefined) schedulePublish(RETRY_DELAY_MS);
-    }
-  });
-
-  function schedulePublish(delayMs: number): void {
-    clearTimeout(timeoutId);
-    timeoutId = setTimeout(() => {
-      timeoutId = undefined;
-      void publishJob.requestRun();
-    }, delayMs);
+    await widgetHost.publishSnapshot(
+      createWidgetPayload(selectOpenTasks(state), {
+        nowMs: device.getNowMs(),
+        region: state.region,
+        zoneDisplay: state.settings.zoneDisplay,
+      }),
+    );
   }
 
-  const unsubscribeFromStore = store.subscribe((state, previousState) => {
-    if (hasWidgetStateChanged(state, previousState)) schedulePublish(PUBLISH_DELAY_MS);
+  const abortController = new AbortController();
+  const publishJob = createDeferredJob(publishSnapshot, {
+    startDelayMs: PUBLISH_DELAY_MS,
+    retryDelaysMs: RETRY_DELAYS_MS,
+    signal: abortController.signal,
   });
-  const unsubscribeFromForeground = device.subscribeToForeground(() =>
-    schedulePublish(PUBLISH_DELAY_MS),
-  );
-  schedulePublish(PUBLISH_DELAY_MS);
+
+  const unsubscribeFromStore = store.subscribe((state, previousState) => {
+    if (hasWidgetStateChanged(state, previousState)) publishJob.requestRun();
+  });
+  const unsubscribeFromForeground = device.subscribeToForeground(publishJob.requestRun);
+  publishJob.requestRun();
 
   return () => {
-    isStopped = true;
-    clearTimeout(timeoutId);
+    abortController.abort();
     unsubscribeFromStore();
     unsubscribeFromForeground();
   };

@@ -1,12 +1,11 @@
-import { START_DELAY_MS } from '@/reminders/deferred-job';
-import { createReminderController } from '@/reminders/reminder-controller';
+import { createReminderController, RECONCILE_DELAY_MS } from '@/reminders/reminder-controller';
 
 import { startStore } from './start-store';
 import { FakeNotifier } from '../../dev/fakes/fake-notifier';
 
 /** Advances Jest's fake timers until a requested reconciliation has run. */
 export function waitForReconciliation() {
-  return jest.advanceTimersByTimeAsync(START_DELAY_MS);
+  return jest.advanceTimersByTimeAsync(RECONCILE_DELAY_MS);
 }
 
 /**

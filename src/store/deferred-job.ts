@@ -1,20 +1,24 @@
-import { MINUTE_MS, SECOND_MS } from '@/domain/instant';
-import { createSerialJob } from '@/store/serial-job';
+import { createSerialJob } from './serial-job';
 
-/** Long enough for the frame that shows the user's action to be painted first. */
-export const START_DELAY_MS = 50;
-export const RETRY_DELAYS_MS = [SECOND_MS, 5 * SECOND_MS, 30 * SECOND_MS, 5 * MINUTE_MS] as const;
+interface DeferredJobOptions {
+  readonly startDelayMs: number;
+  readonly retryDelaysMs: readonly number[];
+  readonly signal: AbortSignal;
+}
 
 export interface DeferredJob {
-  /** Requests made within `START_DELAY_MS` of each other share one run. */
+  /** Requests made within `startDelayMs` of each other share one run. */
   requestRun(): void;
 }
 
 /**
  * Runs `runJob` shortly after a request, one call at a time, until `signal` aborts. A run that
- * rejects is retried after each of `RETRY_DELAYS_MS`, and then at the next request.
+ * rejects is retried after each of `retryDelaysMs`, and then at the next request.
  */
-export function createDeferredJob(runJob: () => Promise<void>, signal: AbortSignal): DeferredJob {
+export function createDeferredJob(
+  runJob: () => Promise<void>,
+  { startDelayMs, retryDelaysMs, signal }: DeferredJobOptions,
+): DeferredJob {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
   let retryCount = 0;
 
@@ -33,7 +37,7 @@ export function createDeferredJob(runJob: () => Promise<void>, signal: AbortSign
   }
 
   function scheduleRetry(): void {
-    const delayMs = RETRY_DELAYS_MS[retryCount];
+    const delayMs = retryDelaysMs[retryCount];
     const isRunScheduled = timeoutId !== undefined;
     if (delayMs === undefined || isRunScheduled) return;
     retryCount += 1;
@@ -45,7 +49,7 @@ export function createDeferredJob(runJob: () => Promise<void>, signal: AbortSign
   return {
     requestRun() {
       retryCount = 0;
-      scheduleRun(START_DELAY_MS);
+      scheduleRun(startDelayMs);
     },
   };
 }
