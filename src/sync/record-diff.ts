@@ -1,5 +1,6 @@
 import { mapInBatches } from '@/domain/batches';
 import { indexRecords, isNewerVersion, mergeRecords } from '@/domain/records';
+import { EMPTY_RECORD_SET } from '@/domain/sync-document';
 import type { RecordSet, SyncRecord } from '@/domain/types';
 
 function filterNewerRecords<T extends SyncRecord>(
@@ -36,7 +37,7 @@ export async function collectChanges(
   baseSet: RecordSet,
   signal: AbortSignal,
 ): Promise<RecordSet> {
-  let changes: RecordSet = { tasks: [], presets: [] };
+  let changes = EMPTY_RECORD_SET;
   for (const recordSet of recordSets) {
     const candidateSet = await findNewerRecords(recordSet, baseSet, signal);
     const { tasks, presets } = await findNewerRecords(candidateSet, changes, signal);

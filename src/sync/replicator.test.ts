@@ -10,7 +10,7 @@ import {
   readUploadedTasks,
   restartClient,
   serializeTasks,
-  settleClients,
+  syncUntilIdle,
   startClient,
   type SyncClient,
 } from '../../test/support/sync-client';
@@ -25,12 +25,12 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS });
   account = new MemoryICloudAccount();
   phone = await startClient({ account, tasks: [report] });
-  await settleClients(phone);
+  await syncUntilIdle(phone);
 });
 
 async function startTablet() {
   const tablet = await startClient({ account, deviceId: 'tablet' });
-  await settleClients(phone, tablet);
+  await syncUntilIdle(phone, tablet);
   return tablet;
 }
 
@@ -41,8 +41,8 @@ describe('two devices', () => {
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
     tablet.store.actions.updateTask(report.id, { title: 'Later' });
 
-    await settleClients(tablet);
-    await settleClients(phone, tablet);
+    await syncUntilIdle(tablet);
+    await syncUntilIdle(phone, tablet);
 
     expect([phone, tablet].map(getOpenTitles)).toEqual([['Later'], ['Later']]);
   });
@@ -62,7 +62,7 @@ describe('two devices', () => {
     await jest.advanceTimersByTimeAsync(45 * DAY_MS);
     phone = await restartClient(phone);
 
-    await settleClients(phone, tablet);
+    await syncUntilIdle(phone, tablet);
 
     const tombstone = { id: report.id, updatedAt: expect.any(String), deleted: true };
     expect(await readUploadedTasks(account, 'phone')).toEqual([tombstone]);
@@ -76,7 +76,7 @@ it('never shows a task that another document of the same pull deletes', async ()
   const shownTitles: string[] = [];
   phone.store.subscribe(() => shownTitles.push(...getOpenTitles(phone)));
 
-  await settleClients(phone);
+  await syncUntilIdle(phone);
 
   expect(shownTitles).not.toContain('Essay');
 });
@@ -84,7 +84,7 @@ it('never shows a task that another document of the same pull deletes', async ()
 it('skips and reports an invalid record, and merges the others', async () => {
   account.setFile('tablet.jsonl', await serializeTasks([{ ...invoice, title: '' }, essay]));
 
-  await settleClients(phone);
+  await syncUntilIdle(phone);
 
   expect(getOpenTitles(phone)).toEqual(['Essay', 'Report']);
   expect(getSyncState(phone).documentProblem).toBe('invalid');
@@ -108,14 +108,14 @@ describe.each([
 
   it('changes no record', async () => {
     account.setFile('tablet.jsonl', text);
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(phone.store.getState().taskRecords).toEqual([report]);
   });
 
   it('stays reported by a run that does not read it again', async () => {
     account.setFile('tablet.jsonl', text);
-    await settleClients(phone);
+    await syncUntilIdle(phone);
     await phone.engine.syncNow();
 
     expect(getSyncState(phone)).toEqual({ status: 'synced', documentProblem: expectedProblem });
@@ -123,16 +123,16 @@ describe.each([
 
   it('is no longer reported once it is deleted', async () => {
     account.setFile('tablet.jsonl', text);
-    await settleClients(phone);
+    await syncUntilIdle(phone);
     account.files.delete('tablet.jsonl');
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(getSyncState(phone).documentProblem).toBeNull();
   });
 
   it("is copied to a recovery key and replaced when it is this device's", async () => {
     account.setFile('phone.jsonl', text);
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(await phone.storage.readEntries(RECOVERY_KEY_PREFIX)).toEqual([
       [expect.any(String), text],
@@ -145,7 +145,7 @@ describe.each([
     phone.storage.shouldFailWrites = true;
     account.setFile('phone.jsonl', text);
     phone.store.actions.completeTask(report.id);
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(account.files.get('phone.jsonl')?.text).toBe(text);
     expect(getSyncState(phone).documentProblem).toBe(expectedProblem);
@@ -157,7 +157,7 @@ it("does not replace this device's document while it cannot be read", async () =
   phone.nativeModule.setFailingMethod('readFile');
   phone.store.actions.completeTask(report.id);
 
-  await settleClients(phone);
+  await syncUntilIdle(phone);
 
   expect(await readUploadedTasks(account)).toEqual([essay]);
 });
@@ -169,7 +169,7 @@ it('merges the other documents when one cannot be read', async () => {
     if (name === 'retired.jsonl') throw new Error('Simulated timeout');
   };
 
-  await settleClients(phone);
+  await syncUntilIdle(phone);
 
   expect(getOpenTitles(phone)).toEqual(['Essay', 'Report']);
   expect(getSyncState(phone).status).toBe('unreachable');
@@ -188,11 +188,11 @@ it('keeps local tasks and reports syncing while a document is not downloaded', a
 it('merges content that arrives after its metadata and revision', async () => {
   const tablet = await startTablet();
   tablet.store.actions.updateTask(report.id, { title: 'Final' });
-  await settleClients(tablet);
+  await syncUntilIdle(tablet);
   phone.nativeModule.downloadMetadata();
   await jest.runAllTimersAsync();
 
-  await settleClients(phone);
+  await syncUntilIdle(phone);
 
   expect(getOpenTitles(phone)).toEqual(['Final']);
 });

@@ -5,6 +5,7 @@ import type { CloudSync, OwnDocument, PullResult, SyncScope } from '@/services/c
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { AppStore } from '@/store/app-store';
 import { planRecoveryCopies } from '@/store/recovery';
+import { selectRecordSet } from '@/store/selectors';
 
 import { collectChanges, findNewerRecords } from './record-diff';
 
@@ -33,11 +34,6 @@ export function createReplicator(
   /** The content of this device's document. */
   let publishedRecordSet = EMPTY_RECORD_SET;
 
-  function getLocalRecordSet(): RecordSet {
-    const { taskRecords, presetRecords } = store.getState();
-    return { tasks: taskRecords, presets: presetRecords };
-  }
-
   async function hasUnpublishedRecords(recordSet: RecordSet): Promise<boolean> {
     const { tasks, presets } = await findNewerRecords(recordSet, publishedRecordSet, scope.signal);
     return tasks.length + presets.length > 0;
@@ -54,7 +50,8 @@ export function createReplicator(
 
     async pullChanges() {
       const result = await cloudSync.pullRecords(cursor, scope);
-      const changes = await collectChanges(result.recordSets, getLocalRecordSet(), scope.signal);
+      const localRecordSet = selectRecordSet(store.getState());
+      const changes = await collectChanges(result.recordSets, localRecordSet, scope.signal);
       throwIfAborted(scope.signal);
       // One merge for all documents, or a task from an old one would appear before its deletion.
       store.actions.mergeRecordSet(changes);
@@ -67,7 +64,7 @@ export function createReplicator(
 
     async pushChanges(ownDocument) {
       if (ownDocument.state === 'unavailable') return;
-      const recordSet = getLocalRecordSet();
+      const recordSet = selectRecordSet(store.getState());
       if (ownDocument.state === 'invalid') await writeRecoveryCopy(ownDocument.text);
       else if (!(await hasUnpublishedRecords(recordSet))) return;
       await cloudSync.pushRecords(recordSet, scope);

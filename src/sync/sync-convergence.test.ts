@@ -13,7 +13,7 @@ import { MemoryICloudAccount } from '../../test/support/memory-icloud';
 import {
   getSyncState,
   restartClient,
-  settleClients,
+  syncUntilIdle,
   startClient,
   type SyncClient,
 } from '../../test/support/sync-client';
@@ -64,7 +64,7 @@ const EVENTS: Record<string, Operation> = {
   uploadFiles: ({ nativeModule }) => nativeModule.uploadFiles(),
   downloadMetadata: ({ nativeModule }) => nativeModule.downloadMetadata(),
   downloadFiles: ({ nativeModule }) => nativeModule.downloadFiles(),
-  syncUntilIdle: (client) => settleClients(client),
+  syncUntilIdle: (client) => syncUntilIdle(client),
   advanceTimers: () => jest.advanceTimersByTime(SYNC_DEBOUNCE_MS),
   skip31Days: () => jest.setSystemTime(Date.now() + 31 * DAY_MS),
   skewClock: ({ device }, choice) => {
@@ -118,7 +118,7 @@ async function runHistory(steps: readonly Step[]) {
 
   await jest.runAllTimersAsync();
   clients.forEach(recoverClient);
-  await settleClients(...clients);
+  await syncUntilIdle(...clients);
   return { clients, versions };
 }
 
@@ -155,7 +155,7 @@ async function assertIdle(clients: readonly SyncClient[]) {
     store.actions.updateSettings({ syncEnabled: true });
     device.enterForeground();
   }
-  await settleClients(...clients);
+  await syncUntilIdle(...clients);
   expect(countWrites()).toEqual(expectedWriteCounts);
 }
 

@@ -11,7 +11,7 @@ import {
   readUploadedTasks,
   restartClient,
   serializeTasks,
-  settleClients,
+  syncUntilIdle,
   startClient,
   type SyncClient,
 } from '../../test/support/sync-client';
@@ -29,7 +29,7 @@ describe('with sync on', () => {
 
   beforeEach(async () => {
     phone = await startClient({ account, tasks: [task] });
-    await settleClients(phone);
+    await syncUntilIdle(phone);
     phone.nativeModule.calls.length = 0;
   });
 
@@ -59,7 +59,7 @@ describe('with sync on', () => {
       phone.store.actions.updateTask(task.id, { title });
       await jest.advanceTimersByTimeAsync(SYNC_DEBOUNCE_MS - 1);
     }
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(phone.nativeModule.countCalls('writeFile')).toBe(1);
   });
@@ -69,7 +69,7 @@ describe('with sync on', () => {
       if (methodName === 'writeFile') phone.store.actions.completeTask(task.id);
     };
     phone.store.actions.updateTask(task.id, { title: 'Final' });
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(await readUploadedTasks(account)).toMatchObject([{ title: 'Final', status: 'done' }]);
   });
@@ -90,14 +90,14 @@ describe('with sync on', () => {
   });
 
   it('writes nothing after a restart with no change', async () => {
-    await settleClients(await restartClient(phone));
+    await syncUntilIdle(await restartClient(phone));
 
     expect(phone.nativeModule.countCalls('writeFile')).toBe(0);
   });
 
   it('uploads again after its document is deleted from the cloud', async () => {
     account.files.clear();
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(await readUploadedTasks(account)).toEqual([task]);
   });
@@ -107,7 +107,7 @@ describe('with sync on', () => {
     phone.nativeModule.onCall = (methodName) => {
       if (methodName === 'readFile') phone.store.actions.updateSettings({ syncEnabled: false });
     };
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(phone.nativeModule.calls.at(-1)).toBe('readFile');
     expect(getOpenTitles(phone)).toEqual(['Report']);
@@ -133,7 +133,7 @@ describe('with sync on', () => {
     phone.store.actions.completeTask(task.id);
     phone.device.enterForeground();
     await phone.engine.syncNow();
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(phone.nativeModule.calls).toEqual([]);
   });
@@ -147,7 +147,7 @@ describe('with sync off', () => {
     phone.store.actions.completeTask(task.id);
     phone.device.enterForeground();
     await phone.engine.syncNow();
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(phone.nativeModule.calls).toEqual([]);
     expect(phone.nativeModule.listeners.size).toBe(0);
@@ -158,7 +158,7 @@ describe('with sync off', () => {
     const phone = await startClient({ account, ...storedData });
 
     phone.store.actions.updateSettings({ syncEnabled: true });
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(await readUploadedTasks(account)).toEqual([task]);
   });

@@ -55,42 +55,42 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     documentProblem: null,
   }));
   /** Null unless the engine is started and sync is on. */
-  let connection: { runner: SyncRunner; cleanups: readonly Unsubscribe[] } | null = null;
+  let activeRunner: SyncRunner | null = null;
+  let runnerCleanups: readonly Unsubscribe[] = [];
 
-  const { requestRun: syncNow } = createSerialJob(async () => connection?.runner.runSync());
+  const { requestRun: syncNow } = createSerialJob(async () => activeRunner?.runSync());
 
   function updateState(changes: Partial<SyncState>): void {
     const state = { ...statusStore.getState(), ...changes };
     if (!shallow(state, statusStore.getState())) statusStore.setState(state);
   }
 
-  function openConnection(): void {
-    if (connection || !cloudSync) return;
+  function startRunner(): void {
+    if (activeRunner || !cloudSync) return;
     const controller = new AbortController();
     const { signal } = controller;
-    connection = {
-      runner: createSyncRunner({ ...options, cloudSync, signal, onStateChange: updateState }),
-      cleanups: [
-        () => controller.abort(),
-        subscribeToRecordChanges(store, syncNow),
-        device.subscribeToForeground(syncNow),
-        cloudSync.subscribeToChanges(syncNow),
-      ],
-    };
+    activeRunner = createSyncRunner({ ...options, cloudSync, signal, onStateChange: updateState });
+    runnerCleanups = [
+      () => controller.abort(),
+      subscribeToRecordChanges(store, syncNow),
+      device.subscribeToForeground(syncNow),
+      cloudSync.subscribeToChanges(syncNow),
+    ];
     updateState({ status: 'syncing' });
     void syncNow();
   }
 
-  function closeConnection(): void {
-    connection?.cleanups.forEach((cleanup) => cleanup());
-    connection = null;
+  function stopRunner(): void {
+    runnerCleanups.forEach((cleanup) => cleanup());
+    runnerCleanups = [];
+    activeRunner = null;
   }
 
   function applySyncSetting(): void {
     if (store.getState().settings.syncEnabled) {
-      openConnection();
+      startRunner();
     } else if (cloudSync) {
-      closeConnection();
+      stopRunner();
       updateState({ status: 'off', documentProblem: null });
     }
   }
@@ -104,12 +104,12 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       applySyncSetting();
       return () => {
         unsubscribeFromStore();
-        closeConnection();
+        stopRunner();
       };
     },
 
     acceptAccountChange() {
-      connection?.runner.acceptPendingAccount();
+      activeRunner?.acceptPendingAccount();
       void syncNow();
     },
   };

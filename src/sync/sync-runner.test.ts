@@ -9,7 +9,7 @@ import {
   readUploadedTasks,
   restartClient,
   serializeTasks,
-  settleClients,
+  syncUntilIdle,
   startClient,
   type SyncClient,
 } from '../../test/support/sync-client';
@@ -26,7 +26,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS });
   account = new MemoryICloudAccount();
   phone = await startClient({ account, tasks: [report] });
-  await settleClients(phone);
+  await syncUntilIdle(phone);
 });
 
 describe.each(['getAccountId', 'getDeviceId', 'listFiles', 'writeFile'] as const)(
@@ -35,7 +35,7 @@ describe.each(['getAccountId', 'getDeviceId', 'listFiles', 'writeFile'] as const
     beforeEach(async () => {
       phone.nativeModule.setFailingMethod(methodName);
       phone.store.actions.updateTask(report.id, { title: 'Final' });
-      await settleClients(phone);
+      await syncUntilIdle(phone);
       phone.nativeModule.setFailingMethod(null);
     });
 
@@ -50,7 +50,7 @@ describe.each(['getAccountId', 'getDeviceId', 'listFiles', 'writeFile'] as const
       ['launch', () => restartClient(phone)],
     ])('is retried on the next %s', async (_trigger, triggerSync) => {
       await triggerSync();
-      await settleClients(phone);
+      await syncUntilIdle(phone);
 
       expect(await readUploadedTasks(account)).toMatchObject([{ title: 'Final' }]);
     });
@@ -64,7 +64,7 @@ describe.each([
   beforeEach(async () => {
     phone.nativeModule.uploadErrorCode = errorCode;
     phone.store.actions.updateTask(report.id, { title: 'Final' });
-    await settleClients(phone);
+    await syncUntilIdle(phone);
   });
 
   it(`is reported as ${expectedStatus}`, () => {
@@ -73,14 +73,14 @@ describe.each([
 
   it('does not stop a pull', async () => {
     account.setFile('tablet.jsonl', await serializeTasks([essay]));
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(getOpenTitles(phone)).toEqual(['Essay', 'Final']);
   });
 
   it('clears when the upload succeeds', async () => {
     phone.nativeModule.uploadErrorCode = 0;
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(getSyncState(phone).status).toBe('synced');
   });
@@ -90,7 +90,7 @@ describe('signing out', () => {
   beforeEach(async () => {
     phone.nativeModule.setAccount(null);
     phone.store.actions.updateTask(report.id, { title: 'Final' });
-    await settleClients(phone);
+    await syncUntilIdle(phone);
   });
 
   it('is reported and keeps local tasks', () => {
@@ -100,7 +100,7 @@ describe('signing out', () => {
 
   it('resumes without asking when the same account signs in', async () => {
     phone.nativeModule.setAccount(account);
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(await readUploadedTasks(account)).toMatchObject([{ title: 'Final' }]);
   });
@@ -116,7 +116,7 @@ describe('an account change', () => {
 
   async function switchAccount() {
     phone.nativeModule.setAccount(otherAccount);
-    await settleClients(phone);
+    await syncUntilIdle(phone);
   }
 
   function assertPaused() {
@@ -134,7 +134,7 @@ describe('an account change', () => {
   it('stays paused after a restart', async () => {
     await switchAccount();
     phone = await restartClient(phone);
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     assertPaused();
   });
@@ -143,7 +143,7 @@ describe('an account change', () => {
     await switchAccount();
     phone.store.actions.updateSettings({ syncEnabled: false });
     phone.store.actions.updateSettings({ syncEnabled: true });
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     assertPaused();
   });
@@ -155,7 +155,7 @@ describe('an account change', () => {
       phone.nativeModule.downloadFiles();
     };
     phone.store.actions.updateTask(report.id, { title: 'Final' });
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     assertPaused();
   });
@@ -166,7 +166,7 @@ describe('an account change', () => {
       unsubscribe();
       phone.nativeModule.setAccount(otherAccount);
     });
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     assertPaused();
   });
@@ -175,7 +175,7 @@ describe('an account change', () => {
     await switchAccount();
 
     phone.engine.acceptAccountChange();
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     expect(getOpenTitles(phone)).toEqual(['Essay', 'Report']);
     expect(await readUploadedTasks(otherAccount)).toEqual([report, essay]);
@@ -183,11 +183,11 @@ describe('an account change', () => {
 
   it('accepts only the account that the user was asked about', async () => {
     phone.nativeModule.setAccount(new MemoryICloudAccount('account-3'));
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     phone.nativeModule.setAccount(otherAccount);
     phone.engine.acceptAccountChange();
-    await settleClients(phone);
+    await syncUntilIdle(phone);
 
     assertPaused();
   });

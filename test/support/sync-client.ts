@@ -10,7 +10,7 @@ import type { StoredData } from './fixtures';
 import { MemoryICloudAccount, MemoryICloudModule } from './memory-icloud';
 import { startStore } from './start-store';
 
-export const UNABORTED_SIGNAL = new AbortController().signal;
+const UNABORTED_SIGNAL = new AbortController().signal;
 
 export type SyncClient = Awaited<ReturnType<typeof launchClient>>;
 
@@ -43,7 +43,7 @@ export async function restartClient(client: SyncClient) {
 }
 
 /** Transfers files and runs timers until a round makes no native call. */
-export async function settleClients(...clients: SyncClient[]) {
+export async function syncUntilIdle(...clients: SyncClient[]) {
   const maxRoundCount = 10;
   const countCalls = () =>
     clients.reduce((callCount, { nativeModule }) => callCount + nativeModule.calls.length, 0);
