@@ -24,6 +24,8 @@ export interface TimeZoneOption {
 /** Zones of one country that share their current rules, with their aliases. */
 export type ZoneGroup = (typeof rawTimeZones)[number];
 
+const CANONICAL_ZONE_IDS: ReadonlySet<string> = new Set(canonicalZoneIds);
+
 let groupsById: ReadonlyMap<string, ZoneGroup> | undefined;
 let catalog: readonly TimeZoneOption[] | undefined;
 
@@ -40,7 +42,7 @@ export function findZoneGroup(id: string): ZoneGroup | undefined {
 export const getCatalogId = memoizeByKey((id: string): string => {
   if (getFixedOffsetMinutes(id) === 0) return UTC_ZONE;
   const currentId = getCurrentZoneId(id);
-  if (canonicalZoneIds.includes(currentId)) return currentId;
+  if (CANONICAL_ZONE_IDS.has(currentId)) return currentId;
   return findZoneGroup(currentId)?.name ?? currentId;
 });
 

@@ -2,7 +2,7 @@ export const UTC_ZONE = 'UTC';
 export const ANYWHERE_ON_EARTH_ZONE = 'Etc/GMT+12';
 
 /** Former IANA ids and their current ones. Some devices know only one id of a pair. */
-export const RENAMED_ZONES: ReadonlyMap<string, string> = new Map([
+const RENAMED_ZONES: ReadonlyMap<string, string> = new Map([
   ['Africa/Asmera', 'Africa/Asmara'],
   ['America/Buenos_Aires', 'America/Argentina/Buenos_Aires'],
   ['America/Coral_Harbour', 'America/Atikokan'],
@@ -33,6 +33,7 @@ export function listZoneAliases(timeZone: string): string[] {
 /** Returns the offset of UTC or of an `Etc/GMT±N` id, whose sign is inverted; otherwise null. */
 export function getFixedOffsetMinutes(timeZone: string): number | null {
   const match = /^(?:(?:Etc\/)?(?:UTC|GMT)|Etc\/GMT([+-]\d{1,2}))$/.exec(timeZone);
+  // `0 - x` gives 0 for a zero offset, where `-x` gives -0.
   return match ? 0 - Number(match[1] ?? 0) * 60 : null;
 }
 

@@ -1,4 +1,5 @@
 /** The search terms of every zone in the catalog. Built on first use. */
+import { memoizeByKey } from './memoize';
 import { normalizeSearchText } from './text';
 import { ZONE_ABBREVIATIONS } from './zone-abbreviations';
 import { COUNTRY_ALIASES, EXTRA_LOCATIONS } from './zone-aliases';
@@ -9,7 +10,13 @@ import {
   type TimeZoneOption,
   type ZoneGroup,
 } from './zone-catalog';
-import { ANYWHERE_ON_EARTH_ZONE, getFixedOffsetMinutes, getZoneName, UTC_ZONE } from './zone-ids';
+import {
+  ANYWHERE_ON_EARTH_ZONE,
+  formatUtcOffset,
+  getFixedOffsetMinutes,
+  getZoneName,
+  UTC_ZONE,
+} from './zone-ids';
 
 /** Kinds of search term, best first. */
 export const TERM_RANKS = { abbreviation: 0, name: 1, country: 2, city: 3, alias: 4 } as const;
@@ -22,13 +29,19 @@ export interface SearchTerm {
   readonly option: TimeZoneOption;
 }
 
+interface OffsetTerm {
+  readonly offsetMinutes: number;
+  /** The row to show when this offset matches. */
+  readonly option: TimeZoneOption;
+}
+
 export interface IndexedZone {
   readonly option: TimeZoneOption;
   /** In rank order. */
   readonly terms: readonly SearchTerm[];
   /** The text of all terms, with a space before every word. */
   readonly words: string;
-  readonly offsetsMinutes: readonly number[];
+  readonly offsetTerms: readonly OffsetTerm[];
 }
 
 /** Zones that win a tie, best first. Includes the main zone of each country that has several. */
@@ -53,10 +66,11 @@ const PREFERRED_ZONES = [
   'Pacific/Tahiti',
 ];
 
-/** Daylight offsets that no `Etc/GMT` id can express. The zone data has standard offsets only. */
-const FRACTIONAL_DAYLIGHT_OFFSETS: Readonly<Record<string, number>> = {
+/** Daylight offsets of the zones with a fractional offset. The zone data has standard ones only. */
+const DAYLIGHT_OFFSETS_MINUTES: Readonly<Record<string, number>> = {
   'America/St_Johns': -150,
   'Australia/Adelaide': 630,
+  'Australia/Lord_Howe': 660,
   'Pacific/Chatham': 825,
 };
 
@@ -97,11 +111,14 @@ function listFixedOffsetNames({ id, name, description }: TimeZoneOption): string
   return id === ANYWHERE_ON_EARTH_ZONE ? [name, description] : [name];
 }
 
+/** Returns the names of the members of `group` that the catalog lists. */
+const listGroupZoneNames = memoizeByKey((group: ZoneGroup) =>
+  group.group.filter((memberId) => getCatalogId(memberId) === memberId).map(getZoneName),
+);
+
 /** Returns the cities and regions in zone `id`, except cities that have a zone of their own. */
 function listLocations(id: string, group: ZoneGroup, aliasIds: readonly string[]): string[] {
-  const zoneNames = group.group
-    .filter((memberId) => getCatalogId(memberId) === memberId)
-    .map(getZoneName);
+  const zoneNames = listGroupZoneNames(group);
   return [
     ...(group.name === id ? group.mainCities : []),
     ...(EXTRA_LOCATIONS[id]?.split(', ') ?? []),
@@ -130,13 +147,40 @@ function listNameTerms(option: TimeZoneOption): SearchTerm[] {
   ];
 }
 
+/**
+ * A whole-hour offset matches only its fixed zone, which has that offset all year. A fractional
+ * offset has no fixed zone, so it matches regions, and the row names the season if there is one.
+ */
+function listOffsetTerms(option: TimeZoneOption): OffsetTerm[] {
+  const fixedMinutes = getFixedOffsetMinutes(option.id);
+  if (fixedMinutes !== null) return [{ offsetMinutes: fixedMinutes, option }];
+
+  const standardMinutes = findZoneGroup(option.id)?.rawOffsetInMinutes;
+  if (standardMinutes === undefined) return [];
+  const daylightMinutes = DAYLIGHT_OFFSETS_MINUTES[option.id];
+  const terms =
+    daylightMinutes === undefined
+      ? [{ offsetMinutes: standardMinutes, option }]
+      : [
+          createSeasonalTerm(option, standardMinutes, 'winter'),
+          createSeasonalTerm(option, daylightMinutes, 'summer'),
+        ];
+  return terms.filter(({ offsetMinutes }) => offsetMinutes % 60 !== 0);
+}
+
+function createSeasonalTerm(
+  option: TimeZoneOption,
+  offsetMinutes: number,
+  season: 'winter' | 'summer',
+): OffsetTerm {
+  const description = `${option.description} (${formatUtcOffset(offsetMinutes)} in ${season})`;
+  return { offsetMinutes, option: { ...option, description } };
+}
+
 function indexZone(option: TimeZoneOption): IndexedZone {
   const terms = [...listAbbreviationTerms(option), ...listNameTerms(option)];
-  const offsetsMinutes = [
-    getFixedOffsetMinutes(option.id) ?? findZoneGroup(option.id)?.rawOffsetInMinutes,
-    FRACTIONAL_DAYLIGHT_OFFSETS[option.id],
-  ].filter((offsetMinutes) => offsetMinutes !== undefined);
-  return { option, terms, words: terms.map(({ text }) => ` ${text}`).join(''), offsetsMinutes };
+  const words = terms.map(({ text }) => ` ${text}`).join('');
+  return { option, terms, words, offsetTerms: listOffsetTerms(option) };
 }
 
 function buildZoneIndex(): IndexedZone[] {

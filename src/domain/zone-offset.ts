@@ -11,6 +11,7 @@ export function parseUtcOffset(text: string): number | null {
   if (!match) return null;
   const [, sign, hours, minutes = 0, hourFraction = 0] = match;
   const totalMinutes = (Number(hours) + Number(hourFraction)) * 60 + Number(minutes);
+  // `0 - x` gives 0 for "UTC-0", where `-x` gives -0.
   return sign === '-' ? 0 - totalMinutes : totalMinutes;
 }
 

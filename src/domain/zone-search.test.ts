@@ -1,11 +1,7 @@
 import { ZONE_ABBREVIATIONS } from './zone-abbreviations';
 import { EXTRA_LOCATIONS } from './zone-aliases';
-import {
-  findExactZones,
-  getTimeZoneOption,
-  listSuggestedZones,
-  searchTimeZones,
-} from './zone-search';
+import { getTimeZoneOption } from './zone-catalog';
+import { findExactZones, listSuggestedZones, searchTimeZones } from './zone-search';
 
 const listIds = (options) => options.map(({ id }) => id);
 
@@ -74,6 +70,18 @@ describe('searchTimeZones', () => {
 
   it.each(['xyzzy', 'UTC+15', '[a-z]*', 'constructor', '😀'])('finds nothing for %s', (query) => {
     expect(searchTimeZones(query)).toEqual([]);
+  });
+
+  it('lists only the fixed zone for a whole-hour offset', () => {
+    expect(listIds(searchTimeZones('UTC+1'))).toEqual(['Etc/GMT-1']);
+  });
+
+  it.each([
+    ['UTC+9:30', 'Darwin', 'Australia'],
+    ['UTC+9:30', 'Adelaide', 'Australia (UTC+9:30 in winter)'],
+    ['UTC+10:30', 'Adelaide', 'Australia (UTC+10:30 in summer)'],
+  ])('describes the match for %s in %s as "%s"', (query, name, description) => {
+    expect(searchTimeZones(query)).toContainEqual(expect.objectContaining({ name, description }));
   });
 
   it('makes no Intl call', () => {

@@ -21,9 +21,10 @@ import {
 } from './zone-index';
 import { parseUtcOffset } from './zone-offset';
 
-export { getTimeZoneOption, type TimeZoneOption };
+export type { TimeZoneOption };
 
 const MAX_SUGGESTED_TASK_ZONES = 3;
+const GENERIC_WORDS = ['standard', 'daylight', 'summer', 'time', 'timezone', 'zone'];
 
 /** How a query matches a term, best first. */
 const MATCH_LEVELS = { exact: 0, prefix: 1, wordPrefix: 2 } as const;
@@ -70,9 +71,10 @@ function isFixedOffset({ id }: TimeZoneOption): boolean {
 
 /** Returns the zones with an offset that satisfies `isMatch`, fixed offsets first. */
 function searchByOffset(isMatch: (offsetMinutes: number) => boolean): TimeZoneOption[] {
-  const options = getZoneIndex()
-    .filter(({ offsetsMinutes }) => offsetsMinutes.some(isMatch))
-    .map(({ option }) => option);
+  const options = getZoneIndex().flatMap(
+    ({ offsetTerms }) =>
+      offsetTerms.find(({ offsetMinutes }) => isMatch(offsetMinutes))?.option ?? [],
+  );
   return [...options.filter(isFixedOffset), ...options.filter((option) => !isFixedOffset(option))];
 }
 
@@ -96,14 +98,15 @@ function searchByExactOffset(query: string): TimeZoneOption[] | null {
   return searchByOffset((offsetMinutes) => offsetMinutes === queryMinutes);
 }
 
-/** Removes the words after the first that begin "standard", "daylight", "summer" or "time zone". */
+function isGenericWordPrefix(word: string): boolean {
+  return GENERIC_WORDS.some((genericWord) => genericWord.startsWith(word));
+}
+
+/** Removes each word after the first that is one of `GENERIC_WORDS`, whole or partly typed. */
 function removeGenericWords(queryText: string): string {
   return queryText
     .split(' ')
-    .filter(
-      (word, index) =>
-        index === 0 || !' standard daylight summer timezone zone'.includes(` ${word}`),
-    )
+    .filter((word, index) => index === 0 || !isGenericWordPrefix(word))
     .join(' ');
 }
 
@@ -138,10 +141,7 @@ function findZonesByTerm(queryText: string): string[] {
  */
 export function findExactZones(query: string): string[] {
   const offsetOptions = searchByExactOffset(query.trim());
-  if (offsetOptions) {
-    const fixedOption = offsetOptions.find(isFixedOffset);
-    return fixedOption ? [fixedOption.id] : offsetOptions.map(({ id }) => id);
-  }
+  if (offsetOptions) return offsetOptions.map(({ id }) => id);
 
   const queryText = normalizeZoneText(query);
   const ids = findZonesByTerm(queryText.replace(/ time ?zone$/, ' time'));
