@@ -33,6 +33,18 @@ const MAX_ZONE_PARTS = 3;
 const SEPARATING_EM_DASH_PATTERN = /(?<!\d)—|—(?!\d)/g;
 const TRAILING_PUNCTUATION_PATTERN = /[ ,.;:!@|·•()[\]-]+$/;
 
+/** Every phrase matches one of these, so other text needs neither the zone index nor chrono. */
+const PHRASE_HINT_PATTERNS = Object.values({
+  numericDateOrTime: /\d(?:[:/.-]\w|[a-z]| +[ap]\.? *m\b| +o'?clock)/i,
+  introducedNumber: /(?:\b(?:at|by|in|within)|@) *\d/i,
+  month:
+    /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|january|february|march|april|june|july|august|september|october|november|december)(?![a-z])/i,
+  weekday: /\b(?:mon|tues?|wed|wednes|thu|thurs?|fri|sat|satur|sun)(?:day)?\b/i,
+  relativeDay: /\b(?:now|today|tonight|tomorrow|tmrw?)\b/i,
+  timeOfDay: /\b(?:noon|midday|midnight|eod|cob|close +of|morning|afternoon|evening|night)\b/i,
+  timeUnit: /\b(?:min|minute|hr|hour|day|week|month|quarter|year)s?\b/i,
+});
+
 /** The word that may join a part of each kind to the part before it. */
 const JOINING_WORD_PATTERNS: Readonly<Record<PhrasePart['kind'], RegExp>> = {
   zone: / in$/i,
@@ -134,6 +146,7 @@ function canStartPhrase({ kind, text }: PhrasePart): boolean {
 
 /** Returns the phrase that ends `text`, which has been through `normalizePunctuation`. */
 export function findDeadlinePhrase(text: string, context: DateContext): DeadlinePhrase | null {
+  if (!PHRASE_HINT_PATTERNS.some((pattern) => pattern.test(text))) return null;
   const trailingParts = listTrailingParts(text, context);
   const firstPart = trailingParts.find(canStartPhrase);
   if (!firstPart) return null;

@@ -27,6 +27,27 @@ const TIME_MENTION_PATTERN = /\d:\d\d|\d ?[ap]\.?m\b|\b(?:noon|midnight)\b/i;
 const DATE_MENTION_PATTERN =
   /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun|yester)day|mon|tues?|wed|thu|thurs?|fri|sat|sun|tomorrow|weekend|weeks?|months?|days?|daily|january|february|march|april|june|july|august|september|october|november|december|jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|\d+(?:st|nd|rd|th)|\d+[/.-]\d+)\b/i;
 
+const TRAILING_ON_PATTERN = / on$/i;
+const TRAILING_DUE_ON_PATTERN = /due on$/i;
+const TRAILING_COMMA_AND_ON_PATTERN = /,? on$/i;
+const TRAILING_IN_PATTERN = / in$/i;
+const TRAILING_UNTIL_PATTERN = / (?:until|till) +$/i;
+const TRAILING_HYPHEN_PATTERN = /- *$/;
+const TRAILING_AT_SIGN_PATTERN = /@ *$/;
+const TRAILING_NUMBER_PATTERN = /\dh? +\(?$/;
+
+/** "today", "tomorrow", "tmrw" or "in 3 days". */
+const RELATIVE_DATE_PATTERN = /^(?:to|tm|in |within )/i;
+/** "4/5" or "1.2.27", which may be a fraction or a version. */
+const NUMBER_PAIR_PATTERN = /^\d+[/.]\d+(?:\.\d\d)?$/;
+/** "SAT", "sun" or "the 3rd", which also occur in ordinary titles. */
+const AMBIGUOUS_DAY_PATTERN = /^(?:SAT|[Ss]un|[Tt]he \d+\w\w)$/;
+const MERIDIEM_SUFFIX_PATTERN = /m$/i;
+const ROUND_MINUTES_PATTERN = /(?:[03]0|[14]5|59)$/;
+const UPPER_CASE_ABBREVIATION_PATTERN = /^[A-Z]{3,4}$/;
+/** "Berlin time" or "Europe/Berlin". */
+const EXPLICIT_ZONE_PATTERN = / time$|\//i;
+
 function removeSeparators(text: string): string {
   return text.replace(SEPARATOR_PATTERN, '');
 }
@@ -34,8 +55,9 @@ function removeSeparators(text: string): string {
 /** Removes "by", "is due on" or "deadline:" from the end of `text`. */
 function removeIntroduction(text: string, { firstPart }: DeadlinePhrase): string {
   // In "Turn the heating on tomorrow", "on" belongs to the title.
-  const canFollowOn = firstPart.kind === 'date' && !/^(?:to|tm|in |within )/i.test(firstPart.text);
-  if (/ on$/i.test(text) && !canFollowOn && !/due on$/i.test(text)) return text;
+  const canFollowOn = firstPart.kind === 'date' && !RELATIVE_DATE_PATTERN.test(firstPart.text);
+  if (TRAILING_ON_PATTERN.test(text) && !canFollowOn && !TRAILING_DUE_ON_PATTERN.test(text))
+    return text;
   const withoutPreposition = removeSeparators(text.replace(PREPOSITION_PATTERN, ''));
   return removeSeparators(withoutPreposition.replace(LABEL_PATTERN, ''));
 }
@@ -45,24 +67,26 @@ function isPartOfTitle(title: string, phrase: DeadlinePhrase): boolean {
   const { firstPart, date, time, period, zones } = phrase;
   if (NON_DEADLINE_WORD_PATTERN.test(title)) return true;
   if (NAMED_DAY_PATTERN.test(`${title} ${firstPart.text}`)) return true;
-  if (/^\d+[/.]\d+(?:\.\d\d)?$/.test(firstPart.text)) {
+  if (NUMBER_PAIR_PATTERN.test(firstPart.text)) {
     return firstPart.text.includes('.') ? !time : COUNTED_NOUN_PATTERN.test(title);
   }
   if (firstPart.kind === 'time') {
-    if (!date && / in$/i.test(title) && !/m$/i.test(firstPart.text)) return true;
-    const isRoundTimeOnDate = date !== undefined && /(?:[03]0|[14]5|59)$/.test(firstPart.time);
-    return !firstPart.isUnmistakable && !isRoundTimeOnDate && zones.length === 0;
+    if (!date && TRAILING_IN_PATTERN.test(title) && !MERIDIEM_SUFFIX_PATTERN.test(firstPart.text))
+      return true;
+    const isRoundTimeOnDate = date !== undefined && ROUND_MINUTES_PATTERN.test(firstPart.time);
+    return !firstPart.isUnambiguous && !isRoundTimeOnDate && zones.length === 0;
   }
-  return /^(?:SAT|[Ss]un|[Tt]he \d+\w\w)$/.test(firstPart.text) && !time && !period;
+  return AMBIGUOUS_DAY_PATTERN.test(firstPart.text) && !time && !period;
 }
 
 /** True for "Berlin time" or "1700 Berlin". A city alone is a topic, as in "Fly to Berlin". */
 function endsInZone(title: string, phrase: DeadlinePhrase, context: DateContext): boolean {
   const part = findLastPart(title, context);
   if (part?.kind !== 'zone') return false;
-  const followsNumber = /\dh? +\(?$/.test(title.slice(0, part.startIndex));
-  const isAbbreviationWithTime = phrase.time !== undefined && /^[A-Z]{3,4}$/.test(part.text);
-  return followsNumber || isAbbreviationWithTime || / time$|\//i.test(part.text);
+  const followsNumber = TRAILING_NUMBER_PATTERN.test(title.slice(0, part.startIndex));
+  const isAbbreviationWithTime =
+    phrase.time !== undefined && UPPER_CASE_ABBREVIATION_PATTERN.test(part.text);
+  return followsNumber || isAbbreviationWithTime || EXPLICIT_ZONE_PATTERN.test(part.text);
 }
 
 /** Returns whether `title` holds a zone, time or date for which `phrase` would use a default. */
@@ -81,11 +105,12 @@ function isEndOfRange(
   { firstPart }: DeadlinePhrase,
   context: DateContext,
 ): boolean {
-  const rangeStart = precedingText.replace(/ (?:until|till) +$/i, '');
+  const rangeStart = precedingText.replace(TRAILING_UNTIL_PATTERN, '');
   const previousPart = findLastPart(rangeStart, context);
   if (!previousPart || previousPart.kind === 'zone' || previousPart.kind === 'period') return false;
   return (
-    previousPart.text !== 'SAT' && (previousPart.kind === firstPart.kind || /- *$/.test(rangeStart))
+    previousPart.text !== 'SAT' &&
+    (previousPart.kind === firstPart.kind || TRAILING_HYPHEN_PATTERN.test(rangeStart))
   );
 }
 
@@ -100,10 +125,11 @@ export function findTitleLength(
 ): number | null {
   const trimmedText = removeSeparators(precedingText);
   const title = removeIntroduction(trimmedText, phrase);
-  const isIntroduced = title !== trimmedText || /@ *$/.test(precedingText);
+  const isIntroduced = title !== trimmedText || TRAILING_AT_SIGN_PATTERN.test(precedingText);
 
   if (!isIntroduced && isPartOfTitle(title, phrase)) return null;
-  if (DATE_MODIFIER_PATTERN.test(trimmedText.replace(/,? on$/i, ''))) return null;
+  if (DATE_MODIFIER_PATTERN.test(trimmedText.replace(TRAILING_COMMA_AND_ON_PATTERN, '')))
+    return null;
   if (hasOmittedPart(title, phrase, context)) return null;
   return isEndOfRange(precedingText, phrase, context) ? null : title.length;
 }

@@ -2,7 +2,7 @@
  * Dates and durations through chrono-node. It computes with Date's local fields, so it receives a
  * reference whose local fields hold the required date, and only calendar fields are read back.
  */
-import { casual, GB } from 'chrono-node/en';
+import { casual, Chrono, GB, type Parser } from 'chrono-node/en';
 
 import { DAY_MS, formatInstant } from './instant';
 import {
@@ -40,7 +40,7 @@ const REFERENCE_HOUR = 12;
 const DURATION_REFERENCE_DATE = '2023-06-01';
 const MAX_DURATION_MS = 90 * DAY_MS;
 
-/** A cheap test that spares most words of a title a call to chrono. */
+/** Matches the start of every supported date. Other text is rejected without running chrono. */
 const DATE_START_PATTERN =
   /^(?:\d|jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec|mon|tue|wed|thu|fri|sat|sun|to[dmn]|tmr|(?:this|next|in|within|end|day|the|a|one|two|three) )/i;
 const NUMERIC_DATE_PATTERN = /(?:^|[ ,])\d{1,2}[/.-]\d/;
@@ -50,6 +50,32 @@ const RELATIVE_DEADLINE_PATTERN = /^(?:in|within) | (?:from|after|before) |\bend
 /** In "ICML 2027 May 15" the year belongs to the title. */
 const LEADING_YEAR_PATTERN = /^\d{3,4},? /;
 const SHORT_YEAR_PATTERN = /^\d{1,2} [a-z]+\.? \d\d$/i;
+
+/** The words that end a relative offset, as in "3 days from now" or "2 weeks before May 15". */
+const OFFSET_WORD_PATTERN = /ago|before|earlier|later|after|from|henceforth|forward|out/i;
+const NO_MATCH_PATTERN = /(?!)/;
+
+/**
+ * Skips `parser` if it reads relative offsets and the text has none. Those two patterns take most
+ * of the first parse to compile. chrono exports no parser class, so they are identified by content.
+ */
+function skipUnneededOffsetParser(parser: Parser): Parser {
+  return {
+    pattern(context) {
+      const pattern = parser.pattern(context);
+      const isOffsetParser = pattern.source.includes('earlier') || pattern.source.includes('later');
+      return isOffsetParser && !OFFSET_WORD_PATTERN.test(context.text) ? NO_MATCH_PATTERN : pattern;
+    },
+    extract: (context, match) => parser.extract(context, match),
+  };
+}
+
+function createDateParser({ parsers, refiners }: Chrono): Chrono {
+  return new Chrono({ parsers: parsers.map(skipUnneededOffsetParser), refiners });
+}
+
+const monthFirstParser = createDateParser(casual);
+const dayFirstParser = createDateParser(GB);
 
 /** Returns chrono's result if it is a single date that spans all of `text`. */
 function parseWholeText(text: string, context: DateContext): ChronoResult | null {
@@ -61,7 +87,8 @@ function parseWholeText(text: string, context: DateContext): ChronoResult | null
     REFERENCE_HOUR,
   );
   // The day-first parser reads "May 15" as May 2015, so it receives numeric dates only.
-  const parser = !isMonthFirst && NUMERIC_DATE_PATTERN.test(text) ? GB : casual;
+  const parser =
+    !isMonthFirst && NUMERIC_DATE_PATTERN.test(text) ? dayFirstParser : monthFirstParser;
   const [result] = parser.parse(text, reference, { forwardDate: true });
   return result?.text === text && !result.end ? result : null;
 }

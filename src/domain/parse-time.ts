@@ -6,7 +6,7 @@ export interface ParsedTime {
   /** True for "5:30", which could be in either half of the day. */
   readonly isMeridiemUnknown: boolean;
   /** False for "3:16" or "noon", which also occur in ordinary titles. */
-  readonly isUnmistakable: boolean;
+  readonly isUnambiguous: boolean;
 }
 
 const NOON_TIME = '12:00';
@@ -38,19 +38,19 @@ function formatClockTime(hour: number, minutes: string): string {
 /** Returns the time that all of `text` names. Seconds are dropped, and midnight ends its day. */
 export function parseTime(text: string): ParsedTime | null {
   const namedTime = NAMED_TIMES.find(([pattern]) => pattern.test(text))?.[1];
-  if (namedTime) return { time: namedTime, isMeridiemUnknown: false, isUnmistakable: false };
+  if (namedTime) return { time: namedTime, isMeridiemUnknown: false, isUnambiguous: false };
 
   const match = TWELVE_HOUR_PATTERN.exec(text) ?? TWENTY_FOUR_HOUR_PATTERN.exec(text);
   if (!match) return null;
   const [, hours = '', minutes = '00', meridiem] = match;
   if (meridiem) {
     const hour = (Number(hours) % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0);
-    return { time: formatClockTime(hour, minutes), isMeridiemUnknown: false, isUnmistakable: true };
+    return { time: formatClockTime(hour, minutes), isMeridiemUnknown: false, isUnambiguous: true };
   }
   return {
     time: formatClockTime(Number(hours), minutes),
     isMeridiemUnknown: /^(?:[1-9]|1[0-2])$/.test(hours),
-    isUnmistakable: /^\d\d:(?:00|15|30|45|59)$|clock$/i.test(text),
+    isUnambiguous: /^\d\d:(?:00|15|30|45|59)$|clock$/i.test(text),
   };
 }
 
