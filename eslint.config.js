@@ -69,7 +69,7 @@ const localDateRestrictions = [
   'toLocaleTimeString',
 ].map((property) => ({
   property,
-  message: "Date's local zone is stale after travel on Hermes. Use src/domain/time-zone.ts.",
+  message: "Date's local zone is stale after travel on Hermes. Use src/domain/time/time-zone.ts.",
 }));
 
 module.exports = defineConfig([

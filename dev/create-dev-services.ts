@@ -29,7 +29,7 @@ export interface DevServices extends Services {
 }
 
 /** Returns `newValue`, or else the value stored at `key`, or else a new id, and stores it. */
-async function rememberId(key: string, newValue?: string): Promise<string> {
+async function getOrCreateStoredId(key: string, newValue?: string): Promise<string> {
   const value = newValue ?? (await AsyncStorage.getItem(key)) ?? createUuid();
   await AsyncStorage.setItem(key, value);
   return value;
@@ -61,9 +61,11 @@ export async function createDevServices(options: LaunchOptions): Promise<DevServ
   const files = new HttpFiles(
     isBrowser ? location.origin : `http://${Constants.expoConfig?.hostUri}`,
   );
-  const deviceId = await rememberId('dev/device-id');
-  const accountId = await rememberId('dev/account-id', options.account);
-  const notifier = new FakeNotifier({ permission: options.permission });
+  const deviceId = await getOrCreateStoredId('dev/device-id');
+  const accountId = await getOrCreateStoredId('dev/account-id', options.account);
+  const notifier = new FakeNotifier({
+    permission: options.permission ?? (options.scenario && 'granted'),
+  });
   const device = createDevDevice(notifier);
 
   return {

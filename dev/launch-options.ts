@@ -3,8 +3,8 @@ import { z } from 'zod';
 const launchOptionsSchema = z.object({
   /** Sample tasks, which are added only to a profile that has no data. */
   scenario: z.enum(['demo', 'large']).optional(),
-  /** Without it, the first permission request is granted. */
-  permission: z.enum(['granted', 'denied']).optional(),
+  /** Defaults to granted with a scenario. Otherwise it is undetermined, and a request is granted. */
+  permission: z.enum(['undetermined', 'granted', 'denied']).optional(),
   /** `none` is a platform without iCloud. */
   cloud: z
     .enum(['available', 'slow', 'signed-out', 'full', 'unreachable', 'none'])

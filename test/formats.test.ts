@@ -5,9 +5,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { parseBackup } from '@/domain/backup';
-import { isActiveRecord } from '@/domain/records';
-import { parseSyncDocument } from '@/domain/sync-document';
+import { parseBackup } from '@/domain/records/backup';
+import { isActiveRecord } from '@/domain/records/record-versions';
+import { parseSyncDocument } from '@/domain/records/sync-document';
 import { openRepository } from '@/store/repository';
 
 import { MemoryStorage } from '../dev/fakes/memory-storage';

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@/domain/instant';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/instant';
 
 import { FakeNotifier } from './fake-notifier';
 

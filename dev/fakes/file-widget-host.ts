@@ -1,5 +1,5 @@
-import { serializeDocument } from '@/domain/documents';
-import { parseWidgetPayload, type WidgetPayload } from '@/domain/widget-snapshot';
+import { serializeDocument } from '@/domain/records/documents';
+import { parseWidgetPayload, type WidgetPayload } from '@/domain/widgets/widget-snapshot';
 import type { WidgetHost } from '@/services/widget-host';
 
 import type { DevFiles } from './dev-files';

@@ -20,8 +20,7 @@ body,
 /* A covered screen keeps its size. At zero height, FlashList would mount every row. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
-  pointer-events: none !important;
+  visibility: hidden;
 }
 
 input,

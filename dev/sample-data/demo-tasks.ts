@@ -1,8 +1,8 @@
-import { DAY_MS, formatInstant, HOUR_MS, MINUTE_MS } from '@/domain/instant';
-import { getZonedDate, resolveWallClock } from '@/domain/time-zone';
+import { DAY_MS, formatInstant, HOUR_MS, MINUTE_MS } from '@/domain/time/instant';
+import { getZonedDate, resolveWallClock } from '@/domain/time/time-zone';
+import { addDays, joinWallClock } from '@/domain/time/wall-clock';
 import type { Task } from '@/domain/types';
-import { addDays, joinWallClock } from '@/domain/wall-clock';
-import { ANYWHERE_ON_EARTH_ZONE } from '@/domain/zone-ids';
+import { ANYWHERE_ON_EARTH_ZONE } from '@/domain/zones/zone-ids';
 
 import { createSampleTask, type SampleTaskFields } from './sample-task';
 

@@ -1,4 +1,4 @@
-import { DAY_MS, formatInstant, truncateToMinute } from '@/domain/instant';
+import { DAY_MS, formatInstant, truncateToMinute } from '@/domain/time/instant';
 import type { Task } from '@/domain/types';
 
 import { createSampleTask } from './sample-task';

@@ -19,12 +19,7 @@ for (const [spelling, expectedDeviceTime] of ZONE_SPELLINGS) {
     await getInput(page, 'Title').fill('Paper');
     await getButton(page, /^Time zone/).tap();
     await page.getByRole('searchbox').fill(spelling);
-    // Rows are recycled, so the first result is found by its position on screen.
-    await page
-      .locator('[role=radio]:below(:text("Results"), 20)')
-      .filter({ visible: true })
-      .first()
-      .tap();
+    await page.getByRole('radio').first().tap();
     await getButton(page, /^Date/).tap();
     await page.getByRole('radio', { name: '15 January' }).tap();
     await page.getByRole('radio', { name: '23:59' }).tap();

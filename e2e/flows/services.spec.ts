@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { HOUR_MS, MINUTE_MS } from '@/domain/instant';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/instant';
 
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../../test/support/fixtures';
 import { chooseBackupFile } from '../support/backup';

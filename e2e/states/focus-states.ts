@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@/domain/instant';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/instant';
 
 import { DEMO_DATA, LONGEST_TITLE, type ScreenState } from './screen-state';
 import type { SampleTaskFields } from '../../dev/sample-data/sample-task';

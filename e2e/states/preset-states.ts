@@ -1,5 +1,5 @@
 import { STARTER_PRESETS } from '@/domain/defaults';
-import { formatOffset } from '@/domain/reminder-offset';
+import { formatOffset } from '@/domain/reminders/reminder-offset';
 
 import type { ScreenState } from './screen-state';
 import { createPresetFixture } from '../../test/support/fixtures';

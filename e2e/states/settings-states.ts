@@ -1,4 +1,4 @@
-import { serializeBackup } from '@/domain/backup';
+import { serializeBackup } from '@/domain/records/backup';
 
 import { DEMO_DATA, type ScreenState } from './screen-state';
 import { createPresetFixture, NOW_MS } from '../../test/support/fixtures';
@@ -13,7 +13,6 @@ const BACKUP_TEXT = serializeBackup(
 const STATES: readonly ScreenState[] = [
   {
     name: 'settings',
-    options: { permission: 'granted' },
     expectedText: /^Last synced/,
     isCapturedAtEverySize: true,
   },
@@ -41,7 +40,11 @@ const STATES: readonly ScreenState[] = [
     expectedText: 'Paused',
   },
   { name: 'settings-android', options: { cloud: 'none' }, expectedText: /^iCloud is for iPhone/ },
-  { name: 'settings-permission-not-asked', expectedText: 'Not asked yet' },
+  {
+    name: 'settings-permission-not-asked',
+    options: { permission: 'undetermined' },
+    expectedText: 'Not asked yet',
+  },
   {
     name: 'settings-permission-denied',
     options: { permission: 'denied' },

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { DAY_MS, HOUR_MS } from '@/domain/instant';
+import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
 
 import { DEMO_DATA, LONGEST_TITLE, type ScreenState } from './screen-state';
 import { createTaskFixture, getInstantFromNow } from '../../test/support/fixtures';
@@ -108,6 +108,13 @@ export const TIMELINE_STATES: readonly ScreenState[] = [
     options: { permission: 'denied' },
     expectedText: /^Notifications are off/,
     isCapturedAtEverySize: true,
+  },
+  {
+    name: 'timeline-new-device',
+    ...DEMO_DATA,
+    settings: { syncAccountId: 'previous-account' },
+    options: { permission: 'undetermined' },
+    expectedText: 'iCloud sync is paused.',
   },
   {
     name: 'timeline-search',

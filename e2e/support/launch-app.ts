@@ -22,11 +22,11 @@ export async function seedStorage(page: Page, data: StoredData): Promise<void> {
 
 export async function launchApp(page: Page, launch: AppLaunch = {}): Promise<void> {
   const { path = '/', options = {}, nowMs = NOW_MS } = launch;
-  const query = Object.entries(options).map(([name, value]) => `${name}=${value}`);
+  const query = Object.entries({ permission: 'granted', ...options }).map(
+    ([name, value]) => `${name}=${value}`,
+  );
   await page.clock.install({ time: nowMs });
   await seedStorage(page, launch);
-  await page.goto(
-    query.length > 0 ? `${path}${path.includes('?') ? '&' : '?'}${query.join('&')}` : path,
-  );
+  await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query.join('&')}`);
   await page.getByRole('heading').first().waitFor();
 }

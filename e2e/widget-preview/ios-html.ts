@@ -1,6 +1,6 @@
 /** Approximates in CSS the SwiftUI views and modifiers that the iOS layout uses. */
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/instant';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/text/number-format';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/instant';
 
 import { createDiv, type CssStyle, escapeHtml, getLineLimitStyle } from './html';
 import {

@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/instant';
-import type { WidgetPayload } from '@/domain/widget-snapshot';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/instant';
+import type { WidgetPayload } from '@/domain/widgets/widget-snapshot';
 
 import { NEW_YORK_REGION, NOW_MS } from '../../test/support/fixtures';
 import type {

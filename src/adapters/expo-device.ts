@@ -2,8 +2,8 @@ import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
-import { getUsableZone } from '@/domain/time-zone';
-import { getCurrentZoneId, UTC_ZONE } from '@/domain/zone-ids';
+import { getUsableZone } from '@/domain/time/time-zone';
+import { getCurrentZoneId, UTC_ZONE } from '@/domain/zones/zone-ids';
 import type { Device } from '@/services/device';
 
 export const expoDevice: Device = {

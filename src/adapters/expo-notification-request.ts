@@ -2,9 +2,9 @@
 import * as Notifications from 'expo-notifications';
 import { z } from 'zod';
 
-import { formatInstant } from '@/domain/instant';
-import type { ReminderNotification } from '@/domain/notification-plan';
-import { instantSchema } from '@/domain/schemas';
+import { instantSchema } from '@/domain/records/schemas';
+import type { ReminderNotification } from '@/domain/reminders/notification-plan';
+import { formatInstant } from '@/domain/time/instant';
 
 /** Android fixes a channel's importance and sound at creation, so changing them needs a new id. */
 export const CHANNEL_ID = 'reminders';

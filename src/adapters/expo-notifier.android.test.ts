@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ExpoNotifications from 'expo-notifications';
 
-import { planNotifications } from '@/domain/notification-plan';
+import { planNotifications } from '@/domain/reminders/notification-plan';
 
 import { createExpoNotifier } from './expo-notifier';
 import { createTaskFixture, NEW_YORK_REGION, NOW_MS } from '../../test/support/fixtures';

@@ -1,6 +1,6 @@
 import * as ExpoNotifications from 'expo-notifications';
 
-import { planNotifications } from '@/domain/notification-plan';
+import { planNotifications } from '@/domain/reminders/notification-plan';
 
 import { buildRequest } from './expo-notification-request';
 import { createExpoNotifier } from './expo-notifier';

@@ -1,5 +1,5 @@
 /** Decides which documents a pull reads, and summarizes them. */
-import type { DocumentProblem, ParsedSyncDocument } from '@/domain/sync-document';
+import type { DocumentProblem, ParsedSyncDocument } from '@/domain/records/sync-document';
 import type { RecordSet } from '@/domain/types';
 import type { OwnDocument, PullResult } from '@/services/cloud-sync';
 

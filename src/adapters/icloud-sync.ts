@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { throwIfAborted } from '@/domain/batches';
-import { parseSyncDocument, serializeSyncDocument } from '@/domain/sync-document';
+import { parseSyncDocument, serializeSyncDocument } from '@/domain/records/sync-document';
 import type { CloudSync, SyncScope } from '@/services/cloud-sync';
 
 import { getDocumentName, getFileVersion, getTransferState, isDocumentFile } from './icloud-files';

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@/domain/instant';
+import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
 import type { Task } from '@/domain/types';
 import { PALETTES } from '@/theme/colors';
 

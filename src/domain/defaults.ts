@@ -1,5 +1,5 @@
 /** The state of a fresh install. */
-import { formatInstant } from './instant';
+import { formatInstant } from './time/instant';
 import type { FocusState, ReminderPreset, Settings } from './types';
 
 export const NO_FOCUS: FocusState = { taskId: null, startedAt: null };

@@ -1,7 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 
-import { MINUTE_MS } from '@/domain/instant';
+import { MINUTE_MS } from '@/domain/time/instant';
 
 import { useRuntime } from './use-runtime';
 
@@ -15,26 +15,30 @@ function truncateToInterval(instantMs: number, intervalMs: number): number {
  */
 export function useCurrentTime(intervalMs: number): number {
   const { device } = useRuntime();
+  const navigation = useNavigation();
   const [timeMs, setTimeMs] = useState(() => truncateToInterval(device.getNowMs(), intervalMs));
 
-  useFocusEffect(
-    useCallback(() => {
-      let timeoutId: ReturnType<typeof setTimeout> | undefined;
-      function updateTime(): void {
-        const nowMs = device.getNowMs();
-        setTimeMs(truncateToInterval(nowMs, intervalMs));
-        clearTimeout(timeoutId);
-        timeoutId = setTimeout(updateTime, intervalMs - (nowMs % intervalMs));
-      }
+  // Not useFocusEffect, which renders its component a second time on mount.
+  useEffect(() => {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    function updateTime(): void {
+      clearTimeout(timeoutId);
+      if (!navigation.isFocused()) return;
+      const nowMs = device.getNowMs();
+      setTimeMs(truncateToInterval(nowMs, intervalMs));
+      timeoutId = setTimeout(updateTime, intervalMs - (nowMs % intervalMs));
+    }
 
-      updateTime();
-      const unsubscribe = device.subscribeToForeground(updateTime);
-      return () => {
-        clearTimeout(timeoutId);
-        unsubscribe();
-      };
-    }, [device, intervalMs]),
-  );
+    updateTime();
+    const subscriptions = [
+      navigation.addListener('focus', updateTime),
+      device.subscribeToForeground(updateTime),
+    ];
+    return () => {
+      clearTimeout(timeoutId);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    };
+  }, [device, navigation, intervalMs]);
 
   return timeMs;
 }

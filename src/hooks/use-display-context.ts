@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { DisplayContext } from '@/domain/deadline-format';
+import type { DisplayContext } from '@/domain/tasks/deadline-format';
 
 import { useCurrentMinute } from './use-current-time';
 import { useAppState } from './use-runtime';

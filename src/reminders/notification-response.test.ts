@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/domain/instant';
+import { MINUTE_MS } from '@/domain/time/instant';
 import { selectTask } from '@/store/selectors';
 
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../../test/support/fixtures';

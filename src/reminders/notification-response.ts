@@ -1,5 +1,5 @@
-import { HOUR_MS } from '@/domain/instant';
-import { shiftDeadline } from '@/domain/shift';
+import { shiftDeadline } from '@/domain/tasks/shift';
+import { HOUR_MS } from '@/domain/time/instant';
 import type { NotificationResponse } from '@/services/notifier';
 import type { AppStore } from '@/store/app-store';
 import { selectOpenTask } from '@/store/selectors';

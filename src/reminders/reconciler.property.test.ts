@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { HOUR_MS } from '@/domain/instant';
+import { HOUR_MS } from '@/domain/time/instant';
 
 import { RETRY_DELAYS_MS } from './reminder-controller';
 import {

@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/instant';
-import { OVERFLOW_NOTICE_ID } from '@/domain/notification-plan';
+import { OVERFLOW_NOTICE_ID } from '@/domain/reminders/notification-plan';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/instant';
 import type { Task } from '@/domain/types';
 import type { Actions } from '@/store/app-store';
 

@@ -1,4 +1,4 @@
-import { getNotificationChanges } from '@/domain/notification-changes';
+import { getNotificationChanges } from '@/domain/reminders/notification-changes';
 import type { Device } from '@/services/device';
 import type { NotificationPermission, Notifier } from '@/services/notifier';
 import type { AppStore } from '@/store/app-store';

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { MINUTE_MS, SECOND_MS } from '@/domain/instant';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
 import type { Unsubscribe } from '@/services/device';
 import type { NotificationPermission, NotificationResponse } from '@/services/notifier';
 import type { AppState } from '@/store/app-state';

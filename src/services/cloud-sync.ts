@@ -1,4 +1,4 @@
-import type { DocumentProblem } from '@/domain/sync-document';
+import type { DocumentProblem } from '@/domain/records/sync-document';
 import type { RecordSet } from '@/domain/types';
 
 import type { Unsubscribe } from './device';

@@ -1,4 +1,4 @@
-import type { ReminderNotification } from '@/domain/notification-plan';
+import type { ReminderNotification } from '@/domain/reminders/notification-plan';
 
 import type { Unsubscribe } from './device';
 

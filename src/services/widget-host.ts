@@ -1,4 +1,4 @@
-import type { WidgetPayload } from '@/domain/widget-snapshot';
+import type { WidgetPayload } from '@/domain/widgets/widget-snapshot';
 
 /** The platform's home-screen widgets. */
 export interface WidgetHost {

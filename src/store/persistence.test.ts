@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { DAY_MS } from '@/domain/instant';
+import { DAY_MS } from '@/domain/time/instant';
 
 import type { AppStore } from './app-store';
 import { selectRecordSet, selectTask } from './selectors';

@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { formatInstant } from '@/domain/instant';
-import { editRecord, isActiveRecord } from '@/domain/records';
+import { editRecord, isActiveRecord } from '@/domain/records/record-versions';
+import { formatInstant } from '@/domain/time/instant';
 import type { PresetFields, ReminderPreset } from '@/domain/types';
 
 import type { ActionContext } from './app-state';

@@ -1,4 +1,4 @@
-import { expireDeletedContent, mergeRecords } from '@/domain/records';
+import { expireDeletedContent, mergeRecords } from '@/domain/records/record-versions';
 import type { RecordSet } from '@/domain/types';
 
 import type { ActionContext } from './app-state';

@@ -1,9 +1,10 @@
 /** Selectors return the same array until their records change, so hooks can use them directly. */
 import { NO_FOCUS } from '@/domain/defaults';
 import { memoizeLatest } from '@/domain/memoize';
-import { isActiveRecord } from '@/domain/records';
-import { compareByDeadline } from '@/domain/task-order';
-import { compareStrings } from '@/domain/text';
+import { isActiveRecord } from '@/domain/records/record-versions';
+import type { DisplayContext } from '@/domain/tasks/deadline-format';
+import { compareByDeadline } from '@/domain/tasks/task-order';
+import { compareStrings } from '@/domain/text/strings';
 import type {
   FocusState,
   PresetRecord,
@@ -13,7 +14,7 @@ import type {
   TaskRecord,
 } from '@/domain/types';
 
-import type { StoredState } from './app-state';
+import type { AppState, StoredState } from './app-state';
 
 type TaskState = Pick<StoredState, 'taskRecords'>;
 
@@ -71,7 +72,12 @@ export function selectValidFocus(state: Pick<StoredState, 'taskRecords' | 'focus
   return selectOpenTask(state, state.focus.taskId) ? state.focus : NO_FOCUS;
 }
 
-/** Returns every record that syncs, deleted ones included. Unlike the others, a new object each call. */
+/** Returns every record that syncs, deleted ones included, as a new object each call. */
 export function selectRecordSet(state: StoredState): RecordSet {
   return { tasks: state.taskRecords, presets: state.presetRecords };
+}
+
+/** Returns what the formatters need, as a new object each call. */
+export function selectDisplayContext(state: AppState, nowMs: number): DisplayContext {
+  return { nowMs, region: state.region, zoneDisplay: state.settings.zoneDisplay };
 }

@@ -2,14 +2,14 @@
 import { z } from 'zod';
 
 import { DEFAULT_SETTINGS, NO_FOCUS, STARTER_PRESETS } from '@/domain/defaults';
-import { parseDocument, parseRecords, serializeDocument } from '@/domain/documents';
-import { mergeRecords } from '@/domain/records';
+import { parseDocument, parseRecords, serializeDocument } from '@/domain/records/documents';
+import { mergeRecords } from '@/domain/records/record-versions';
 import {
   focusStateSchema,
   presetRecordSchema,
   settingsSchema,
   taskRecordSchema,
-} from '@/domain/schemas';
+} from '@/domain/records/schemas';
 import type { PresetRecord } from '@/domain/types';
 import type { StorageEntry } from '@/services/key-value-storage';
 

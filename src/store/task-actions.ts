@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
 import { NO_FOCUS } from '@/domain/defaults';
-import { formatInstant } from '@/domain/instant';
-import { editRecord } from '@/domain/records';
+import { editRecord } from '@/domain/records/record-versions';
+import { formatInstant } from '@/domain/time/instant';
 import type { Reminder, ReminderFields, Task, TaskFields } from '@/domain/types';
 
 import type { ActionContext } from './app-state';

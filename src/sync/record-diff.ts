@@ -1,6 +1,6 @@
 import { mapInBatches } from '@/domain/batches';
-import { indexRecords, isNewerVersion, mergeRecords } from '@/domain/records';
-import { EMPTY_RECORD_SET } from '@/domain/sync-document';
+import { indexRecords, isNewerVersion, mergeRecords } from '@/domain/records/record-versions';
+import { EMPTY_RECORD_SET } from '@/domain/records/sync-document';
 import type { RecordSet, SyncRecord } from '@/domain/types';
 
 function filterNewerRecords<T extends SyncRecord>(

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { QUOTA_ERROR_CODE } from '@/adapters/icloud-files';
 import { STARTER_PRESETS } from '@/domain/defaults';
-import { DAY_MS, HOUR_MS } from '@/domain/instant';
+import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
 import type { SyncRecord } from '@/domain/types';
 import { selectPresets } from '@/store/selectors';
 

@@ -1,5 +1,5 @@
 import { BATCH_SIZE } from '@/domain/batches';
-import { formatInstant } from '@/domain/instant';
+import { formatInstant } from '@/domain/time/instant';
 
 import { createSyncEngine, SYNC_DEBOUNCE_MS } from './sync-engine';
 import { createTaskFixture, NOW_MS } from '../../test/support/fixtures';

@@ -1,5 +1,5 @@
 import { QUOTA_ERROR_CODE } from '@/adapters/icloud-files';
-import { formatInstant } from '@/domain/instant';
+import { formatInstant } from '@/domain/time/instant';
 
 import { createTaskFixture, NOW_MS } from '../../test/support/fixtures';
 import { MemoryICloudAccount } from '../../test/support/memory-icloud';

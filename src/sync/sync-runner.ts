@@ -1,5 +1,5 @@
 import { throwIfAborted } from '@/domain/batches';
-import { formatInstant } from '@/domain/instant';
+import { formatInstant } from '@/domain/time/instant';
 import type { CloudStatus } from '@/services/cloud-sync';
 import type { Device } from '@/services/device';
 

@@ -1,4 +1,4 @@
-import type { DocumentProblem } from '@/domain/sync-document';
+import type { DocumentProblem } from '@/domain/records/sync-document';
 
 /** `syncing` lasts until iCloud has finished its uploads and downloads. */
 export type SyncStatus =

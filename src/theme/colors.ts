@@ -1,4 +1,4 @@
-import type { Urgency } from '@/domain/countdown';
+import type { Urgency } from '@/domain/time/countdown';
 
 export type ColorScheme = 'light' | 'dark';
 export type HexColor = `#${string}`;

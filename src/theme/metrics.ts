@@ -5,7 +5,6 @@ export const SPACING = {
   lg: 16,
   xl: 20,
   xxl: 24,
-  xxxl: 32,
   huge: 48,
 } as const;
 export const RADIUS = { pill: 8, control: 12, card: 16, sheet: 24, round: 999 } as const;

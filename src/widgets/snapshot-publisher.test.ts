@@ -1,4 +1,4 @@
-import { formatInstant, HOUR_MS } from '@/domain/instant';
+import { formatInstant, HOUR_MS } from '@/domain/time/instant';
 
 import { PUBLISH_DELAY_MS, RETRY_DELAYS_MS, startSnapshotPublisher } from './snapshot-publisher';
 import { FileWidgetHost } from '../../dev/fakes/file-widget-host';

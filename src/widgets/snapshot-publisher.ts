@@ -1,11 +1,11 @@
-import { MINUTE_MS, SECOND_MS } from '@/domain/instant';
-import { createWidgetPayload } from '@/domain/widget-snapshot';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
+import { createWidgetPayload } from '@/domain/widgets/widget-snapshot';
 import type { Device, Unsubscribe } from '@/services/device';
 import type { WidgetHost } from '@/services/widget-host';
 import type { AppState } from '@/store/app-state';
 import type { AppStore } from '@/store/app-store';
 import { createDeferredJob } from '@/store/deferred-job';
-import { selectOpenTasks } from '@/store/selectors';
+import { selectDisplayContext, selectOpenTasks } from '@/store/selectors';
 
 /** Lets the screen paint a change first, and merges a burst of changes into one write. */
 export const PUBLISH_DELAY_MS = 100;
@@ -37,11 +37,7 @@ export function startSnapshotPublisher({
   async function publishSnapshot(): Promise<void> {
     const state = store.getState();
     await widgetHost.publishSnapshot(
-      createWidgetPayload(selectOpenTasks(state), {
-        nowMs: device.getNowMs(),
-        region: state.region,
-        zoneDisplay: state.settings.zoneDisplay,
-      }),
+      createWidgetPayload(selectOpenTasks(state), selectDisplayContext(state, device.getNowMs())),
     );
   }
 

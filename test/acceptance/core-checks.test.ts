@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { createRuntime } from '@/create-runtime';
 import { STARTER_PRESETS } from '@/domain/defaults';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/instant';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/instant';
 import { selectOpenTasks } from '@/store/selectors';
 import { PALETTES } from '@/theme/colors';
 

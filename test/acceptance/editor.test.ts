@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { HOUR_MS } from '@/domain/instant';
+import { HOUR_MS } from '@/domain/time/instant';
 import { selectDoneTasks, selectOpenTasks } from '@/store/selectors';
 
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../support/fixtures';
@@ -16,7 +16,7 @@ import {
   pressButton,
   pressControl,
   selectTimeZone,
-  turnWheel,
+  selectWheelItem,
 } from '../support/user-actions';
 
 const task = createTaskFixture({ notes: 'Two copies' });
@@ -103,13 +103,20 @@ describe('a new task', () => {
 });
 
 describe('the deadline', () => {
-  it('keeps its wall-clock time in another zone, and shows the device time live', async () => {
+  it('keeps its wall-clock time in another zone', async () => {
     await renderApp();
     await fillNewTask({ title: 'Essay' });
 
     await selectTimeZone('Berlin');
 
     expect(screen.getByRole('button', { name: 'Time, 17:00' })).toBeOnTheScreen();
+  });
+
+  it('shows the device time before it is saved', async () => {
+    await renderApp();
+
+    await fillNewTask({ title: 'Essay', zone: 'Berlin' });
+
     expect(screen.getByText('Wed 11:00 your time (New York)')).toBeOnTheScreen();
   });
 
@@ -118,8 +125,8 @@ describe('the deadline', () => {
     await fillNewTask({ title: 'Essay' });
 
     await pressButton(/^Time, /);
-    turnWheel('Hour', '12');
-    turnWheel('AM or PM', 'AM');
+    selectWheelItem('Hour', '12');
+    selectWheelItem('AM or PM', 'AM');
     await pressButton('Set deadline');
 
     expect(screen.getByText('9h 40m')).toBeOnTheScreen();
@@ -219,7 +226,7 @@ describe('leaving', () => {
     expect(listRowTitles()).toEqual(['Report']);
   });
 
-  it('deletes after confirmation, with Undo on the Timeline', async () => {
+  it('undoes a confirmed deletion from the Timeline', async () => {
     await renderEditor();
 
     await pressButton('Delete');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/instant';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
 
 import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
 import { advanceClock, renderApp, runInApp } from '../support/render-app';
@@ -29,7 +29,7 @@ function expectShownTask(heading: 'In focus' | 'Nearest deadline', title: string
 }
 
 describe('choosing a task', () => {
-  it('offers the next deadline ahead of a forgotten task', async () => {
+  it('offers the next deadline ahead of a task more than 24 hours overdue', async () => {
     await renderApp({ tasks: [{ ...essay, deadlineUtc: getInstantFromNow(-2 * DAY_MS) }, slides] });
 
     await pressTab('Focus');
@@ -186,7 +186,7 @@ describe('actions', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Essay');
   });
 
-  it('postpones', async () => {
+  it('updates the countdown after Postpone', async () => {
     await renderFocus();
 
     await pressButton('Postpone');

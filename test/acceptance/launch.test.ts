@@ -4,8 +4,14 @@ import { TASK_KEY_PREFIX } from '@/store/storage-format';
 
 import { createFakeServices } from '../support/fake-services';
 import { createTaskFixture } from '../support/fixtures';
-import { renderApp, runInApp } from '../support/render-app';
-import { addTask, enterText, listRowTitles, pressButton } from '../support/user-actions';
+import { advanceClock, renderApp, runInApp } from '../support/render-app';
+import {
+  addTask,
+  enterText,
+  listRowTitles,
+  pressButton,
+  pressControl,
+} from '../support/user-actions';
 
 const tasks = [createTaskFixture()];
 
@@ -42,6 +48,17 @@ describe('storage', () => {
     expect(listRowTitles()).toEqual(['Essay']);
   });
 
+  it('reports a failed write only after Undo has been offered', async () => {
+    const { storage } = await renderApp({ tasks, cloudMode: null });
+    storage.shouldFailWrites = true;
+
+    await pressControl('checkbox', 'Mark Report done');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+
+    await advanceClock(5000);
+    expect(screen.getByText('Couldn’t save to this device')).toBeOnTheScreen();
+  });
+
   it('saves a failed write on the next foreground', async () => {
     const { storage, device, restartApp } = await renderApp({ cloudMode: null });
     storage.shouldFailWrites = true;
@@ -58,7 +75,7 @@ describe('storage', () => {
 it('recovers from a render error with Retry', async () => {
   const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
   const groupingSpy = jest
-    .spyOn(require('@/domain/task-groups'), 'groupOpenTasks')
+    .spyOn(require('@/domain/tasks/task-groups'), 'groupOpenTasks')
     .mockImplementation(() => {
       throw new Error('Simulated render error');
     });

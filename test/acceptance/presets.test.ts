@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { selectPresets } from '@/store/selectors';
 
 import { createPresetFixture } from '../support/fixtures';
-import { renderApp } from '../support/render-app';
+import { renderApp, runInApp } from '../support/render-app';
 import {
   enterOffset,
   enterText,
@@ -49,6 +49,20 @@ it('refuses a duplicate offset, naming the preset that has it', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(
     '“1 day before” already reminds you at that time.',
   );
+});
+
+it('keeps a change that arrived while the form was open', async () => {
+  const { store } = await renderPresets();
+  await pressButton('1 week before');
+  enterText('Name', 'Start drafting');
+  await runInApp(() => store.actions.updatePreset('starter-1-week', { isDefault: true }));
+
+  await pressButton('Save');
+
+  expect(selectPresets(store.getState())[2]).toMatchObject({
+    label: 'Start drafting',
+    isDefault: true,
+  });
 });
 
 it('refuses a sixth default', async () => {

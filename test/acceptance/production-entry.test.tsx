@@ -4,7 +4,7 @@ import { render, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppRegistry, NativeModules, Platform } from 'react-native';
 
-import { MINUTE_MS } from '@/domain/instant';
+import { MINUTE_MS } from '@/domain/time/instant';
 
 import { NOW_MS } from '../support/fixtures';
 import { setLaunchUrl } from '../support/linking';

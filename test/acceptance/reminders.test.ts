@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { HOUR_MS } from '@/domain/instant';
+import { HOUR_MS } from '@/domain/time/instant';
 
 import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
 import { renderApp, runInApp } from '../support/render-app';
@@ -88,6 +88,14 @@ describe('permission', () => {
       expect(screen.queryByText(/^Notifications are off/)).toBeNull();
     },
   );
+
+  it('is offered on the Timeline for reminders that were not saved on this device', async () => {
+    const { notifier } = await renderApp({ tasks: [task], permission: 'undetermined' });
+
+    await pressButton('Turn on');
+
+    expect(notifier.getPendingNotifications()).toHaveLength(1);
+  });
 
   it('opens the system settings from the banner', async () => {
     const { device } = await renderApp({ permission: 'denied' });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { DAY_MS } from '@/domain/instant';
+import { DAY_MS } from '@/domain/time/instant';
 
 import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
 import { renderApp } from '../support/render-app';

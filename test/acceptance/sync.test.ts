@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRuntime } from '@/create-runtime';
-import { DAY_MS, MINUTE_MS } from '@/domain/instant';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/instant';
 
 import { MemoryFiles } from '../../dev/fakes/memory-files';
 import { createFakeServices } from '../support/fake-services';
@@ -77,6 +77,12 @@ it.each(['slow', 'signed-out', 'full', 'unreachable'])(
     expect(listRowTitles()).toEqual(['Essay']);
   },
 );
+
+it('says on the Timeline that an account change has paused sync', async () => {
+  await renderApp({ cloudMode: 'available', settings: { syncAccountId: 'previous-account' } });
+
+  expect(screen.getByText('iCloud sync is paused.')).toBeOnTheScreen();
+});
 
 describe('a change on another device', () => {
   const task = createTaskFixture({ reminderOffsetsMinutes: [0] });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/instant';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/instant';
 
 import { generateTasks } from '../../dev/sample-data/generated-tasks';
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../support/fixtures';
@@ -80,13 +80,18 @@ describe('rows', () => {
 });
 
 describe('completion', () => {
-  it('completes a task with one tap, and shows the all-done state', async () => {
+  it('completes a task with one tap', async () => {
     await renderApp({ tasks: [berlinTask] });
 
     await pressControl('checkbox', 'Mark Report done');
 
-    expect(screen.getByText('All done')).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'Done, 1 task' })).toBeOnTheScreen();
+  });
+
+  it('shows the all-done state when no task is open', async () => {
+    await renderApp({ tasks: [createTaskFixture({ status: 'done' })] });
+
+    expect(screen.getByText('All done')).toBeOnTheScreen();
   });
 
   it('undoes a completion', async () => {

@@ -1,6 +1,6 @@
 /** A model of the pending notifications that shares no logic with the production planner. */
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/instant';
-import type { ReminderNotification } from '@/domain/notification-plan';
+import type { ReminderNotification } from '@/domain/reminders/notification-plan';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
 import type { Task } from '@/domain/types';
 import type { AppState } from '@/store/app-state';
 

@@ -1,5 +1,5 @@
 import { STARTER_PRESETS } from '@/domain/defaults';
-import { DAY_MS, formatInstant } from '@/domain/instant';
+import { DAY_MS, formatInstant } from '@/domain/time/instant';
 import type { Region, ReminderPreset, Task } from '@/domain/types';
 
 import { MemoryStorage } from '../../dev/fakes/memory-storage';

@@ -4,7 +4,7 @@ import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widge
 import { ANDROID_WIDGET_NAMES, renderWidget } from '@/adapters/android-widget/render-widget';
 import { DeadlinesWidget } from '@/adapters/ios-widget/deadlines-widget';
 import { createIosWidgetEntries } from '@/adapters/ios-widget/ios-widget-props';
-import type { WidgetPayload } from '@/domain/widget-snapshot';
+import type { WidgetPayload } from '@/domain/widgets/widget-snapshot';
 import type { ColorScheme } from '@/theme/colors';
 
 import { evaluateIosLayout } from './ios-widget-runtime';

@@ -20,6 +20,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 
+// The preset's mock lacks Android's haptics method.
+jest.mock('expo-haptics');
+
 // Jest has no layout, so lists get a phone's viewport and rows of one height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

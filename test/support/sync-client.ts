@@ -1,7 +1,7 @@
 /** Devices made of the real store, engine and iCloud adapter. Tests must use fake timers. */
 import { getDocumentName } from '@/adapters/icloud-files';
 import { createICloudSync } from '@/adapters/icloud-sync';
-import { parseSyncDocument, serializeSyncDocument } from '@/domain/sync-document';
+import { parseSyncDocument, serializeSyncDocument } from '@/domain/records/sync-document';
 import type { TaskRecord } from '@/domain/types';
 import { selectOpenTasks } from '@/store/selectors';
 import { createSyncEngine } from '@/sync/sync-engine';

@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { deliverUrl } from './linking';
-import { advanceClock } from './render-app';
+import { advanceClock, runInApp } from './render-app';
 
 type Name = string | RegExp;
 
@@ -59,12 +59,11 @@ export async function runAccessibilityAction(element, actionName: string) {
 }
 
 export async function openUrl(url: string) {
-  await act(async () => deliverUrl(url));
-  await advanceClock();
+  await runInApp(() => deliverUrl(url));
 }
 
 /** Steps a wheel as a screen reader does, since Jest cannot scroll it. */
-export function turnWheel(label: string, expectedText: string) {
+export function selectWheelItem(label: string, expectedText: string) {
   const wheel = screen.getByLabelText(label);
   for (let stepCount = 0; wheel.props['aria-valuetext'] !== expectedText; stepCount++) {
     if (stepCount > 60) throw new Error(`Wheel "${label}" has no item "${expectedText}"`);
@@ -88,13 +87,13 @@ export async function submitDateSheet({ month, day, time }: DateAndTime) {
   }
   if (day) await pressControl('radio', day);
   if (time) {
-    turnWheel('Hour', time.slice(0, 2));
-    turnWheel('Minute', time.slice(3));
+    selectWheelItem('Hour', time.slice(0, 2));
+    selectWheelItem('Minute', time.slice(3));
   }
   await pressButton('Set deadline');
 }
 
-export async function setDeadline(dateAndTime: DateAndTime) {
+async function setDeadline(dateAndTime: DateAndTime) {
   await pressButton(/^Date, /);
   await submitDateSheet(dateAndTime);
 }
@@ -133,7 +132,8 @@ export async function addCustomReminder(...offset: Parameters<typeof enterOffset
   await pressButton('Add');
 }
 
+/** By label, because Testing Library gives Android's native switch no role. */
 export async function setSwitch(label: string, isOn: boolean) {
-  fireEvent(screen.getByRole('switch', { name: label }), 'valueChange', isOn);
+  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
   await advanceClock();
 }

@@ -1,7 +1,7 @@
-import type { DisplayContext } from '@/domain/deadline-format';
-import { compareByDeadline } from '@/domain/task-order';
+import type { DisplayContext } from '@/domain/tasks/deadline-format';
+import { compareByDeadline } from '@/domain/tasks/task-order';
 import type { Task } from '@/domain/types';
-import { createWidgetPayload } from '@/domain/widget-snapshot';
+import { createWidgetPayload } from '@/domain/widgets/widget-snapshot';
 
 import { createTaskFixture, getInstantFromNow, NEW_YORK_REGION, NOW_MS } from './fixtures';
 

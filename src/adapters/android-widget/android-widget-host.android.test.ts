@@ -1,6 +1,6 @@
 import { AppRegistry, NativeModules } from 'react-native';
 
-import { HOUR_MS } from '@/domain/instant';
+import { HOUR_MS } from '@/domain/time/instant';
 import { PALETTES } from '@/theme/colors';
 
 import { createAndroidWidgetHost, registerAndroidWidgetHandler } from './android-widget-host';

@@ -6,8 +6,8 @@ import {
   type WidgetRepresentation,
 } from 'react-native-android-widget';
 
-import { serializeDocument } from '@/domain/documents';
-import { parseWidgetPayload, type WidgetPayload } from '@/domain/widget-snapshot';
+import { serializeDocument } from '@/domain/records/documents';
+import { parseWidgetPayload, type WidgetPayload } from '@/domain/widgets/widget-snapshot';
 import type { Device } from '@/services/device';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { WidgetHost } from '@/services/widget-host';

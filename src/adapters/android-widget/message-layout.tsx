@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SvgWidget } from 'react-native-android-widget';
 
-import type { WidgetMessage } from '@/domain/widget-rows';
+import type { WidgetMessage } from '@/domain/widgets/widget-rows';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { FILL_PARENT, type WidgetCanvas, WidgetLink, WidgetText } from './widget-primitives';

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@/domain/instant';
+import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
 import { PALETTES } from '@/theme/colors';
 import { BAR_HEIGHT } from '@/theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';

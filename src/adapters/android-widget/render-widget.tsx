@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type WidgetInfo } from 'react-native-android-widget';
 
-import { type CoarseWidgetRow, getCoarseWidgetRows } from '@/domain/widget-coarse-rows';
-import { EMPTY_WIDGET_MESSAGE, MISSING_PAYLOAD_MESSAGE } from '@/domain/widget-rows';
-import type { WidgetPayload } from '@/domain/widget-snapshot';
+import { type CoarseWidgetRow, getCoarseWidgetRows } from '@/domain/widgets/widget-coarse-rows';
+import { EMPTY_WIDGET_MESSAGE, MISSING_PAYLOAD_MESSAGE } from '@/domain/widgets/widget-rows';
+import type { WidgetPayload } from '@/domain/widgets/widget-snapshot';
 import { type ColorScheme, type Palette, PALETTES } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import type { CoarseWidgetRow } from '@/domain/widget-coarse-rows';
+import type { CoarseWidgetRow } from '@/domain/widgets/widget-coarse-rows';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { FILL_PARENT, type WidgetCanvas, WidgetLink, WidgetText } from './widget-primitives';

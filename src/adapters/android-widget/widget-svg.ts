@@ -1,10 +1,9 @@
 /** SVG documents for the widget's shapes. None contains user text. */
-import type { WidgetRow } from '@/domain/widget-rows';
+import type { WidgetRow } from '@/domain/widgets/widget-rows';
 import { BRAND_MARK } from '@/theme/brand-mark';
 import type { Palette } from '@/theme/colors';
+import { createHatchPath, HATCH_OPACITY, HATCH_STROKE_WIDTH } from '@/theme/hatch';
 import { BAR_HEIGHT } from '@/theme/metrics';
-
-const HATCH_SPACING = 6;
 
 type Attributes = Readonly<Record<string, string | number>>;
 
@@ -22,14 +21,6 @@ function createDocument(width: number, height: number, children: string[]): stri
   );
 }
 
-function createHatchPath(width: number): string {
-  return Array.from(
-    { length: Math.ceil(width / HATCH_SPACING) },
-    (_, index) =>
-      `M${index * HATCH_SPACING} ${BAR_HEIGHT + 1}l${BAR_HEIGHT + 2} -${BAR_HEIGHT + 2}`,
-  ).join('');
-}
-
 /** Returns the bar of `row` on a track of `width` dp. An overdue row has only a hatched track. */
 export function createBarSvg(row: WidgetRow, width: number, palette: Palette): string {
   const track = { width, height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
@@ -42,8 +33,8 @@ export function createBarSvg(row: WidgetRow, width: number, palette: Palette): s
       createElement('path', {
         d: createHatchPath(width),
         stroke: tone.solid,
-        'stroke-width': 2,
-        'stroke-opacity': 0.35,
+        'stroke-width': HATCH_STROKE_WIDTH,
+        'stroke-opacity': HATCH_OPACITY,
         'clip-path': 'url(#track)',
       }),
     ]);

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { DAY_MS, HOUR_MS } from '@/domain/instant';
+import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
 import { PALETTES } from '@/theme/colors';
 
 import { createIosWidgetEntries } from './ios-widget-props';

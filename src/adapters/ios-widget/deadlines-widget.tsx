@@ -33,7 +33,7 @@ import {
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { WidgetRow } from '@/domain/widget-rows';
+import type { WidgetRow } from '@/domain/widgets/widget-rows';
 
 import type { IosWidgetProps } from './ios-widget-props';
 

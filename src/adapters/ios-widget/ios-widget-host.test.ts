@@ -1,6 +1,6 @@
 import { createWidget } from 'expo-widgets';
 
-import { DAY_MS } from '@/domain/instant';
+import { DAY_MS } from '@/domain/time/instant';
 
 import { createIosWidgetHost } from './ios-widget-host';
 import { createIosWidgetEntries } from './ios-widget-props';

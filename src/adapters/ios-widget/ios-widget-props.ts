@@ -1,7 +1,11 @@
-import type { Urgency } from '@/domain/countdown';
-import { EMPTY_WIDGET_MESSAGE, type WidgetMessage, type WidgetRow } from '@/domain/widget-rows';
-import type { WidgetPayload } from '@/domain/widget-snapshot';
-import { createWidgetTimeline } from '@/domain/widget-timeline';
+import type { Urgency } from '@/domain/time/countdown';
+import {
+  EMPTY_WIDGET_MESSAGE,
+  type WidgetMessage,
+  type WidgetRow,
+} from '@/domain/widgets/widget-rows';
+import type { WidgetPayload } from '@/domain/widgets/widget-snapshot';
+import { createWidgetTimeline } from '@/domain/widgets/widget-timeline';
 import { BRAND_MARK } from '@/theme/brand-mark';
 import { type ColorScheme, type HexColor, type Palette, PALETTES } from '@/theme/colors';
 

@@ -2,10 +2,10 @@ import { createContext, memo, type ReactElement, use } from 'react';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
-import type { Urgency } from '@/domain/countdown';
-import { formatLongDate } from '@/domain/date-format';
+import type { Urgency } from '@/domain/time/countdown';
+import { formatLongDate } from '@/domain/time/date-format';
+import { getDayOfMonth } from '@/domain/time/wall-clock';
 import type { Region } from '@/domain/types';
-import { getDayOfMonth } from '@/domain/wall-clock';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import type { ForegroundName } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';

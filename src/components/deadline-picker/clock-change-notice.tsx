@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatTime } from '@/domain/date-format';
-import { type EnteredDeadline, getWallClock } from '@/domain/time-zone';
-import { getTimePart } from '@/domain/wall-clock';
-import { getZoneName } from '@/domain/zone-ids';
+import { formatTime } from '@/domain/time/date-format';
+import { type EnteredDeadline, getWallClock } from '@/domain/time/time-zone';
+import { getTimePart } from '@/domain/time/wall-clock';
+import { getZoneName } from '@/domain/zones/zone-ids';
 import { useAppState } from '@/hooks/use-runtime';
 import { SPACING } from '@/theme/metrics';
 

@@ -1,13 +1,14 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type FormatContext, getMonthName } from '@/domain/date-format';
-import { getMonthIndex, getMonthStart, getYear } from '@/domain/wall-clock';
+import { type FormatContext, getMonthName } from '@/domain/time/date-format';
+import { getMonthIndex, getMonthStart, getYear } from '@/domain/time/wall-clock';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { DAY_GRID_HEIGHT, DayGrid } from './day-grid';
 import { useInitialFocus } from '../overlay/use-initial-focus';
 import { Chip } from '../ui/chip';
+import { DeferredContent } from '../ui/deferred-content';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
@@ -38,7 +39,7 @@ export const DatePicker = memo(function DatePicker({
   const titleRef = useInitialFocus();
   const pageName = isYearShown ? 'year' : 'month';
 
-  function turnPage(pageOffset: number): void {
+  function shiftVisibleMonth(pageOffset: number): void {
     setMonthStart(getMonthStart(monthStart, pageOffset * (isYearShown ? MONTHS_PER_YEAR : 1)));
   }
 
@@ -67,26 +68,28 @@ export const DatePicker = memo(function DatePicker({
           label={`Previous ${pageName}`}
           icon="back"
           iconSize={22}
-          onPress={() => turnPage(-1)}
+          onPress={() => shiftVisibleMonth(-1)}
         />
         <IconButton
           label={`Next ${pageName}`}
           icon="forward"
           iconSize={22}
-          onPress={() => turnPage(1)}
+          onPress={() => shiftVisibleMonth(1)}
         />
       </View>
       <View style={styles.page}>
         {isYearShown ? (
           <MonthGrid selectedMonthStart={monthStart} onSelect={selectMonth} />
         ) : (
-          <DayGrid
-            monthStart={monthStart}
-            selectedDate={date}
-            onSelect={onChange}
-            timeZone={timeZone}
-            context={context}
-          />
+          <DeferredContent>
+            <DayGrid
+              monthStart={monthStart}
+              selectedDate={date}
+              onSelect={onChange}
+              timeZone={timeZone}
+              context={context}
+            />
+          </DeferredContent>
         )}
       </View>
     </>

@@ -2,9 +2,9 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
-import { getCalendarMarks } from '@/domain/calendar-marks';
-import type { FormatContext } from '@/domain/date-format';
-import { getZonedDate } from '@/domain/time-zone';
+import { getCalendarMarks } from '@/domain/tasks/calendar-marks';
+import type { FormatContext } from '@/domain/time/date-format';
+import { getZonedDate } from '@/domain/time/time-zone';
 import { useAppState } from '@/hooks/use-runtime';
 import { selectOpenTasks } from '@/store/selectors';
 import { MIN_TOUCH_TARGET } from '@/theme/metrics';

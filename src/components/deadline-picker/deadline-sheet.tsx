@@ -2,10 +2,10 @@ import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { formatWallClock } from '@/domain/date-format';
-import { getWallClock, resolveWallClock } from '@/domain/time-zone';
-import { getDatePart, getTimePart, joinWallClock } from '@/domain/wall-clock';
-import { getZoneName } from '@/domain/zone-ids';
+import { formatWallClock } from '@/domain/time/date-format';
+import { getWallClock, resolveWallClock } from '@/domain/time/time-zone';
+import { getDatePart, getTimePart, joinWallClock } from '@/domain/time/wall-clock';
+import { getZoneName } from '@/domain/zones/zone-ids';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 

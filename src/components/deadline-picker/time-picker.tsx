@@ -1,9 +1,16 @@
 import { type Dispatch, memo, type ReactElement, type SetStateAction, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatTime } from '@/domain/date-format';
+import { formatTwoDigits } from '@/domain/text/number-format';
+import { formatTime } from '@/domain/time/date-format';
+import {
+  DEFAULT_DEADLINE_TIME,
+  END_OF_DAY_TIME,
+  getHour,
+  getMinute,
+  joinTime,
+} from '@/domain/time/wall-clock';
 import type { Region } from '@/domain/types';
-import { DEFAULT_DEADLINE_TIME, END_OF_DAY_TIME } from '@/domain/wall-clock';
 import { createStylesHook } from '@/hooks/use-theme';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
@@ -16,14 +23,6 @@ const HOUR_LABELS_24 = Array.from({ length: 24 }, (_, hour) => formatTwoDigits(h
 const HOUR_LABELS_12 = Array.from({ length: 12 }, (_, hour) => String(hour || 12));
 const MINUTE_LABELS = Array.from({ length: 60 }, (_, minute) => formatTwoDigits(minute));
 const PERIOD_LABELS = ['AM', 'PM'];
-
-function formatTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
-function getHour(time: string): number {
-  return Number(time.slice(0, 2));
-}
 
 interface TimePickerProps {
   /** "17:00". */
@@ -44,9 +43,7 @@ export const TimePicker = memo(function TimePicker({
   const hourLabels = region.uses24HourClock ? HOUR_LABELS_24 : HOUR_LABELS_12;
 
   function updateHour(getNextHour: (hour: number) => number): void {
-    onChange(
-      (currentTime) => formatTwoDigits(getNextHour(getHour(currentTime))) + currentTime.slice(2),
-    );
+    onChange((currentTime) => joinTime(getNextHour(getHour(currentTime)), getMinute(currentTime)));
   }
 
   function selectCommonTime(commonTime: string): void {
@@ -71,10 +68,8 @@ export const TimePicker = memo(function TimePicker({
         <Wheel
           label="Minute"
           itemLabels={MINUTE_LABELS}
-          initialIndex={Number(time.slice(3))}
-          onChange={(minute) =>
-            onChange((currentTime) => currentTime.slice(0, 3) + formatTwoDigits(minute))
-          }
+          initialIndex={getMinute(time)}
+          onChange={(minute) => onChange((currentTime) => joinTime(getHour(currentTime), minute))}
           isCyclic
         />
         {!region.uses24HourClock && (

@@ -5,11 +5,13 @@ import WheelPicker, {
 import { type ReactElement, useMemo, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
+import { DeferredContent } from '../ui/deferred-content';
 import { playSelectionHaptic } from '../ui/haptics';
 import { Text } from '../ui/text';
 
 export const WHEEL_ITEM_HEIGHT = 42;
 
+const WHEEL_WIDTH = 68;
 /** A cyclic wheel lists its items this many times and starts in the middle. */
 const CYCLE_COUNT = 5;
 const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -79,22 +81,24 @@ export function Wheel({
       onAccessibilityAction={handleAdjustment}
     >
       <View aria-hidden style={styles.clip}>
-        <VirtualizedWheelPicker
-          data={items}
-          value={position}
-          width={68}
-          itemHeight={WHEEL_ITEM_HEIGHT}
-          visibleItemCount={5}
-          windowSize={3}
-          enableScrollByTapOnItem
-          renderItem={renderItem}
-          renderOverlay={null}
-          onValueChanging={({ index }) => {
-            playSelectionHaptic();
-            onChange(index % itemCount);
-          }}
-          onValueChanged={({ index }) => setPosition(index)}
-        />
+        <DeferredContent>
+          <VirtualizedWheelPicker
+            data={items}
+            value={position}
+            width={WHEEL_WIDTH}
+            itemHeight={WHEEL_ITEM_HEIGHT}
+            visibleItemCount={5}
+            windowSize={3}
+            enableScrollByTapOnItem
+            renderItem={renderItem}
+            renderOverlay={null}
+            onValueChanging={({ index }) => {
+              playSelectionHaptic();
+              onChange(index % itemCount);
+            }}
+            onValueChanged={({ index }) => setPosition(index)}
+          />
+        </DeferredContent>
       </View>
     </View>
   );
@@ -102,6 +106,6 @@ export function Wheel({
 
 const styles = StyleSheet.create({
   // Shows the middle three of five items, which are less foreshortened than a wheel of three.
-  clip: { height: 112, justifyContent: 'center', overflow: 'hidden' },
+  clip: { width: WHEEL_WIDTH, height: 112, justifyContent: 'center', overflow: 'hidden' },
   item: { height: WHEEL_ITEM_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });

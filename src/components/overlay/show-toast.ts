@@ -2,7 +2,7 @@ import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export const TOAST_TYPE = 'card';
-export const UNDO_TIMEOUT_MS = 5000;
+const UNDO_TIMEOUT_MS = 5000;
 
 export interface ToastContent {
   readonly title: string;
@@ -12,6 +12,15 @@ export interface ToastContent {
 }
 
 let visibleContent: ToastContent | null = null;
+let queuedError: ToastContent | null = null;
+
+function handleHidden(content: ToastContent): void {
+  if (visibleContent !== content) return;
+  const nextContent = queuedError;
+  visibleContent = null;
+  queuedError = null;
+  if (nextContent) showToast(nextContent);
+}
 
 function presentToast(content: ToastContent): void {
   Toast.show({
@@ -21,16 +30,18 @@ function presentToast(content: ToastContent): void {
     onShow: () => {
       visibleContent = content;
     },
-    onHide: () => {
-      if (visibleContent === content) visibleContent = null;
-    },
+    onHide: () => handleHidden(content),
   });
 }
 
-/** Shows `content` in the most recently mounted `ToastHost`, in place of any other toast. */
+/** Shows `content` in place of any other toast, except that an error waits for an offer of Undo. */
 export function showToast(content: ToastContent): void {
+  if (content.isError && visibleContent?.onUndo) {
+    queuedError = content;
+    return;
+  }
   // The library lifts a toast above the keyboard on iOS only.
-  if (Platform.OS === 'android') Keyboard.dismiss();
+  if (Platform.OS === 'android' && content.onUndo) Keyboard.dismiss();
   presentToast(content);
   AccessibilityInfo.announceForAccessibility(
     [content.title, content.message].filter(Boolean).join('. '),

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { type ReactElement, useRef } from 'react';
 import { Platform, type TextInput as NativeTextInput, View } from 'react-native';
 
-import { OFFSET_UNITS, type OffsetInput } from '@/domain/reminder-offset';
+import { OFFSET_UNITS, type OffsetInput } from '@/domain/reminders/reminder-offset';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
 import { COMPACT_MAX_FONT_SCALE, FONT_FAMILIES } from '@/theme/typography';

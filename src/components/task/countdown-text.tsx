@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { describeCountdown, formatCountdown, getUrgency } from '@/domain/countdown';
+import { describeCountdown, formatCountdown, getUrgency } from '@/domain/time/countdown';
 
 import { Text } from '../ui/text';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isPastDeadline } from '@/domain/countdown';
-import { type FormatContext, formatDayAndMonth, formatTime } from '@/domain/date-format';
-import { DAY_MS } from '@/domain/instant';
-import { SHIFT_STEPS, shiftDeadline, type ShiftDirection } from '@/domain/shift';
-import { getWallClock } from '@/domain/time-zone';
+import { SHIFT_STEPS, shiftDeadline, type ShiftDirection } from '@/domain/tasks/shift';
+import { isPastDeadline } from '@/domain/time/countdown';
+import { type FormatContext, formatDayAndMonth, formatTime } from '@/domain/time/date-format';
+import { DAY_MS } from '@/domain/time/instant';
+import { getWallClock } from '@/domain/time/time-zone';
+import { getDatePart, getTimePart } from '@/domain/time/wall-clock';
 import type { Task } from '@/domain/types';
-import { getDatePart, getTimePart } from '@/domain/wall-clock';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { RADIUS, SPACING } from '@/theme/metrics';
 

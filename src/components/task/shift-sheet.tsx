@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isPastDeadline } from '@/domain/countdown';
-import { formatDeadline } from '@/domain/deadline-format';
-import { type ShiftDirection, shiftToTomorrow } from '@/domain/shift';
-import { getUsableZone, getWallClock, resolveWallClock } from '@/domain/time-zone';
+import { formatDeadline } from '@/domain/tasks/deadline-format';
+import { type ShiftDirection, shiftToTomorrow } from '@/domain/tasks/shift';
+import { isPastDeadline } from '@/domain/time/countdown';
+import { getUsableZone, getWallClock, resolveWallClock } from '@/domain/time/time-zone';
 import type { Task } from '@/domain/types';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useRuntime } from '@/hooks/use-runtime';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getRemainingMs } from '@/domain/countdown';
-import { formatDeadline } from '@/domain/deadline-format';
+import { formatDeadline } from '@/domain/tasks/deadline-format';
+import { getRemainingMs } from '@/domain/time/countdown';
 import type { Task } from '@/domain/types';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useTheme } from '@/hooks/use-theme';

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 
-import { formatWallClock } from '@/domain/date-format';
-import { getWallClock } from '@/domain/time-zone';
+import { formatWallClock } from '@/domain/time/date-format';
+import { getWallClock } from '@/domain/time/time-zone';
 import type { Task } from '@/domain/types';
 import { type Runtime, useRuntime } from '@/hooks/use-runtime';
+import { selectDisplayContext, selectTask } from '@/store/selectors';
 
 import { showToast } from '../overlay/show-toast';
 
@@ -23,11 +24,8 @@ function createTaskCommands({ store, device }: Runtime): TaskCommands {
   const { actions } = store;
 
   function formatDeviceTime(instantUtc: string): string {
-    const { region } = store.getState();
-    return formatWallClock(getWallClock(instantUtc, region.timeZone), {
-      nowMs: device.getNowMs(),
-      region,
-    });
+    const context = selectDisplayContext(store.getState(), device.getNowMs());
+    return formatWallClock(getWallClock(instantUtc, context.region.timeZone), context);
   }
 
   function showCompletedToast(task: Task): void {
@@ -68,8 +66,11 @@ function createTaskCommands({ store, device }: Runtime): TaskCommands {
       });
     },
     moveDeadline(task, deadlineUtc, toastTitle) {
+      // A sync may have changed the task since its sheet opened.
+      const currentTask = selectTask(store.getState(), task.id);
+      if (!currentTask) return;
       actions.updateTask(task.id, { deadlineUtc });
-      showMovedToast({ ...task, deadlineUtc }, task.deadlineUtc, toastTitle);
+      showMovedToast({ ...currentTask, deadlineUtc }, currentTask.deadlineUtc, toastTitle);
     },
     showAddedToast(task) {
       showToast({ title: 'Deadline added', message: `Due ${formatDeviceTime(task.deadlineUtc)}` });

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { countCodePoints, formatInteger } from '@/domain/text';
+import { formatInteger } from '@/domain/text/number-format';
+import { countCodePoints } from '@/domain/text/strings';
 import { SPACING } from '@/theme/metrics';
 
 import { Icon } from './icon';
@@ -44,6 +45,17 @@ export function LengthCounter({
       </Text>
     </View>
   );
+}
+
+interface FieldMessageProps {
+  readonly error: string | null;
+  readonly text: string;
+  readonly maxLength: number;
+}
+
+/** A text field's error, or else its counter. */
+export function FieldMessage({ error, ...counterProps }: FieldMessageProps): ReactElement {
+  return error === null ? <LengthCounter {...counterProps} /> : <FieldError message={error} />;
 }
 
 /** An explanation under a field or a card. */

@@ -162,7 +162,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
       <ListRow {...content}>
         <View>
           <Switch
-            aria-label={content.title}
+            accessibilityLabel={content.title}
             value={isOn}
             onValueChange={onChange}
             thumbColor={colors.onAccent}

@@ -6,7 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { isRightToLeft } from '@/domain/text';
+import { isRightToLeft } from '@/domain/text/text-direction';
 import { useTheme } from '@/hooks/use-theme';
 import { type ForegroundName, getForegroundColor } from '@/theme/colors';
 import {

@@ -5,11 +5,16 @@ import { HelpText } from '@/components/ui/field-message';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { BackButton, ModalHeader, SubmitButton } from '@/components/ui/modal-header';
 import { Screen } from '@/components/ui/screen';
-import { isPastDeadline } from '@/domain/countdown';
-import { type FormatContext, formatWallClock } from '@/domain/date-format';
-import { formatInstant, MINUTE_MS } from '@/domain/instant';
-import { type OffsetInput, parseOffset, validateNewReminder } from '@/domain/reminder-offset';
-import { getWallClock } from '@/domain/time-zone';
+import {
+  getFireAtMs,
+  type OffsetInput,
+  parseOffset,
+  validateNewReminder,
+} from '@/domain/reminders/reminder-offset';
+import { isPastDeadline } from '@/domain/time/countdown';
+import { type FormatContext, formatWallClock } from '@/domain/time/date-format';
+import { formatInstant } from '@/domain/time/instant';
+import { getWallClock } from '@/domain/time/time-zone';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDisplayContext } from '@/hooks/use-display-context';
 
@@ -20,7 +25,7 @@ function describeFireTime(
   offsetMinutes: number,
   context: FormatContext,
 ): string {
-  const fireUtc = formatInstant(Date.parse(deadlineUtc) - offsetMinutes * MINUTE_MS);
+  const fireUtc = formatInstant(getFireAtMs(deadlineUtc, offsetMinutes));
   const fireTime = formatWallClock(getWallClock(fireUtc, context.region.timeZone), context);
   return isPastDeadline(fireUtc, context.nowMs)
     ? `That is ${fireTime}, which has already passed.`

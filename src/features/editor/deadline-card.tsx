@@ -10,12 +10,17 @@ import { Card, Divider } from '@/components/ui/card';
 import { IconTile, NavigationRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { getRemainingMs, getUrgency } from '@/domain/countdown';
-import { type FormatContext, formatDate, formatTime, formatWallClock } from '@/domain/date-format';
-import { getOffsetMinutes, getWallClock } from '@/domain/time-zone';
+import { getRemainingMs, getUrgency } from '@/domain/time/countdown';
+import {
+  type FormatContext,
+  formatDate,
+  formatTime,
+  formatWallClock,
+} from '@/domain/time/date-format';
+import { getOffsetMinutes, getWallClock } from '@/domain/time/time-zone';
+import { getDatePart, getTimePart } from '@/domain/time/wall-clock';
 import type { Deadline } from '@/domain/types';
-import { getDatePart, getTimePart } from '@/domain/wall-clock';
-import { formatUtcOffset, getZoneName } from '@/domain/zone-ids';
+import { formatUtcOffset, getZoneName } from '@/domain/zones/zone-ids';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useAppState } from '@/hooks/use-runtime';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';

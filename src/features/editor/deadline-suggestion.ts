@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
-import { type FormatContext, formatDate, formatTime } from '@/domain/date-format';
-import { type ParsedDeadline, parseDeadline } from '@/domain/parse-deadline';
-import { getWallClock } from '@/domain/time-zone';
+import { type ParsedDeadline, parseDeadline } from '@/domain/deadline-parser/parse-deadline';
+import { type FormatContext, formatDate, formatTime } from '@/domain/time/date-format';
+import { getWallClock } from '@/domain/time/time-zone';
+import { getDatePart, getTimePart } from '@/domain/time/wall-clock';
 import type { Deadline } from '@/domain/types';
-import { getDatePart, getTimePart } from '@/domain/wall-clock';
-import { getZoneName } from '@/domain/zone-ids';
+import { getZoneName } from '@/domain/zones/zone-ids';
 
 import { applySuggestion, type EditorStore } from './editor-store';
 

@@ -14,7 +14,7 @@ import {
   MAX_DETAIL_LABEL_LENGTH,
   MAX_DETAIL_VALUE_LENGTH,
 } from '@/domain/limits';
-import { validateDetail } from '@/domain/task-validation';
+import { validateDetail } from '@/domain/tasks/task-validation';
 import type { Detail } from '@/domain/types';
 import { useTheme } from '@/hooks/use-theme';
 import { CARD_PADDING, SPACING } from '@/theme/metrics';

@@ -1,5 +1,5 @@
 import { useGlobalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
 import { ModalStack } from '@/components/overlay/modal-stack';
 import { useDiscardGuard } from '@/components/overlay/use-discard-guard';
@@ -14,6 +14,16 @@ import {
 } from './editor-store';
 
 export function EditorLayout(): ReactElement {
+  return (
+    <EditorStoreProvider>
+      <ModalStack>
+        <DiscardGuard />
+      </ModalStack>
+    </EditorStoreProvider>
+  );
+}
+
+function EditorStoreProvider({ children }: PropsWithChildren): ReactElement {
   const { store, device } = useRuntime();
   // At launch, only the leaf route receives a link's query.
   const params = useGlobalSearchParams<EditorParams>();
@@ -21,13 +31,7 @@ export function EditorLayout(): ReactElement {
     createEditorStore(params, store.getState(), device.getNowMs()),
   );
 
-  return (
-    <EditorStoreContext value={editorStore}>
-      <ModalStack>
-        <DiscardGuard />
-      </ModalStack>
-    </EditorStoreContext>
-  );
+  return <EditorStoreContext value={editorStore}>{children}</EditorStoreContext>;
 }
 
 /** A component, because the guard's dialog needs the stack's overlay host above it. */

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import type { ParsedDeadline } from '@/domain/parse-deadline';
+import type { ParsedDeadline } from '@/domain/deadline-parser/parse-deadline';
 import type { EditorParams } from '@/hooks/navigation';
 import type { AppState } from '@/store/app-state';
 import { selectPresets, selectTask } from '@/store/selectors';

@@ -5,11 +5,13 @@ import { StyleSheet } from 'react-native';
 import { Chip, ChipGroup, type ChipState } from '@/components/ui/chip';
 import { FieldError, HelpText } from '@/components/ui/field-message';
 import { SectionHeader } from '@/components/ui/section-header';
-import { getRemainingMs } from '@/domain/countdown';
-import { MINUTE_MS } from '@/domain/instant';
 import { MAX_REMINDER_COUNT } from '@/domain/limits';
-import { excludeRepeatedOffsets, findPresetByOffset } from '@/domain/presets';
-import { formatOffset, validateReminderCapacity } from '@/domain/reminder-offset';
+import { excludeRepeatedOffsets, findPresetByOffset } from '@/domain/reminders/presets';
+import {
+  formatOffset,
+  getFireAtMs,
+  validateReminderCapacity,
+} from '@/domain/reminders/reminder-offset';
 import type { ReminderFields, ReminderPreset } from '@/domain/types';
 import { useCurrentMinute } from '@/hooks/use-current-time';
 import { useAppState } from '@/hooks/use-runtime';
@@ -46,12 +48,12 @@ export function RemindersField(): ReactElement {
   const presets = useAppState(selectPresets);
   const reminders = useEditorState((state) => state.reminders);
   const deadlineUtc = useEditorState((state) => state.deadline.deadlineUtc);
-  const remainingMs = getRemainingMs(deadlineUtc, useCurrentMinute());
-  const [isRefusalShown, setIsRefusalShown] = useState(false);
+  const nowMs = useCurrentMinute();
+  const [isCapacityErrorShown, setIsCapacityErrorShown] = useState(false);
 
   const capacityError = validateReminderCapacity(reminders);
   const hasPassed = ({ offsetMinutes }: ReminderFields): boolean =>
-    offsetMinutes * MINUTE_MS >= remainingMs;
+    getFireAtMs(deadlineUtc, offsetMinutes) <= nowMs;
   const passedCount = reminders.filter(hasPassed).length;
 
   function getChipState(reminder: ReminderFields): ChipState {
@@ -65,15 +67,15 @@ export function RemindersField(): ReactElement {
       ({ offsetMinutes }) => offsetMinutes !== reminder.offsetMinutes,
     );
     const isAdding = otherReminders.length === reminders.length;
-    const isRefused = isAdding && capacityError !== null;
-    setIsRefusalShown(isRefused);
-    if (!isRefused)
+    const exceedsCapacity = isAdding && capacityError !== null;
+    setIsCapacityErrorShown(exceedsCapacity);
+    if (!exceedsCapacity)
       editorStore.setState({ reminders: isAdding ? [...reminders, reminder] : otherReminders });
   }
 
   function openCustomReminder(): void {
     if (capacityError === null) router.navigate('/editor/reminder');
-    else setIsRefusalShown(true);
+    else setIsCapacityErrorShown(true);
   }
 
   return (
@@ -105,7 +107,7 @@ export function RemindersField(): ReactElement {
           onPress={openCustomReminder}
         />
       </ChipGroup>
-      {isRefusalShown && capacityError !== null && <FieldError message={capacityError} />}
+      {isCapacityErrorShown && capacityError !== null && <FieldError message={capacityError} />}
       {passedCount > 0 && (
         <HelpText>{`${passedCount === 1 ? '1 reminder has' : `${passedCount} reminders have`} already passed.`}</HelpText>
       )}

@@ -7,7 +7,7 @@ import { useTaskCommands } from '@/components/task/use-task-commands';
 import { Button, ButtonPair } from '@/components/ui/button';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { Notice } from '@/components/ui/notice';
-import { getCompletionMargin } from '@/domain/completion';
+import { getCompletionMargin } from '@/domain/tasks/completion';
 import type { Task } from '@/domain/types';
 import { useAppState } from '@/hooks/use-runtime';
 import { selectTask } from '@/store/selectors';

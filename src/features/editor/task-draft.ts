@@ -1,18 +1,19 @@
 /** The editor's unsaved copy of a task. */
-import { getDefaultWallClock } from '@/domain/day-shortcuts';
-import { getDefaultReminders, resolvePresetIds } from '@/domain/presets';
+import { getChangedValues } from '@/domain/changed-values';
+import { getDefaultReminders, resolvePresetIds } from '@/domain/reminders/presets';
+import { getDefaultWallClock } from '@/domain/tasks/day-shortcuts';
 import {
   normalizeTaskFields,
   validateDetail,
   validateNotes,
   validateTitle,
-} from '@/domain/task-validation';
+} from '@/domain/tasks/task-validation';
 import {
   type EnteredDeadline,
   getUsableZone,
   getWallClock,
   resolveWallClock,
-} from '@/domain/time-zone';
+} from '@/domain/time/time-zone';
 import type { Detail, ReminderFields, ReminderPreset, Task, TaskFields } from '@/domain/types';
 
 export interface DraftDetail extends Detail {
@@ -76,12 +77,7 @@ export function getDraftFields(draft: TaskDraft): TaskFields {
 }
 
 export function getChangedFields(draft: TaskDraft, initialDraft: TaskDraft): Partial<TaskFields> {
-  const initialValues = new Map(Object.entries(getDraftFields(initialDraft)));
-  return Object.fromEntries(
-    Object.entries(getDraftFields(draft)).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues.get(name)),
-    ),
-  );
+  return getChangedValues(getDraftFields(draft), getDraftFields(initialDraft));
 }
 
 /** Returns the first invalid field in screen order. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { FieldError, LengthCounter } from '@/components/ui/field-message';
+import { FieldMessage } from '@/components/ui/field-message';
 import { SectionHeader } from '@/components/ui/section-header';
 import { CardTextInput, TextInput } from '@/components/ui/text-input';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/domain/limits';
-import { validateNotes, validateTitle } from '@/domain/task-validation';
+import { validateNotes, validateTitle } from '@/domain/tasks/task-validation';
 import { createStylesHook } from '@/hooks/use-theme';
 import { SPACING } from '@/theme/metrics';
 
@@ -32,11 +32,7 @@ export function TitleField(): ReactElement {
         submitBehavior="blurAndSubmit"
         style={[styles.title, error !== null && styles.invalidTitle]}
       />
-      {error === null ? (
-        <LengthCounter text={title} maxLength={MAX_TITLE_LENGTH} />
-      ) : (
-        <FieldError message={error} />
-      )}
+      <FieldMessage error={error} text={title} maxLength={MAX_TITLE_LENGTH} />
     </>
   );
 }
@@ -60,11 +56,7 @@ export function NotesField(): ReactElement {
         hasError={error !== null}
         style={styles.notes}
       />
-      {error === null ? (
-        <LengthCounter text={notes} maxLength={MAX_NOTES_LENGTH} />
-      ) : (
-        <FieldError message={error} />
-      )}
+      <FieldMessage error={error} text={notes} maxLength={MAX_NOTES_LENGTH} />
     </>
   );
 }

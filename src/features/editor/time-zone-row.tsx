@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 
 import { ChoiceRow, ListRow } from '@/components/ui/list-row';
-import { type FormatContext, formatSecondaryTime } from '@/domain/date-format';
-import { formatInstant } from '@/domain/instant';
-import { getOffsetMinutes, getWallClock, isKnownZone } from '@/domain/time-zone';
-import { formatUtcOffset } from '@/domain/zone-ids';
-import type { TimeZoneOption } from '@/domain/zone-search';
+import { type FormatContext, formatSecondaryTime } from '@/domain/time/date-format';
+import { formatInstant } from '@/domain/time/instant';
+import { getOffsetMinutes, getWallClock, isKnownZone } from '@/domain/time/time-zone';
+import { formatUtcOffset } from '@/domain/zones/zone-ids';
+import type { TimeZoneOption } from '@/domain/zones/zone-search';
 
 interface TimeZoneRowProps {
   readonly option: TimeZoneOption;

@@ -1,17 +1,21 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '@/components/ui/card';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { EmptyState } from '@/components/ui/empty-state';
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
 import { BackButton, ModalHeader } from '@/components/ui/modal-header';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionHeader } from '@/components/ui/section-header';
-import { getCatalogId } from '@/domain/zone-catalog';
-import { listSuggestedZones, searchTimeZones, type TimeZoneOption } from '@/domain/zone-search';
+import { getCatalogId } from '@/domain/zones/zone-catalog';
+import {
+  listSuggestedZones,
+  searchTimeZones,
+  type TimeZoneOption,
+} from '@/domain/zones/zone-search';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useAppState } from '@/hooks/use-runtime';
@@ -35,7 +39,7 @@ export function TimeZoneScreen(): ReactElement {
   const selectedZone = useEditorState((state) => state.deadline.timeZone);
   const initialQuery = useLocalSearchParams<{ query?: string }>().query ?? '';
   const [query, setQuery] = useState(initialQuery);
-  const listRef = useRef<FlashListRef<ZoneListItem>>(null);
+  const listRef = useRef<FlatList<ZoneListItem>>(null);
   const deviceZone = context.region.timeZone;
 
   const items = useMemo((): ZoneListItem[] => {
@@ -81,30 +85,34 @@ export function TimeZoneScreen(): ReactElement {
           message="Try a large city nearby, a country, or an offset such as UTC+9."
         />
       ) : (
-        <FlashList
-          ref={listRef}
-          data={items}
-          getItemType={(item) => typeof item}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.gutters}
-          ListFooterComponent={<KeyboardSpacer minHeight={bottomInset + SPACING.md} />}
-          renderItem={({ item, index }) =>
-            typeof item === 'string' ? (
-              <SectionHeader title={item} />
-            ) : (
-              <CardSegment items={items} index={index}>
-                <TimeZoneRow
-                  option={item}
-                  isSelected={getCatalogId(item.id) === getCatalogId(selectedZone)}
-                  context={context}
-                  onSelect={selectZone}
-                />
-              </CardSegment>
-            )
-          }
-        />
+        <DeferredContent>
+          <FlatList
+            ref={listRef}
+            data={items}
+            // Keyed by position, so that a keystroke updates the mounted rows in place.
+            keyExtractor={(_, index) => String(index)}
+            initialNumToRender={14}
+            windowSize={3}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.gutters}
+            ListFooterComponent={<KeyboardSpacer minHeight={bottomInset + SPACING.md} />}
+            renderItem={({ item, index }) =>
+              typeof item === 'string' ? (
+                <SectionHeader title={item} />
+              ) : (
+                <CardSegment items={items} index={index}>
+                  <TimeZoneRow
+                    option={item}
+                    isSelected={getCatalogId(item.id) === getCatalogId(selectedZone)}
+                    context={context}
+                    onSelect={selectZone}
+                  />
+                </CardSegment>
+              )
+            }
+          />
+        </DeferredContent>
       )}
     </Screen>
   );

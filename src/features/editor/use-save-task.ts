@@ -1,10 +1,10 @@
 import { useOverlays } from '@/components/overlay/overlay-context';
 import { useTaskCommands } from '@/components/task/use-task-commands';
-import { isPastDeadline } from '@/domain/countdown';
-import type { FormatContext } from '@/domain/date-format';
+import { isPastDeadline } from '@/domain/time/countdown';
+import type { FormatContext } from '@/domain/time/date-format';
 import type { Task } from '@/domain/types';
 import { useRuntime } from '@/hooks/use-runtime';
-import { selectTask } from '@/store/selectors';
+import { selectDisplayContext, selectTask } from '@/store/selectors';
 
 import { acceptSuggestion, findSuggestion, formatInOwnZone } from './deadline-suggestion';
 import { useEditorStore } from './editor-store';
@@ -13,7 +13,7 @@ import { type FieldKey, findInvalidField, getChangedFields, getDraftFields } fro
 /** Resolves to the saved task, or to undefined when the user stays in the editor. */
 export type SaveTask = () => Promise<Task | undefined>;
 
-/** Each step of the returned function resolves to whether saving may continue. */
+/** Saves the draft after three checks, each of which reports whether saving may continue. */
 export function useSaveTask(onInvalidField: (fieldKey: FieldKey) => void): SaveTask {
   const { store, device, reminders } = useRuntime();
   const editorStore = useEditorStore();
@@ -78,7 +78,8 @@ export function useSaveTask(onInvalidField: (fieldKey: FieldKey) => void): SaveT
     editorStore.setState({ isFinished: true });
     if (draft.reminders.length > 0) void reminders.requestPermission();
 
-    // A task that was deleted on another device meanwhile is saved as a new one.
+    // Saving keeps a task that was deleted elsewhere, as a new one if only its tombstone is left.
+    if (draft.taskId !== null) store.actions.undeleteTask(draft.taskId);
     const currentTask = selectTask(store.getState(), draft.taskId);
     if (!currentTask) {
       const newTask = store.actions.createTask(getDraftFields(draft));
@@ -90,7 +91,7 @@ export function useSaveTask(onInvalidField: (fieldKey: FieldKey) => void): SaveT
   }
 
   return async function saveTask() {
-    const context = { nowMs: device.getNowMs(), region: store.getState().region };
+    const context = selectDisplayContext(store.getState(), device.getNowMs());
     const canSave =
       (await resolveUnusedSuggestion(context)) &&
       validateFields() &&

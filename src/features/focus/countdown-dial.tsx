@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { describeCountdown, getRemainingMs, getUrgency } from '@/domain/countdown';
-import { getFocusCountdown, getTimeUsedFraction, isFinalHour } from '@/domain/focus-countdown';
-import { MINUTE_MS, SECOND_MS } from '@/domain/instant';
+import {
+  getFocusCountdown,
+  getTimeUsedFraction,
+  isFinalHour,
+} from '@/domain/tasks/focus-countdown';
+import { describeCountdown, getRemainingMs, getUrgency } from '@/domain/time/countdown';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
 import type { Task } from '@/domain/types';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { SPACING } from '@/theme/metrics';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { orderByNearest } from '@/domain/task-order';
+import { orderByNearest } from '@/domain/tasks/task-order';
 import { openEditor } from '@/hooks/navigation';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useAppState } from '@/hooks/use-runtime';

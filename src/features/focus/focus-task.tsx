@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text, UserText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { type DisplayContext, formatDeadline } from '@/domain/deadline-format';
+import { type DisplayContext, formatDeadline } from '@/domain/tasks/deadline-format';
 import type { Task } from '@/domain/types';
 import { openEditor } from '@/hooks/navigation';
 import { useTheme } from '@/hooks/use-theme';

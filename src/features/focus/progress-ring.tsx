@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
 
-import type { Urgency } from '@/domain/countdown';
+import type { Urgency } from '@/domain/time/countdown';
 import { useTheme } from '@/hooks/use-theme';
 import { GROWTH_DURATION_MS } from '@/theme/metrics';
 

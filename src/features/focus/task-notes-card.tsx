@@ -4,7 +4,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { showToast } from '@/components/overlay/show-toast';
 import { Card, Divider } from '@/components/ui/card';
 import { getDirectionStyle, Text, type TextProps, UserText } from '@/components/ui/text';
-import { splitLinks } from '@/domain/text-links';
+import { splitLinks } from '@/domain/text/text-links';
 import type { Task } from '@/domain/types';
 import { CARD_PADDING, SPACING } from '@/theme/metrics';
 

@@ -6,9 +6,14 @@ import { type SheetOptions, useOverlays } from '@/components/overlay/overlay-con
 import { SheetHeader, useSheetPadding } from '@/components/overlay/sheet-content';
 import { CardSegment } from '@/components/ui/card';
 import { ChoiceRow } from '@/components/ui/list-row';
-import { describeCountdown, formatCountdown, getRemainingMs, getUrgency } from '@/domain/countdown';
-import { formatDeadline } from '@/domain/deadline-format';
-import { orderByNearest } from '@/domain/task-order';
+import { formatDeadline } from '@/domain/tasks/deadline-format';
+import { orderByNearest } from '@/domain/tasks/task-order';
+import {
+  describeCountdown,
+  formatCountdown,
+  getRemainingMs,
+  getUrgency,
+} from '@/domain/time/countdown';
 import type { Task } from '@/domain/types';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useActions, useAppState } from '@/hooks/use-runtime';

@@ -6,7 +6,7 @@ import { useOverlays } from '@/components/overlay/overlay-context';
 import { OffsetField } from '@/components/reminder/offset-field';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FieldError, LengthCounter } from '@/components/ui/field-message';
+import { FieldError, FieldMessage } from '@/components/ui/field-message';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { SwitchRow } from '@/components/ui/list-row';
 import { BackButton, ModalHeader, SubmitButton } from '@/components/ui/modal-header';
@@ -59,11 +59,7 @@ export function PresetFormScreen(): ReactElement {
           returnKeyType="done"
           hasError={errors.name !== null}
         />
-        {errors.name === null ? (
-          <LengthCounter text={input.name} maxLength={MAX_PRESET_LABEL_LENGTH} />
-        ) : (
-          <FieldError message={errors.name} />
-        )}
+        <FieldMessage error={errors.name} text={input.name} maxLength={MAX_PRESET_LABEL_LENGTH} />
         <Card style={styles.section}>
           <SwitchRow
             title="Default for new tasks"

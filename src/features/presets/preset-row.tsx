@@ -7,7 +7,7 @@ import { createAccessibilityActions } from '@/components/ui/accessibility-action
 import { Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { NavigationRow } from '@/components/ui/list-row';
-import { getOffsetCaption } from '@/domain/presets';
+import { getOffsetCaption } from '@/domain/reminders/presets';
 import type { ReminderPreset } from '@/domain/types';
 import { useRuntime } from '@/hooks/use-runtime';
 import { createStylesHook } from '@/hooks/use-theme';

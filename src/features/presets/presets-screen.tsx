@@ -14,7 +14,7 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextButton } from '@/components/ui/text-button';
 import { MAX_PRESET_COUNT } from '@/domain/limits';
-import { validatePresetCapacity } from '@/domain/presets';
+import { validatePresetCapacity } from '@/domain/reminders/presets';
 import type { ReminderPreset } from '@/domain/types';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useActions, useAppState } from '@/hooks/use-runtime';

@@ -2,20 +2,21 @@ import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { useDiscardGuard } from '@/components/overlay/use-discard-guard';
+import { getChangedValues } from '@/domain/changed-values';
 import {
   getOffsetCaption,
   validateDefaultCapacity,
   validatePresetCapacity,
   validatePresetLabel,
   validatePresetOffset,
-} from '@/domain/presets';
+} from '@/domain/reminders/presets';
 import {
   formatOffset,
   getOffsetInput,
   type OffsetInput,
   parseOffset,
-} from '@/domain/reminder-offset';
-import { normalizeLine } from '@/domain/text';
+} from '@/domain/reminders/reminder-offset';
+import { normalizeLine } from '@/domain/text/strings';
 import type { ReminderPreset } from '@/domain/types';
 import { useRuntime } from '@/hooks/use-runtime';
 import { selectPresets } from '@/store/selectors';
@@ -80,8 +81,9 @@ export function usePresetForm(presetId: string | undefined): PresetForm {
     const label = normalizeLine(input.name) || formatOffset(offsetMinutes);
     const fields = { label, offsetMinutes, isDefault: input.isDefault };
     // A preset that was deleted on another device meanwhile is saved as a new one.
-    const currentPreset = selectPresets(store.getState()).find(({ id }) => id === presetId);
-    if (currentPreset) store.actions.updatePreset(currentPreset.id, fields);
+    const isPresetActive = selectPresets(store.getState()).some(({ id }) => id === presetId);
+    if (preset && isPresetActive)
+      store.actions.updatePreset(preset.id, getChangedValues(fields, preset));
     else store.actions.createPreset(fields);
     setIsFinished(true);
   }

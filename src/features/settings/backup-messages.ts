@@ -1,15 +1,16 @@
-import type { BackupError, RestoreCounts, RestorePlan } from '@/domain/backup';
-import { formatCount } from '@/domain/text';
+import type { BackupError } from '@/domain/records/backup';
+import type { RestoreCounts, RestorePlan } from '@/domain/records/restore-plan';
+import { formatCount } from '@/domain/text/number-format';
 
-export type RestoreRefusal = BackupError | 'too-large' | 'unreadable';
+export type RestoreError = BackupError | 'too-large' | 'unreadable';
 
-export const REFUSAL_MESSAGES: Readonly<Record<RestoreRefusal, string>> = {
+export const RESTORE_ERROR_MESSAGES: Readonly<Record<RestoreError, string>> = {
   'too-large': 'It is over 50 MB, which is too large to be a Dueline backup.',
   unreadable:
     'It couldn’t be opened as text. Check that it is the backup and has finished downloading.',
   empty: 'It is empty.',
   'not-json': 'It isn’t a Dueline backup. Look for a file named dueline-backup that ends in .json.',
-  truncated: 'It is a Dueline backup, but it is cut short or damaged.',
+  corrupt: 'It is a Dueline backup, but it is cut short or damaged.',
   'not-backup': 'It is a JSON file, but not a Dueline backup.',
   'newer-version': 'It was made by a newer version of Dueline. Update the app, then try again.',
 };

@@ -7,7 +7,7 @@ import { HelpText } from '@/components/ui/field-message';
 import { NavigationRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/text/number-format';
 import { useAppState, useRuntime } from '@/hooks/use-runtime';
 import { SPACING } from '@/theme/metrics';
 
@@ -20,7 +20,9 @@ export function DataSection(): ReactElement {
     ({ status }) => status !== 'unsupported',
   );
   const skippedRecordCount = useAppState((state) => state.skippedRecordCount);
-  const dataLocation = hasICloud ? 'on your devices and in your own iCloud' : 'on your device';
+  const dataLocation = hasICloud
+    ? 'on your devices and in your own iCloud'
+    : 'on this device and in its own backups';
 
   return (
     <>

@@ -7,7 +7,7 @@ import { SheetHeader, SheetScrollView } from '@/components/overlay/sheet-content
 import { Button } from '@/components/ui/button';
 import { CardSegment } from '@/components/ui/card';
 import { ChoiceRow } from '@/components/ui/list-row';
-import { getOffsetCaption, validateDefaultCapacity } from '@/domain/presets';
+import { getOffsetCaption, validateDefaultCapacity } from '@/domain/reminders/presets';
 import type { ReminderPreset } from '@/domain/types';
 import { useActions, useAppState } from '@/hooks/use-runtime';
 import { selectPresets } from '@/store/selectors';
@@ -23,11 +23,13 @@ function DefaultRemindersSheet(): ReactElement {
   const actions = useActions();
   const { closeSheet } = useOverlays();
   const presets = useAppState(selectPresets);
-  const [refusal, setRefusal] = useState<{ presetId: string; message: string } | null>(null);
+  const [capacityError, setCapacityError] = useState<{ presetId: string; message: string } | null>(
+    null,
+  );
 
   function toggleDefault(preset: ReminderPreset): void {
     const message = preset.isDefault ? null : validateDefaultCapacity(presets);
-    setRefusal(message === null ? null : { presetId: preset.id, message });
+    setCapacityError(message === null ? null : { presetId: preset.id, message });
     if (message === null) actions.updatePreset(preset.id, { isDefault: !preset.isDefault });
   }
 
@@ -38,14 +40,14 @@ function DefaultRemindersSheet(): ReactElement {
         message="Every new task starts with the presets you choose here."
       />
       {presets.map((preset, index) => {
-        const isRefused = refusal?.presetId === preset.id;
+        const hasError = capacityError?.presetId === preset.id;
         return (
           <CardSegment key={preset.id} items={presets} index={index}>
             <ChoiceRow
               role="checkbox"
               title={preset.label}
-              subtitle={isRefused ? refusal.message : getOffsetCaption(preset)}
-              subtitleColor={isRefused ? 'overdue' : undefined}
+              subtitle={hasError ? capacityError.message : getOffsetCaption(preset)}
+              subtitleColor={hasError ? 'overdue' : undefined}
               isSelected={preset.isDefault}
               onPress={() => toggleDefault(preset)}
             />

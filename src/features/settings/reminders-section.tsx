@@ -6,7 +6,7 @@ import { useOverlays } from '@/components/overlay/overlay-context';
 import { Card, Divider } from '@/components/ui/card';
 import { ActionRow, NavigationRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
-import { getDefaultReminders } from '@/domain/presets';
+import { getDefaultReminders } from '@/domain/reminders/presets';
 import { useAppState, useRuntime } from '@/hooks/use-runtime';
 import { selectPresets } from '@/store/selectors';
 

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { ListRow, SwitchRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
-import { describeLargestUnit, getRemainingMs } from '@/domain/countdown';
+import { describeLargestUnit, getRemainingMs } from '@/domain/time/countdown';
 import { useCurrentMinute } from '@/hooks/use-current-time';
 import { useActions, useAppState, useRuntime } from '@/hooks/use-runtime';
 import type { SyncStatus } from '@/sync/sync-engine';
@@ -88,7 +88,7 @@ export function SyncSection(): ReactElement {
           <>
             <Notice
               icon="warning"
-              message="This device now uses a different iCloud account. Merge the tasks on this device with that account’s?"
+              message="The iCloud account may have changed. Merge the tasks on this device with those in the account that is signed in now?"
             />
             <ButtonPair>
               <Button

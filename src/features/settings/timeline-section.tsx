@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Card, Divider } from '@/components/ui/card';
 import { SectionHeader } from '@/components/ui/section-header';
-import { formatTime } from '@/domain/date-format';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/text/number-format';
+import { formatTime } from '@/domain/time/date-format';
 import type { Region } from '@/domain/types';
 import { useAppState } from '@/hooks/use-runtime';
 

@@ -6,19 +6,19 @@ import {
   getBackupFileName,
   MAX_BACKUP_SIZE_BYTES,
   parseBackup,
-  planRestore,
   serializeBackup,
-} from '@/domain/backup';
-import { type FormatContext, formatDate, getToday } from '@/domain/date-format';
-import { getZonedDate } from '@/domain/time-zone';
+} from '@/domain/records/backup';
+import { planRestore } from '@/domain/records/restore-plan';
+import { formatDate, getToday } from '@/domain/time/date-format';
+import { getZonedDate } from '@/domain/time/time-zone';
 import { useRuntime } from '@/hooks/use-runtime';
-import { selectRecordSet } from '@/store/selectors';
+import { selectDisplayContext, selectRecordSet } from '@/store/selectors';
 
 import {
   describeInvalidRecords,
   describeRestorePlan,
-  REFUSAL_MESSAGES,
-  type RestoreRefusal,
+  RESTORE_ERROR_MESSAGES,
+  type RestoreError,
 } from './backup-messages';
 
 interface BackupCommands {
@@ -31,10 +31,6 @@ export function useBackup(): BackupCommands {
   const { showDialog } = useOverlays();
   const isRunningRef = useRef(false);
 
-  function getContext(): FormatContext {
-    return { nowMs: device.getNowMs(), region: store.getState().region };
-  }
-
   /** The system rejects a second picker or share sheet, which a double tap would request. */
   async function runExclusively(command: () => Promise<void>, onError: () => void): Promise<void> {
     if (isRunningRef.current) return;
@@ -44,17 +40,17 @@ export function useBackup(): BackupCommands {
   }
 
   async function shareBackup(): Promise<void> {
-    const context = getContext();
+    const context = selectDisplayContext(store.getState(), device.getNowMs());
     const text = serializeBackup(selectRecordSet(store.getState()), context.nowMs);
     await backupFiles.shareFile(getBackupFileName(getToday(context)), text);
   }
 
-  async function showRefusal(refusal: RestoreRefusal): Promise<void> {
+  async function showRestoreError(error: RestoreError): Promise<void> {
     await showDialog({
       icon: 'invalidFile',
       tone: 'near',
       title: 'Can’t restore this file',
-      message: `${REFUSAL_MESSAGES[refusal]} Nothing was changed.`,
+      message: `${RESTORE_ERROR_MESSAGES[error]} Nothing was changed.`,
       confirmLabel: 'OK',
     });
   }
@@ -62,11 +58,11 @@ export function useBackup(): BackupCommands {
   async function pickAndRestore(): Promise<void> {
     const file = await backupFiles.pickFile();
     if (!file) return;
-    if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return showRefusal('too-large');
+    if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return showRestoreError('too-large');
     const backup = parseBackup(await file.readText());
-    if (!backup.isValid) return showRefusal(backup.error);
+    if (!backup.isValid) return showRestoreError(backup.error);
 
-    const context = getContext();
+    const context = selectDisplayContext(store.getState(), device.getNowMs());
     const backupDate = formatDate(
       getZonedDate(Date.parse(backup.exportedAt), context.region.timeZone),
       context,
@@ -108,6 +104,6 @@ export function useBackup(): BackupCommands {
           isError: true,
         }),
       ),
-    restoreBackup: () => runExclusively(pickAndRestore, () => showRefusal('unreadable')),
+    restoreBackup: () => runExclusively(pickAndRestore, () => showRestoreError('unreadable')),
   };
 }

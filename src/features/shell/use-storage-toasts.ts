@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { showToast } from '@/components/overlay/show-toast';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/text/number-format';
 import { useAppState } from '@/hooks/use-runtime';
 
 /** Reports each failed write, and stored records that this launch was the first to skip. */

@@ -4,21 +4,30 @@ import {
   type ReactElement,
   use,
   useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
   useState,
 } from 'react';
-import type { ViewProps } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import type { ViewProps, ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { getItemKey, type GroupedItem } from '@/domain/tasks/task-groups';
 import { useAppState } from '@/hooks/use-runtime';
 import { LAYOUT_DURATION_MS } from '@/theme/metrics';
 
-/** Reanimated skips it under Reduce Motion. */
-const MOVE_TRANSITION = LinearTransition.duration(LAYOUT_DURATION_MS);
+interface ListState {
+  readonly items: readonly GroupedItem[];
+  /** True just after a task has changed. At other times a cell moves only to correct an estimate. */
+  readonly shouldAnimate: boolean;
+}
 
-const IsAnimatingContext = createContext(false);
+const ListStateContext = createContext<ListState>({ items: [], shouldAnimate: false });
 
-/** Lets cells animate for a moment after a task changes. While scrolling they are recycled, and must jump. */
-export function CellAnimationProvider({ children }: PropsWithChildren): ReactElement {
+export function CellAnimationProvider({
+  items,
+  children,
+}: PropsWithChildren<Pick<ListState, 'items'>>): ReactElement {
   const taskRecords = useAppState((state) => state.taskRecords);
   const [settledRecords, setSettledRecords] = useState(taskRecords);
 
@@ -27,11 +36,36 @@ export function CellAnimationProvider({ children }: PropsWithChildren): ReactEle
     return () => clearTimeout(timeoutId);
   }, [taskRecords]);
 
-  return <IsAnimatingContext value={taskRecords !== settledRecords}>{children}</IsAnimatingContext>;
+  const shouldAnimate = taskRecords !== settledRecords;
+  const listState = useMemo(() => ({ items, shouldAnimate }), [items, shouldAnimate]);
+  return <ListStateContext value={listState}>{children}</ListStateContext>;
 }
 
-export function AnimatedCell(viewProps: ViewProps): ReactElement {
-  return (
-    <Animated.View {...viewProps} layout={use(IsAnimatingContext) ? MOVE_TRANSITION : undefined} />
-  );
+interface CellProps extends ViewProps {
+  readonly index: number;
+  readonly style: ViewStyle & { top: number };
+}
+
+/** A FlashList cell that slides from its item's previous position, unless motion is reduced. */
+export function AnimatedCell({ index, style, ...viewProps }: CellProps): ReactElement {
+  const { items, shouldAnimate } = use(ListStateContext);
+  const item = items[index];
+  const itemKey = item && getItemKey(item);
+  const { top } = style;
+  const previousRef = useRef({ itemKey, top });
+  const offsetY = useSharedValue(0);
+
+  useLayoutEffect(() => {
+    const previous = previousRef.current;
+    previousRef.current = { itemKey, top };
+    if (itemKey !== previous.itemKey) {
+      offsetY.set(0);
+    } else if (shouldAnimate && top !== previous.top) {
+      offsetY.set(offsetY.get() + previous.top - top);
+      offsetY.set(withTiming(0, { duration: LAYOUT_DURATION_MS }));
+    }
+  }, [itemKey, top, shouldAnimate, offsetY]);
+
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  return <Animated.View {...viewProps} style={[style, slideStyle]} />;
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import type { Urgency } from '@/domain/countdown';
+import type { Urgency } from '@/domain/time/countdown';
 import { useTheme } from '@/hooks/use-theme';
 import { RADIUS } from '@/theme/metrics';
 

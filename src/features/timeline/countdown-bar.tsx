@@ -3,12 +3,11 @@ import { View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { getBarFraction } from '@/domain/bar-scale';
-import { getUrgency } from '@/domain/countdown';
+import { getBarFraction } from '@/domain/tasks/bar-scale';
+import { getUrgency } from '@/domain/time/countdown';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
+import { createHatchPath, HATCH_OPACITY, HATCH_STROKE_WIDTH } from '@/theme/hatch';
 import { BAR_HEIGHT, GROWTH_DURATION_MS } from '@/theme/metrics';
-
-const HATCH_SPACING = 7;
 
 const animations = css.create({
   growth: {
@@ -84,14 +83,15 @@ const Hatching = memo(function Hatching({
   color,
 }: Pick<BarProps, 'width' | 'color'>): ReactElement {
   const styles = useStyles();
-  const diagonals = Array.from(
-    { length: Math.ceil(width / HATCH_SPACING) },
-    (_, index) => `M${index * HATCH_SPACING} ${BAR_HEIGHT + 1}l${BAR_HEIGHT} ${-BAR_HEIGHT - 2}`,
-  );
   return (
     <View style={styles.hatching}>
       <Svg width={width} height={BAR_HEIGHT}>
-        <Path d={diagonals.join('')} stroke={color} strokeWidth={2} strokeOpacity={0.4} />
+        <Path
+          d={createHatchPath(width)}
+          stroke={color}
+          strokeWidth={HATCH_STROKE_WIDTH}
+          strokeOpacity={HATCH_OPACITY}
+        />
       </Svg>
     </View>
   );

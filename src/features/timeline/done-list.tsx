@@ -6,29 +6,31 @@ import { CardSegment } from '@/components/ui/card';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
-import type { FormatContext } from '@/domain/date-format';
-import { groupDoneTasks, type GroupedItem, isGroupLabel } from '@/domain/task-groups';
-import { compareByLatestCompletion } from '@/domain/task-order';
-import { formatCount, formatInteger } from '@/domain/text';
+import { groupDoneTasks, type GroupedItem, isGroupLabel } from '@/domain/tasks/task-groups';
+import { compareByLatestCompletion } from '@/domain/tasks/task-order';
+import { searchTasks } from '@/domain/tasks/task-search';
+import { formatCount, formatInteger } from '@/domain/text/number-format';
+import type { FormatContext } from '@/domain/time/date-format';
 import type { Task } from '@/domain/types';
 import { useAppState } from '@/hooks/use-runtime';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { DoneTaskRow } from './done-task-row';
+import { NoMatchesState } from './empty-states';
 import { TaskList } from './task-list';
 
 interface DoneListProps {
-  /** The done tasks that match `query`. */
-  readonly tasks: readonly Task[];
-  /** Those of `tasks` that are not archived. */
+  readonly allTasks: readonly Task[];
+  /** Those of `allTasks` that match `query` and are not archived. */
   readonly recentTasks: readonly Task[];
   readonly query: string;
   readonly context: FormatContext;
 }
 
-export function DoneList({ tasks, recentTasks, query, context }: DoneListProps): ReactElement {
+export function DoneList({ allTasks, recentTasks, query, context }: DoneListProps): ReactElement {
   const hideDoneAfterDays = useAppState((state) => state.settings.hideDoneAfterDays);
   const [isArchiveShown, setIsArchiveShown] = useState(false);
+  const tasks = useMemo(() => searchTasks(allTasks, query), [allTasks, query]);
   const archivedCount = tasks.length - recentTasks.length;
   const shownTasks = isArchiveShown ? tasks : recentTasks;
   const items = useMemo(
@@ -50,6 +52,8 @@ export function DoneList({ tasks, recentTasks, query, context }: DoneListProps):
     ),
     [items, context],
   );
+
+  if (tasks.length === 0) return <NoMatchesState segment="done" />;
 
   const archiveFooter = hideDoneAfterDays !== null && archivedCount > 0 && (
     <View style={styles.footer}>

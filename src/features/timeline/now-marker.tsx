@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { getScaleTicks } from '@/domain/bar-scale';
-import { describeDuration } from '@/domain/countdown';
+import { getScaleTicks } from '@/domain/tasks/bar-scale';
+import { describeDuration } from '@/domain/time/countdown';
 import { createStylesHook } from '@/hooks/use-theme';
 import { RADIUS, SPACING } from '@/theme/metrics';
 

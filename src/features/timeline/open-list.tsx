@@ -3,10 +3,10 @@ import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/section-header';
-import { getBarScaleMs } from '@/domain/bar-scale';
-import { getRemainingMs } from '@/domain/countdown';
-import type { DisplayContext } from '@/domain/deadline-format';
-import { type GroupedItem, groupOpenTasks, isGroupLabel } from '@/domain/task-groups';
+import { getBarScaleMs } from '@/domain/tasks/bar-scale';
+import type { DisplayContext } from '@/domain/tasks/deadline-format';
+import { type GroupedItem, groupOpenTasks, isGroupLabel } from '@/domain/tasks/task-groups';
+import { getRemainingMs } from '@/domain/time/countdown';
 import type { Task } from '@/domain/types';
 import { useAppState } from '@/hooks/use-runtime';
 import { createStylesHook } from '@/hooks/use-theme';

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { TabList } from '@/components/ui/tab-list';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { formatCount, formatInteger } from '@/domain/text';
+import { formatCount, formatInteger } from '@/domain/text/number-format';
 import type { Task } from '@/domain/types';
 import { createStylesHook } from '@/hooks/use-theme';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/theme/metrics';

@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import type { ShiftDirection } from '@/domain/shift';
+import type { ShiftDirection } from '@/domain/tasks/shift';
 import { createStylesHook } from '@/hooks/use-theme';
 import { LAYOUT_DURATION_MS, RADIUS } from '@/theme/metrics';
 

@@ -5,8 +5,12 @@ import { CountdownText } from '@/components/task/countdown-text';
 import { Icon } from '@/components/ui/icon';
 import { Text, UserText } from '@/components/ui/text';
 import { ROW_PRESS_DELAY_MS, Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { describeCountdown, getRemainingMs } from '@/domain/countdown';
-import { type DisplayContext, formatDeadline } from '@/domain/deadline-format';
+import {
+  type DisplayContext,
+  formatDeadline,
+  getDeadlineParts,
+} from '@/domain/tasks/deadline-format';
+import { describeCountdown, getRemainingMs } from '@/domain/time/countdown';
 import type { Task } from '@/domain/types';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
@@ -32,7 +36,7 @@ function describeTask(task: Task, context: DisplayContext): string {
   const parts = [
     task.title,
     describeCountdown(getRemainingMs(task.deadlineUtc, context.nowMs)),
-    `due ${formatDeadline(task, context).replace(' · ', ', ')}`,
+    `due ${getDeadlineParts(task, context).join(', ')}`,
     hasNotesOrDetails(task) && 'has notes',
     task.reminders.length > 0 && 'has reminders',
   ];

@@ -3,13 +3,15 @@ import { useScrollToTop } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
-import { type GroupedItem, isGroupLabel } from '@/domain/task-groups';
+import { getItemKey, type GroupedItem, isGroupLabel } from '@/domain/tasks/task-groups';
 
 import { ADD_BUTTON_CLEARANCE } from './add-button';
 import { AnimatedCell, CellAnimationProvider } from './animated-cell';
 
 /** FlashList would otherwise keep the visible rows in place, and hide one that sorts to the top. */
 const SCROLL_ANCHORING = { disabled: true };
+/** How far beyond the viewport rows are mounted, in points. */
+const DRAW_DISTANCE = 200;
 
 interface TaskListProps {
   readonly items: readonly GroupedItem[];
@@ -17,10 +19,6 @@ interface TaskListProps {
   /** The list returns to its top when this changes. */
   readonly query: string;
   readonly footer?: ReactNode;
-}
-
-function getItemKey(item: GroupedItem): string {
-  return isGroupLabel(item) ? `group:${item}` : item.id;
 }
 
 function getItemType(item: GroupedItem): string {
@@ -37,7 +35,7 @@ export function TaskList({ items, renderItem, query, footer }: TaskListProps): R
   }, [query]);
 
   return (
-    <CellAnimationProvider>
+    <CellAnimationProvider items={items}>
       <FlashList
         ref={listRef}
         data={items}
@@ -46,6 +44,7 @@ export function TaskList({ items, renderItem, query, footer }: TaskListProps): R
         getItemType={getItemType}
         CellRendererComponent={AnimatedCell}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        drawDistance={DRAW_DISTANCE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={

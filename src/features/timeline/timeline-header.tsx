@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SCREEN_HEADER_HEIGHT, ScreenHeader } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { TextButton } from '@/components/ui/text-button';
-import { type FormatContext, formatLongDate, getToday } from '@/domain/date-format';
+import { type FormatContext, formatLongDate, getToday } from '@/domain/time/date-format';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 interface TimelineHeaderProps {

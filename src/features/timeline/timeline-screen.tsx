@@ -1,22 +1,21 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { PermissionBanner } from '@/components/reminder/permission-banner';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { excludeArchivedTasks } from '@/domain/completion';
-import { searchTasks } from '@/domain/task-search';
+import { excludeArchivedTasks } from '@/domain/tasks/completion';
+import { searchTasks } from '@/domain/tasks/task-search';
 import { openEditor } from '@/hooks/navigation';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useAppState } from '@/hooks/use-runtime';
 import { selectDoneTasks, selectOpenTasks } from '@/store/selectors';
-import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { AddButton } from './add-button';
 import { DoneList } from './done-list';
 import { AllDoneState, NoDoneTasksState, NoMatchesState, NoTasksState } from './empty-states';
 import { OpenList } from './open-list';
+import { SegmentPane } from './segment-pane';
 import { type Segment, SegmentedControl } from './segmented-control';
+import { TimelineBanners } from './timeline-banners';
 import { TimelineHeader } from './timeline-header';
 
 export function TimelineScreen(): ReactElement {
@@ -24,17 +23,12 @@ export function TimelineScreen(): ReactElement {
   const allOpenTasks = useAppState(selectOpenTasks);
   const allDoneTasks = useAppState(selectDoneTasks);
   const hideDoneAfterDays = useAppState((state) => state.settings.hideDoneAfterDays);
-  const hasUnsavedChanges = useAppState((state) => state.writeFailureCount > 0);
   const [segment, setSegment] = useState<Segment>('open');
   /** Null while the search field is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
 
   const query = searchText?.trim() ?? '';
   const openTasks = useMemo(() => searchTasks(allOpenTasks, query), [allOpenTasks, query]);
-  const doneTasks = useMemo(
-    () => searchTasks(allDoneTasks, segment === 'done' ? query : ''),
-    [allDoneTasks, segment, query],
-  );
   const recentDoneTasks = useMemo(
     () => searchTasks(excludeArchivedTasks(allDoneTasks, hideDoneAfterDays, context.nowMs), query),
     [allDoneTasks, hideDoneAfterDays, context.nowMs, query],
@@ -48,18 +42,22 @@ export function TimelineScreen(): ReactElement {
     openEditor();
   }
 
-  function renderSegment(): ReactElement {
-    if (segment === 'open' && openTasks.length > 0) {
-      return <OpenList tasks={openTasks} query={query} context={context} />;
-    }
-    if (segment === 'done' && doneTasks.length > 0) {
-      return (
-        <DoneList tasks={doneTasks} recentTasks={recentDoneTasks} query={query} context={context} />
-      );
-    }
-    if (query !== '') return <NoMatchesState segment={segment} />;
-    if (segment === 'done') return <NoDoneTasksState />;
+  function renderOpenSegment(): ReactElement {
+    if (openTasks.length > 0) return <OpenList tasks={openTasks} query={query} context={context} />;
+    if (query !== '') return <NoMatchesState segment="open" />;
     return hasTasks ? <AllDoneState /> : <NoTasksState onAdd={addTask} />;
+  }
+
+  function renderDoneSegment(): ReactElement {
+    if (allDoneTasks.length === 0 && query === '') return <NoDoneTasksState />;
+    return (
+      <DoneList
+        allTasks={allDoneTasks}
+        recentTasks={recentDoneTasks}
+        query={query}
+        context={context}
+      />
+    );
   }
 
   return (
@@ -70,27 +68,20 @@ export function TimelineScreen(): ReactElement {
         searchText={searchText}
         onSearchTextChange={setSearchText}
       />
-      <PermissionBanner style={styles.banner} />
-      {hasUnsavedChanges && (
-        <Notice
-          icon="storage"
-          tone="overdue"
-          message="Your latest changes aren’t saved yet."
-          style={styles.banner}
-        />
-      )}
+      <TimelineBanners />
       <SegmentedControl
         segment={segment}
         onChange={setSegment}
         openCount={openTasks.length}
         doneCount={recentDoneTasks.length}
       />
-      {renderSegment()}
+      <View style={styles.panes}>
+        <SegmentPane isActive={segment === 'open'}>{renderOpenSegment()}</SegmentPane>
+        <SegmentPane isActive={segment === 'done'}>{renderDoneSegment()}</SegmentPane>
+      </View>
       {hasTasks && <AddButton onPress={addTask} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: SCREEN_GUTTER, marginBottom: SPACING.md },
-});
+const styles = StyleSheet.create({ panes: { flex: 1 } });

@@ -1,0 +1,71 @@
+import { getBackupFileName, parseBackup, serializeBackup } from './backup';
+import {
+  createPresetFixture,
+  createTaskFixture,
+  getInstantFromNow,
+  NOW_MS,
+} from '../../../test/support/fixtures';
+import type { RecordSet } from '../types';
+
+const task = createTaskFixture({ title: 'Café 📅', notes: 'a\nb', reminderOffsetsMinutes: [5] });
+const recordSet = { tasks: [task], presets: [createPresetFixture()] };
+const backupText = serializeBackup(recordSet, NOW_MS);
+const indentedText = JSON.stringify(JSON.parse(backupText), null, '\t');
+
+function parseRecordSet(text: string): RecordSet {
+  const backup = parseBackup(text);
+  if (!backup.isValid) throw new Error(`Expected a valid backup, got error "${backup.error}"`);
+  return backup.recordSet;
+}
+
+it('getBackupFileName includes the date', () => {
+  expect(getBackupFileName('2027-01-12')).toBe('dueline-backup-2027-01-12.json');
+});
+
+it('serializeBackup omits deleted records', () => {
+  const tasks = [task, createTaskFixture({ deleted: true })];
+  const presets = [createPresetFixture({ deleted: true })];
+
+  const text = serializeBackup({ tasks, presets }, NOW_MS);
+
+  expect(parseRecordSet(text)).toEqual({ tasks: [task], presets: [] });
+});
+
+describe('parseBackup', () => {
+  it.each([
+    ['as exported', backupText],
+    ['with a BOM', `\uFEFF${backupText}`],
+    ['with indentation', indentedText],
+    ['with CRLF', `${indentedText}\n`.replaceAll('\n', '\r\n')],
+  ])('reads a backup %s', (_description, text) => {
+    expect(parseBackup(text)).toEqual({
+      isValid: true,
+      recordSet,
+      exportedAt: getInstantFromNow(0),
+      invalidRecordCount: 0,
+    });
+  });
+
+  it.each([
+    ['no text', 'empty', ''],
+    ['whitespace', 'empty', '\uFEFF \r\n'],
+    ['CSV', 'not-json', 'title,deadline\nReport,2027-01-15'],
+    ['RTF', 'not-json', '{\\rtf1\\ansi'],
+    ['a partial backup', 'corrupt', backupText.slice(0, -40)],
+    ['a backup without its lists', 'corrupt', '{"schemaVersion":1,"format":"dueline-backup"}'],
+    ['a JSON array', 'not-backup', '[]'],
+    ['JSON null', 'not-backup', 'null'],
+    ["another app's JSON", 'not-backup', '{"schemaVersion":7,"tasks":[]}'],
+    ['a newer backup', 'newer-version', '{"schemaVersion":2,"format":"dueline-backup"}'],
+  ])('rejects %s as %s', (_description, error, text) => {
+    expect(parseBackup(text)).toEqual({ isValid: false, error });
+  });
+
+  it('skips and counts an invalid record', () => {
+    const tasks = [createTaskFixture({ deadlineUtc: 'tomorrow' }), task];
+
+    const backup = parseBackup(serializeBackup({ tasks, presets: [] }, NOW_MS));
+
+    expect(backup).toMatchObject({ recordSet: { tasks: [task] }, invalidRecordCount: 1 });
+  });
+});

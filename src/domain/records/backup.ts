@@ -1,0 +1,75 @@
+/** The backup file. */
+import { z } from 'zod';
+
+import { type DocumentError, parseDocument, parseRecords, serializeDocument } from './documents';
+import { isActiveRecord } from './record-versions';
+import { instantSchema, presetRecordSchema, taskRecordSchema } from './schemas';
+import { formatInstant } from '../time/instant';
+import type { RecordSet } from '../types';
+
+export const MAX_BACKUP_SIZE_BYTES = 50 * 1024 * 1024;
+
+/** `corrupt` is any backup that cannot be read, whether cut off or damaged. */
+export type BackupError = 'empty' | 'not-json' | 'corrupt' | 'not-backup' | 'newer-version';
+
+export type ParsedBackup =
+  | {
+      readonly isValid: true;
+      readonly recordSet: RecordSet;
+      readonly exportedAt: string;
+      readonly invalidRecordCount: number;
+    }
+  | { readonly isValid: false; readonly error: BackupError };
+
+const BACKUP_FORMAT = 'dueline-backup';
+/** Identifies a backup in text that cannot be parsed or validated. */
+const FORMAT_FIELD_PATTERN = new RegExp(`"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
+
+const backupSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  exportedAt: instantSchema,
+  tasks: z.array(z.unknown()),
+  presets: z.array(z.unknown()),
+});
+
+/** Omits deleted records, so a shared file holds nothing that the user deleted. */
+export function serializeBackup({ tasks, presets }: RecordSet, nowMs: number): string {
+  return serializeDocument({
+    format: BACKUP_FORMAT,
+    exportedAt: formatInstant(nowMs),
+    tasks: tasks.filter(isActiveRecord),
+    presets: presets.filter(isActiveRecord),
+  });
+}
+
+/** `today` is the date in the device's zone, such as "2027-01-12". */
+export function getBackupFileName(today: string): string {
+  return `dueline-backup-${today}.json`;
+}
+
+function getBackupError(text: string, documentError: DocumentError): BackupError {
+  const isBackup = text.startsWith('{') && FORMAT_FIELD_PATTERN.test(text);
+  if (isBackup) return documentError === 'newer-version' ? 'newer-version' : 'corrupt';
+  return documentError === 'not-json' ? 'not-json' : 'not-backup';
+}
+
+/** Skips and counts invalid records. */
+export function parseBackup(text: string): ParsedBackup {
+  // trim also removes a byte order mark, which JSON.parse rejects.
+  const trimmedText = text.trim();
+  if (trimmedText === '') return { isValid: false, error: 'empty' };
+
+  const document = parseDocument(trimmedText, backupSchema);
+  if (!document.isValid) {
+    return { isValid: false, error: getBackupError(trimmedText, document.error) };
+  }
+
+  const tasks = parseRecords(document.content.tasks, taskRecordSchema);
+  const presets = parseRecords(document.content.presets, presetRecordSchema);
+  return {
+    isValid: true,
+    recordSet: { tasks: tasks.records, presets: presets.records },
+    exportedAt: document.content.exportedAt,
+    invalidRecordCount: tasks.invalidCount + presets.invalidCount,
+  };
+}

@@ -1,0 +1,46 @@
+import { getCompletionUtc } from './task-order';
+import { describeLargestUnit, formatLargestUnit, getRemainingMs } from '../time/countdown';
+import { type FormatContext, formatDate, formatTime, getToday } from '../time/date-format';
+import { DAY_MS, formatInstant } from '../time/instant';
+import { getWallClock } from '../time/time-zone';
+import { countDaysBetween, getDatePart, getTimePart } from '../time/wall-clock';
+import type { Task } from '../types';
+
+export interface CompletionMargin {
+  readonly isLate: boolean;
+  /** "2d early", "1d late" or "On time". */
+  readonly label: string;
+  /** The label in words, for screen readers. */
+  readonly description: string;
+}
+
+export function getCompletionMargin(doneTask: Task): CompletionMargin {
+  const marginMs = getRemainingMs(doneTask.deadlineUtc, Date.parse(getCompletionUtc(doneTask)));
+  if (marginMs === 0) return { isLate: false, label: 'On time', description: 'on time' };
+  const suffix = marginMs < 0 ? 'late' : 'early';
+  return {
+    isLate: marginMs < 0,
+    label: `${formatLargestUnit(Math.abs(marginMs))} ${suffix}`,
+    description: `${describeLargestUnit(Math.abs(marginMs))} ${suffix}`,
+  };
+}
+
+/** Returns "Done 09:42" for today and yesterday, whose group names the day, or "Done Fri 8 Jan". */
+export function formatCompletion(doneTask: Task, context: FormatContext): string {
+  const wallClock = getWallClock(getCompletionUtc(doneTask), context.region.timeZone);
+  const date = getDatePart(wallClock);
+  return countDaysBetween(date, getToday(context)) <= 1
+    ? `Done ${formatTime(getTimePart(wallClock), context.region)}`
+    : `Done ${formatDate(date, context)}`;
+}
+
+/** Returns the tasks completed within `hideDoneAfterDays`, or all of them when that is null. */
+export function excludeArchivedTasks(
+  doneTasks: readonly Task[],
+  hideDoneAfterDays: number | null,
+  nowMs: number,
+): readonly Task[] {
+  if (hideDoneAfterDays === null) return doneTasks;
+  const cutoffUtc = formatInstant(nowMs - hideDoneAfterDays * DAY_MS);
+  return doneTasks.filter((task) => getCompletionUtc(task) >= cutoffUtc);
+}

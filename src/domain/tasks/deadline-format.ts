@@ -1,0 +1,33 @@
+import { type FormatContext, formatSecondaryTime, formatWallClock } from '../time/date-format';
+import { getUsableZone, getWallClock } from '../time/time-zone';
+import type { Deadline, ZoneDisplay } from '../types';
+import { getZoneName } from '../zones/zone-ids';
+
+export interface DisplayContext extends FormatContext {
+  readonly zoneDisplay: ZoneDisplay;
+}
+
+/**
+ * Returns "Thu 17:00". When the task's offset differs from the device's at the deadline, returns
+ * "Thu 17:00 · 23:00 Berlin" or, with the task's zone first, "Thu 23:00 Berlin · 17:00 local".
+ */
+export function formatDeadline(deadline: Deadline, context: DisplayContext): string {
+  return getDeadlineParts(deadline, context).join(' · ');
+}
+
+/** Returns the one or two times that `formatDeadline` joins. */
+export function getDeadlineParts(deadline: Deadline, context: DisplayContext): string[] {
+  const { region, zoneDisplay } = context;
+  const taskZone = getUsableZone(deadline.timeZone, region.timeZone);
+  const deviceWallClock = getWallClock(deadline.deadlineUtc, region.timeZone);
+  const taskWallClock = getWallClock(deadline.deadlineUtc, taskZone);
+  if (taskWallClock === deviceWallClock) return [formatWallClock(deviceWallClock, context)];
+
+  const zoneName = getZoneName(taskZone);
+  if (zoneDisplay === 'task') {
+    const deviceTime = formatSecondaryTime(deviceWallClock, taskWallClock, region);
+    return [`${formatWallClock(taskWallClock, context)} ${zoneName}`, `${deviceTime} local`];
+  }
+  const taskTime = formatSecondaryTime(taskWallClock, deviceWallClock, region);
+  return [formatWallClock(deviceWallClock, context), `${taskTime} ${zoneName}`];
+}

@@ -1,0 +1,101 @@
+/** English date and time text in the device's day-month order and hour cycle. */
+import { memoizeByKey } from '../memoize';
+import { getZonedDate } from './time-zone';
+import type { Region } from '../types';
+import {
+  countDaysBetween,
+  getDatePart,
+  getDayOfMonth,
+  getHour,
+  getMonthIndex,
+  getTimePart,
+  getWeekdayIndex,
+  getYear,
+} from './wall-clock';
+
+export interface FormatContext {
+  readonly nowMs: number;
+  readonly region: Region;
+}
+
+const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+
+/** Returns whether `locale` writes the month before the day. */
+export const isMonthFirst = memoizeByKey((locale: string): boolean => {
+  const formatter = new Intl.DateTimeFormat(locale, { month: 'numeric', day: 'numeric' });
+  // On iOS, Hermes splits parts at punctuation only, so the second field may have no part.
+  const firstField = formatter
+    .formatToParts(0)
+    .find(({ type }) => type === 'month' || type === 'day');
+  return firstField?.type === 'month';
+});
+
+export function getToday({ nowMs, region }: FormatContext): string {
+  return getZonedDate(nowMs, region.timeZone);
+}
+
+export function getWeekdayName(date: string): string {
+  return WEEKDAY_NAMES[getWeekdayIndex(date)] ?? '';
+}
+
+function getShortWeekdayName(date: string): string {
+  return getWeekdayName(date).slice(0, 3);
+}
+
+export function getMonthName(date: string): string {
+  return MONTH_NAMES[getMonthIndex(date)] ?? '';
+}
+
+/** Returns "17:00" or "5:00 PM" for `time` "17:00". */
+export function formatTime(time: string, region: Region): string {
+  if (region.uses24HourClock) return time;
+  const hour = getHour(time);
+  return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+function joinDayAndMonth(date: string, monthName: string, region: Region): string {
+  const day = getDayOfMonth(date);
+  return isMonthFirst(region.locale) ? `${monthName} ${day}` : `${day} ${monthName}`;
+}
+
+/** Returns "Tuesday 12 January" or "Tuesday, January 12". */
+export function formatLongDate(date: string, region: Region): string {
+  const separator = isMonthFirst(region.locale) ? ', ' : ' ';
+  return getWeekdayName(date) + separator + joinDayAndMonth(date, getMonthName(date), region);
+}
+
+/** Returns "20 Jan" or "Jan 20". */
+export function formatDayAndMonth(date: string, region: Region): string {
+  return joinDayAndMonth(date, getMonthName(date).slice(0, 3), region);
+}
+
+/** Returns "Wed 20 Jan", with the year when it is not the current one. */
+export function formatDate(date: string, context: FormatContext): string {
+  const text = `${getShortWeekdayName(date)} ${formatDayAndMonth(date, context.region)}`;
+  if (getYear(date) === getYear(getToday(context))) return text;
+  return `${text}${isMonthFirst(context.region.locale) ? ',' : ''} ${getYear(date)}`;
+}
+
+/** Returns "Thu 17:00" for today and the next six days, and "Wed 20 Jan 17:00" otherwise. */
+export function formatWallClock(wallClock: string, context: FormatContext): string {
+  const date = getDatePart(wallClock);
+  const daysAhead = countDaysBetween(getToday(context), date);
+  const day =
+    daysAhead >= 0 && daysAhead < 7 ? getShortWeekdayName(date) : formatDate(date, context);
+  return `${day} ${formatTime(getTimePart(wallClock), context.region)}`;
+}
+
+/** Returns the time of `wallClock`, with its weekday when `referenceWallClock` is on another day. */
+export function formatSecondaryTime(
+  wallClock: string,
+  referenceWallClock: string,
+  region: Region,
+): string {
+  const date = getDatePart(wallClock);
+  const time = formatTime(getTimePart(wallClock), region);
+  return date === getDatePart(referenceWallClock) ? time : `${getShortWeekdayName(date)} ${time}`;
+}

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { PermissionBanner } from '@/components/reminder/permission-banner';
+import { Notice } from '@/components/ui/notice';
+import { useAppState, useRuntime } from '@/hooks/use-runtime';
+import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
+
+/** Problems that last until the user acts. */
+export const TimelineBanners = memo(function TimelineBanners(): ReactElement {
+  const { sync } = useRuntime();
+  const isSyncPaused = useStore(sync.statusStore, ({ status }) => status === 'account-changed');
+  const hasUnsavedChanges = useAppState((state) => state.writeFailureCount > 0);
+
+  return (
+    <>
+      <PermissionBanner style={styles.banner} />
+      {isSyncPaused && (
+        <Notice
+          icon="cloudOff"
+          message="iCloud sync is paused."
+          action={{ label: 'Review', onPress: () => router.navigate('/settings') }}
+          style={styles.banner}
+        />
+      )}
+      {hasUnsavedChanges && (
+        <Notice
+          icon="storage"
+          tone="overdue"
+          message="Your latest changes aren’t saved yet."
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SCREEN_GUTTER, marginBottom: SPACING.md },
+});
