@@ -6,6 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { memoizeByKey } from '@/domain/memoize';
 import { isRightToLeft } from '@/domain/text/text-direction';
 import { useTheme } from '@/hooks/use-theme';
 import { type ForegroundName, getForegroundColor } from '@/theme/colors';
@@ -47,8 +48,8 @@ export function Text({
       {...textProps}
       style={[
         variantStyles[variant],
-        { color: getForegroundColor(colors, color) },
-        weight && { fontFamily: FONT_FAMILIES[weight] },
+        getColorStyle(getForegroundColor(colors, color)),
+        weight && styles[weight],
         isTabular && styles.tabular,
         style,
         isCentered && styles.centered,
@@ -68,7 +69,13 @@ export function UserText({ style, ...textProps }: TextProps & { children: string
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
 
+const getColorStyle = memoizeByKey((color: string) => StyleSheet.create({ text: { color } }).text);
+
 const styles = StyleSheet.create({
+  regular: { fontFamily: FONT_FAMILIES.regular },
+  medium: { fontFamily: FONT_FAMILIES.medium },
+  semibold: { fontFamily: FONT_FAMILIES.semibold },
+  bold: { fontFamily: FONT_FAMILIES.bold },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },

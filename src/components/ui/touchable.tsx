@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -26,11 +26,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 /** For `unstable_pressDelay`. Keeps a row from showing as pressed when a scroll or a swipe starts. */
 export const ROW_PRESS_DELAY_MS = 45;
 
-const PRESS_TRANSITION = {
-  transitionProperty: 'transform',
-  transitionDuration: PRESS_DURATION_MS,
-} as const;
-
 /** The base of every control: a role, a label, a 44 pt target and feedback while pressed. */
 export function Touchable({
   label,
@@ -41,10 +36,6 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
-  // A control can be disabled in the middle of a press, as a card is when its swipe starts.
-  const isEnabled = !pressableProps.disabled;
-
   return (
     <Pressable
       role={role}
@@ -53,25 +44,43 @@ export function Touchable({
       {...pressableProps}
     >
       {({ pressed }) => (
-        <Animated.View
-          style={[
-            style,
-            PRESS_TRANSITION,
-            pressed && isEnabled && !isMotionReduced && styles.pressed,
-          ]}
-        >
+        // A control can be disabled during a press, as a card is when its swipe starts.
+        <Surface isPressed={pressed && !pressableProps.disabled} style={style}>
           {children}
-          {pressed && isEnabled && (
-            <View
-              style={[
-                styles.pressedOverlay,
-                { borderRadius: StyleSheet.flatten([style]).borderRadius },
-              ]}
-            />
-          )}
-        </Animated.View>
+        </Surface>
       )}
     </Pressable>
+  );
+}
+
+function Surface({
+  isPressed,
+  style,
+  children,
+}: Pick<TouchableProps, 'style' | 'children'> & { isPressed: boolean }): ReactElement {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  // An animated view is costly to mount, so the overlay waits for the first press.
+  const [hasBeenPressed, setHasBeenPressed] = useState(false);
+  if (isPressed && !hasBeenPressed) setHasBeenPressed(true);
+
+  return (
+    <View collapsable={false} style={[style, isPressed && !isMotionReduced && styles.pressed]}>
+      {children}
+      {hasBeenPressed && (
+        <Animated.View
+          style={[
+            styles.pressedOverlay,
+            {
+              borderRadius: StyleSheet.flatten([style]).borderRadius,
+              opacity: isPressed ? 1 : 0,
+              transitionProperty: 'opacity',
+              transitionDuration: PRESS_DURATION_MS,
+            },
+          ]}
+        />
+      )}
+    </View>
   );
 }
 

@@ -6,7 +6,8 @@ import type { FocusState, PresetRecord, Settings, TaskRecord } from '../types';
 
 export const SCHEMA_VERSION = 1;
 
-export const instantSchema = z.string().datetime({ precision: 3 });
+// `z.string().datetime()` would build this pattern again for every value.
+export const instantSchema = z.string().regex(z.datetimeRegex({ precision: 3 }));
 const idSchema = z.string().min(1);
 const offsetMinutesSchema = z.number().int().min(0).max(MAX_OFFSET_MINUTES);
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { ModalHeader, SubmitButton } from '@/components/ui/modal-header';
 import { Screen } from '@/components/ui/screen';
@@ -44,14 +45,16 @@ export function EditorScreen(): ReactElement {
         <TitleField />
         {taskId === null && <DeadlineShortcuts />}
         <DeadlineCard />
-        <RemindersField />
-        <View onLayout={(event) => recordLayout('notes', event)}>
-          <NotesField />
-        </View>
-        <View onLayout={(event) => recordLayout('details', event)}>
-          <DetailsField onRowLayout={recordLayout} />
-        </View>
-        {taskId !== null && <SavedTaskButtons taskId={taskId} saveTask={saveTask} />}
+        <DeferredContent>
+          <RemindersField />
+          <View onLayout={(event) => recordLayout('notes', event)}>
+            <NotesField />
+          </View>
+          <View onLayout={(event) => recordLayout('details', event)}>
+            <DetailsField onRowLayout={recordLayout} />
+          </View>
+          {taskId !== null && <SavedTaskButtons taskId={taskId} saveTask={saveTask} />}
+        </DeferredContent>
       </FormScrollView>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -14,7 +14,11 @@ import { createStylesHook } from '@/hooks/use-theme';
 import { selectPresets } from '@/store/selectors';
 import { CARD_PADDING, MIN_TOUCH_TARGET } from '@/theme/metrics';
 
-export function PresetRow({ preset }: { preset: ReminderPreset }): ReactElement {
+export const PresetRow = memo(function PresetRow({
+  preset,
+}: {
+  preset: ReminderPreset;
+}): ReactElement {
   const styles = useStyles();
   const { store } = useRuntime();
   const captions = [getOffsetCaption(preset), preset.isDefault && 'Default for new tasks'].filter(
@@ -56,7 +60,7 @@ export function PresetRow({ preset }: { preset: ReminderPreset }): ReactElement 
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   row: { backgroundColor: colors.surface },

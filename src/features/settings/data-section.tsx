@@ -14,7 +14,7 @@ import { SPACING } from '@/theme/metrics';
 import { useBackup } from './use-backup';
 
 export function DataSection(): ReactElement {
-  const { exportBackup, restoreBackup } = useBackup();
+  const { runningCommand, exportBackup, restoreBackup } = useBackup();
   const hasICloud = useStore(
     useRuntime().sync.statusStore,
     ({ status }) => status !== 'unsupported',
@@ -28,9 +28,19 @@ export function DataSection(): ReactElement {
     <>
       <SectionHeader title="Your data" />
       <Card>
-        <NavigationRow icon="export" title="Export backup" onPress={exportBackup} />
+        <NavigationRow
+          icon="export"
+          title="Export backup"
+          value={runningCommand === 'export' ? 'Preparing…' : undefined}
+          onPress={exportBackup}
+        />
         <Divider />
-        <NavigationRow icon="restore" title="Restore from backup" onPress={restoreBackup} />
+        <NavigationRow
+          icon="restore"
+          title="Restore from backup"
+          value={runningCommand === 'restore' ? 'Opening…' : undefined}
+          onPress={restoreBackup}
+        />
       </Card>
       {skippedRecordCount > 0 && (
         <Notice

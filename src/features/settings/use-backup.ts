@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { useOverlays } from '@/components/overlay/overlay-context';
 import { showToast } from '@/components/overlay/show-toast';
@@ -21,28 +21,48 @@ import {
   type RestoreError,
 } from './backup-messages';
 
+type CommandName = 'export' | 'restore';
+
 interface BackupCommands {
-  readonly exportBackup: () => Promise<void>;
-  readonly restoreBackup: () => Promise<void>;
+  readonly runningCommand: CommandName | null;
+  readonly exportBackup: () => void;
+  readonly restoreBackup: () => void;
+}
+
+function waitForPaint(): Promise<number> {
+  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }
 
 export function useBackup(): BackupCommands {
   const { store, device, backupFiles } = useRuntime();
   const { showDialog } = useOverlays();
-  const isRunningRef = useRef(false);
+  const [runningCommand, setRunningCommand] = useState<CommandName | null>(null);
 
-  /** The system rejects a second picker or share sheet, which a double tap would request. */
-  async function runExclusively(command: () => Promise<void>, onError: () => void): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
+  /** Runs one command at a time, because the system rejects a second picker or share sheet. */
+  async function runCommand(
+    name: CommandName,
+    command: () => Promise<void>,
+    onError: () => void,
+  ): Promise<void> {
+    if (runningCommand !== null) return;
+    setRunningCommand(name);
+    // A large backup blocks the JavaScript thread, so the busy state is painted first.
+    await waitForPaint();
     await command().catch(onError);
-    isRunningRef.current = false;
+    setRunningCommand(null);
   }
 
   async function shareBackup(): Promise<void> {
     const context = selectDisplayContext(store.getState(), device.getNowMs());
     const text = serializeBackup(selectRecordSet(store.getState()), context.nowMs);
     await backupFiles.shareFile(getBackupFileName(getToday(context)), text);
+    if (new TextEncoder().encode(text).length > MAX_BACKUP_SIZE_BYTES) {
+      showToast({
+        title: 'This backup is too large to restore',
+        message: 'It is over 50 MB. Delete old tasks, then export again.',
+        isError: true,
+      });
+    }
   }
 
   async function showRestoreError(error: RestoreError): Promise<void> {
@@ -96,14 +116,16 @@ export function useBackup(): BackupCommands {
   }
 
   return {
+    runningCommand,
     exportBackup: () =>
-      runExclusively(shareBackup, () =>
+      runCommand('export', shareBackup, () =>
         showToast({
           title: 'Couldn’t export the backup',
           message: 'Check that this device has free space, then try again.',
           isError: true,
         }),
       ),
-    restoreBackup: () => runExclusively(pickAndRestore, () => showRestoreError('unreadable')),
+    restoreBackup: () =>
+      runCommand('restore', pickAndRestore, () => showRestoreError('unreadable')),
   };
 }
