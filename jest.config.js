@@ -33,7 +33,8 @@ function createProject(platform, testMatch, otherPlatform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also compiles the whole app.
+  testTimeout: 240_000,
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{js,ts,tsx}'], 'android'),
     createProject(

@@ -11,9 +11,29 @@ function suppressClickAfterLongPress(): void {
   });
 }
 
+/** react-native-web ignores `submitBehavior`, so Enter would add a line to the title. */
+function blurOnEnter(): void {
+  document.addEventListener(
+    'keydown',
+    (event) => {
+      if (
+        event.key !== 'Enter' ||
+        event.isComposing ||
+        !(event.target instanceof HTMLTextAreaElement)
+      )
+        return;
+      if (event.target.enterKeyHint === '') return;
+      event.preventDefault();
+      event.target.blur();
+    },
+    { capture: true },
+  );
+}
+
 export function installBrowserPolyfills(fontScale = 1): void {
   AccessibilityInfo.sendAccessibilityEvent = () => {};
   suppressClickAfterLongPress();
+  blurOnEnter();
 
   if (fontScale !== 1) {
     const getDimensions = Dimensions.get;

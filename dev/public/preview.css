@@ -32,6 +32,15 @@ textarea {
   field-sizing: content;
 }
 
+/* A wheel stops on an item. */
+[role='slider'] div {
+  scroll-snap-type: y proximity;
+
+  &:has(> [style*='rotateX']) {
+    scroll-snap-align: center;
+  }
+}
+
 /* The unit picker, as Android's menu. */
 select {
   margin: 0 12px !important;

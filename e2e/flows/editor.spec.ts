@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { launchApp } from '../support/launch-app';
 import { getButton, getInput, getTaskRow } from '../support/locators';
+import { tapInSheet } from '../support/sheet';
 import { test } from '../support/test';
 
 const ZONE_SPELLINGS = [
@@ -21,7 +22,7 @@ for (const [spelling, expectedDeviceTime] of ZONE_SPELLINGS) {
     await page.getByRole('searchbox').fill(spelling);
     await page.getByRole('radio').first().tap();
     await getButton(page, /^Date/).tap();
-    await page.getByRole('radio', { name: '15 January' }).tap();
+    await tapInSheet(page.getByRole('radio', { name: '15 January' }));
     await page.getByRole('radio', { name: '23:59' }).tap();
     await getButton(page, 'Set deadline').tap();
     await getButton(page, 'Save').tap();

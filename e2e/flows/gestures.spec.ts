@@ -5,6 +5,7 @@ import { NOW_MS } from '../../test/support/fixtures';
 import { DEMO_DATA } from '../states/screen-state';
 import { launchApp } from '../support/launch-app';
 import { getButton, getTaskRow } from '../support/locators';
+import { tapInSheet, waitForSheet } from '../support/sheet';
 import { test } from '../support/test';
 import { dragElement, longPressElement, startTouch } from '../support/touch';
 
@@ -14,7 +15,7 @@ test('one swipe and one tap postpone a task, and Undo restores it', async ({ pag
   await launchApp(page, DEMO_DATA);
 
   await dragElement(getTaskRow(page, INVOICE), 110);
-  await getButton(page, /^Postpone 1 hour/).tap();
+  await tapInSheet(getButton(page, /^Postpone 1 hour/));
   await expect(getTaskRow(page, INVOICE)).toContainText('Tue 23:00');
 
   await getButton(page, 'Undo').tap();
@@ -25,9 +26,7 @@ test('a swipe to the left advances a task', async ({ page }) => {
   await launchApp(page, DEMO_DATA);
 
   await dragElement(getTaskRow(page, INVOICE), -110);
-  await getButton(page, /15 minutes/)
-    .first()
-    .tap();
+  await tapInSheet(getButton(page, /15 minutes/).first());
 
   await expect(getTaskRow(page, INVOICE)).toContainText('Tue 21:45');
 });
@@ -37,7 +36,7 @@ test('a shifted row moves to its new position', async ({ page }) => {
   const getTop = async (title: string) => (await getTaskRow(page, title).boundingBox())?.y ?? NaN;
 
   await dragElement(getTaskRow(page, INVOICE), 110);
-  await getButton(page, /^Postpone 1 week/).tap();
+  await tapInSheet(getButton(page, /^Postpone 1 week/));
 
   await expect
     .poll(async () => (await getTop(INVOICE)) - (await getTop('Visa application')))
@@ -48,7 +47,7 @@ test('a long press opens the task menu', async ({ page }) => {
   await launchApp(page, DEMO_DATA);
 
   await longPressElement(getTaskRow(page, 'Visa application'));
-  await getButton(page, 'Focus').tap();
+  await tapInSheet(getButton(page, 'Focus'));
 
   await expect(getButton(page, /^Edit Visa application/)).toBeVisible();
 });
@@ -73,6 +72,7 @@ test('a vertical drag scrolls the list and opens nothing', async ({ page }) => {
 test('a sheet closes when dragged down', async ({ page }) => {
   await launchApp(page, DEMO_DATA);
   await dragElement(getTaskRow(page, INVOICE), 110);
+  await waitForSheet(page);
 
   await dragElement(page.getByRole('heading', { name: INVOICE }), 0, 300);
 
@@ -82,7 +82,9 @@ test('a sheet closes when dragged down', async ({ page }) => {
 test('a tap on the next minute turns the wheel', async ({ page }) => {
   await launchApp(page, { path: '/editor' });
   await getButton(page, 'Time, 17:00').tap();
+  await waitForSheet(page);
   const wheel = page.getByRole('slider', { name: 'Minute' });
+  await expect(wheel.getByText('01').last()).toBeInViewport();
 
   await wheel.tap({ position: { x: 34, y: 96 } });
   await expect(wheel).toHaveAttribute('aria-valuetext', '01');
@@ -94,14 +96,17 @@ test('a tap on the next minute turns the wheel', async ({ page }) => {
 test('a dragged preset keeps its position after a restart', async ({ page }) => {
   await launchApp(page, { path: '/presets' });
 
-  const touch = await startTouch(page.getByTestId('drag-handle-starter-1-day'));
-  await page.waitForTimeout(400);
-  await touch.moveBy(0, 70);
-  await page.waitForTimeout(400);
-  await touch.release();
-  await page.waitForFunction(() =>
-    localStorage.getItem('dueline/state/presets')?.includes('starter'),
-  );
+  // The list ignores a drag until it has measured its rows, and gives no sign of when that is.
+  await expect(async () => {
+    const touch = await startTouch(page.getByTestId('drag-handle-starter-1-day'));
+    await page.waitForTimeout(400);
+    await touch.moveBy(0, 75);
+    await page.waitForTimeout(400);
+    await touch.release();
+    await page.waitForFunction(() => localStorage.getItem('dueline/state/presets'), null, {
+      timeout: 3000,
+    });
+  }).toPass();
   await page.reload();
 
   await expect(getButton(page, /before/).first()).toContainText('2 hours before');

@@ -4,6 +4,7 @@ import { DEMO_DATA, LONGEST_TITLE, type ScreenState } from './screen-state';
 import { createTaskFixture, getInstantFromNow } from '../../test/support/fixtures';
 import { getButton, getInput } from '../support/locators';
 import { pushFromOtherDevice } from '../support/other-device';
+import { tapInSheet } from '../support/sheet';
 
 const NEW_TASK = { ...DEMO_DATA, path: '/editor' };
 const SAVED_TASK = { ...DEMO_DATA, path: '/editor?taskId=deck' };
@@ -58,7 +59,7 @@ export const EDITOR_STATES: readonly ScreenState[] = [
     ...SAVED_TASK,
     async runSteps(page) {
       await getButton(page, /^Date/).tap();
-      await getButton(page, /choose month and year$/).tap();
+      await tapInSheet(getButton(page, /choose month and year$/));
     },
     expectedText: 'September',
   },

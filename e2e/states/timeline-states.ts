@@ -5,13 +5,14 @@ import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
 import { DEMO_DATA, LONGEST_TITLE, type ScreenState } from './screen-state';
 import { createTaskFixture, getInstantFromNow } from '../../test/support/fixtures';
 import { getButton, getTab, getTaskRow } from '../support/locators';
+import { tapInSheet } from '../support/sheet';
 import { dragElement, longPressElement, startTouch } from '../support/touch';
 
 const INVOICE = 'Send December invoice';
 
 async function shiftInvoice(page: Page, chipName: RegExp): Promise<void> {
   await dragElement(getTaskRow(page, INVOICE), 110);
-  await getButton(page, chipName).tap();
+  await tapInSheet(getButton(page, chipName));
 }
 
 async function searchTasks(page: Page, query: string): Promise<void> {
@@ -130,9 +131,9 @@ export const TIMELINE_STATES: readonly ScreenState[] = [
   },
   {
     name: 'timeline-failed-write',
-    ...DEMO_DATA,
+    tasks: DEMO_DATA.tasks,
     options: { storage: 'full', cloud: 'none' },
-    runSteps: (page) => page.getByRole('checkbox').first().tap(),
+    runSteps: (page) => getButton(page, 'Dismiss hint').tap(),
     expectedText: 'Couldn’t save to this device',
   },
   {

@@ -2,6 +2,7 @@
 import type { Locator } from '@playwright/test';
 
 const MOVE_STEP_COUNT = 10;
+const REST_DURATION_MS = 150;
 const LONG_PRESS_DURATION_MS = 800;
 
 export interface Touch {
@@ -37,6 +38,8 @@ export async function startTouch(locator: Locator): Promise<Touch> {
 export async function dragElement(locator: Locator, offsetX: number, offsetY = 0): Promise<void> {
   const touch = await startTouch(locator);
   await touch.moveBy(offsetX, offsetY);
+  // A finger that lifts while moving starts a fling, and Chromium spends the next tap to stop it.
+  await locator.page().waitForTimeout(REST_DURATION_MS);
   await touch.release();
 }
 

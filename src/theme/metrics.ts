@@ -19,8 +19,11 @@ export const BAR_HEIGHT = 6;
 export const PRESSED_SCALE = 0.98;
 export const PRESS_DURATION_MS = 150;
 export const LAYOUT_DURATION_MS = 240;
+/** How long a row stays in place after the latest tap on any circle. */
+export const TAP_BATCH_TIMEOUT_MS = 650;
 export const GROWTH_DURATION_MS = 600;
 
 /** Without the bottom inset. */
 export const TAB_BAR_HEIGHT = 52;
+export const BUTTON_HEIGHT = 50;
 export const ADD_BUTTON_SIZE = 56;

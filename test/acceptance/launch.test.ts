@@ -10,7 +10,7 @@ import {
   enterText,
   listRowTitles,
   pressButton,
-  pressControl,
+  tapCircles,
 } from '../support/user-actions';
 
 const tasks = [createTaskFixture()];
@@ -52,7 +52,7 @@ describe('storage', () => {
     const { storage } = await renderApp({ tasks, cloudMode: null });
     storage.shouldFailWrites = true;
 
-    await pressControl('checkbox', 'Mark Report done');
+    await tapCircles('Report');
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 
     await advanceClock(5000);

@@ -13,6 +13,7 @@ import {
   pressButton,
   pressControl,
   pressTab,
+  tapCircles,
 } from '../support/user-actions';
 
 const berlinTask = createTaskFixture({
@@ -80,10 +81,14 @@ describe('rows', () => {
 });
 
 describe('completion', () => {
+  const threeTasks = ['Essay', 'Slides', 'Invoice'].map((title, index) =>
+    createTaskFixture({ id: `${index}`, title }),
+  );
+
   it('completes a task with one tap', async () => {
     await renderApp({ tasks: [berlinTask] });
 
-    await pressControl('checkbox', 'Mark Report done');
+    await tapCircles('Report');
 
     expect(screen.getByRole('tab', { name: 'Done, 1 task' })).toBeOnTheScreen();
   });
@@ -92,6 +97,36 @@ describe('completion', () => {
     await renderApp({ tasks: [createTaskFixture({ status: 'done' })] });
 
     expect(screen.getByText('All done')).toBeOnTheScreen();
+  });
+
+  it('keeps rows in place between quick taps', async () => {
+    await renderApp({ tasks: threeTasks });
+
+    await pressControl('checkbox', /Essay/);
+    await pressControl('checkbox', /Slides/);
+
+    expect(listRowTitles()).toEqual(['Essay', 'Slides', 'Invoice']);
+  });
+
+  it('undoes quick completions together', async () => {
+    await renderApp({ tasks: threeTasks });
+    await tapCircles('Essay', 'Slides');
+    expect(listRowTitles()).toEqual(['Invoice']);
+
+    await pressButton('Undo');
+
+    expect(listRowTitles()).toEqual(['Essay', 'Slides', 'Invoice']);
+  });
+
+  it('completes a tapped task even if its list unmounts first', async () => {
+    const { store } = await renderApp({ tasks: [berlinTask] });
+    await pressButton('Search');
+    await pressControl('checkbox', /Report/);
+
+    enterText('Search tasks', 'dentist');
+    await advanceClock(0);
+
+    expect(store.getState().taskRecords).toMatchObject([{ status: 'done' }]);
   });
 
   it('undoes a completion', async () => {
@@ -154,14 +189,14 @@ describe('Done segment', () => {
   });
 
   it('reopens a task from its circle', async () => {
-    await pressControl('checkbox', 'Reopen Claim');
+    await tapCircles('Claim');
     await pressTab('Open');
 
     expect(listRowTitles()).toEqual(['Claim']);
   });
 
   it('restores the completion time when a reopening is undone', async () => {
-    await pressControl('checkbox', 'Reopen Claim');
+    await tapCircles('Claim');
     await pressButton('Undo');
 
     expect(getTaskRow('Claim')).toHaveTextContent(/Done Sat 9 Jan/);

@@ -3,6 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { TAP_BATCH_TIMEOUT_MS } from '@/theme/metrics';
+
 import { deliverUrl } from './linking';
 import { advanceClock, runInApp } from './render-app';
 
@@ -136,4 +138,10 @@ export async function addCustomReminder(...offset: Parameters<typeof enterOffset
 export async function setSwitch(label: string, isOn: boolean) {
   fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
   await advanceClock();
+}
+
+/** Taps the circle of each task in turn, and waits for the rows to leave. */
+export async function tapCircles(...titles: string[]) {
+  for (const title of titles) await pressControl('checkbox', new RegExp(title));
+  await advanceClock(TAP_BATCH_TIMEOUT_MS);
 }

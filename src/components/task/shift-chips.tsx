@@ -34,7 +34,7 @@ function formatShiftResult(
   shiftMs: number,
   { nowMs, region }: FormatContext,
 ): string {
-  if (shiftMs < 0 && isPastDeadline(deadlineUtc, nowMs)) return 'Past';
+  if (isPastDeadline(deadlineUtc, nowMs)) return 'Past';
   const wallClock = getWallClock(deadlineUtc, region.timeZone);
   return Math.abs(shiftMs) < DAY_MS
     ? formatTime(getTimePart(wallClock), region)
@@ -55,7 +55,10 @@ export function ShiftChips({
 
   return (
     <>
-      <SectionHeader title={verb} />
+      <SectionHeader
+        title={verb}
+        detail={isPrimary && task.timeZone !== context.region.timeZone ? 'Your time' : undefined}
+      />
       <View style={styles.chips}>
         {SHIFT_STEPS.map(({ label, description, durationMs }) => {
           const deadlineUtc = shiftDeadline(task, sign * durationMs, context.region.timeZone);

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { formatCount } from '@/domain/text/number-format';
 import { formatWallClock } from '@/domain/time/date-format';
 import { getWallClock } from '@/domain/time/time-zone';
 import type { Task } from '@/domain/types';
@@ -10,14 +11,19 @@ import { showToast } from '../overlay/show-toast';
 
 /** Task actions with the toast that reports each one and offers Undo. */
 export interface TaskCommands {
-  completeTask(task: Task): void;
-  reopenTask(task: Task): void;
+  completeTasks(tasks: readonly Task[]): void;
+  reopenTasks(tasks: readonly Task[]): void;
   deleteTask(task: Task): void;
   moveDeadline(task: Task, deadlineUtc: string, toastTitle: string): void;
   /** The `show` functions report a change that has already been made. */
   showAddedToast(task: Task): void;
-  showCompletedToast(task: Task): void;
+  showCompletedToast(tasks: readonly Task[]): void;
   showMovedToast(task: Task, previousDeadlineUtc: string, toastTitle: string): void;
+}
+
+/** Returns the title of one task, or the count of several. */
+function describeTasks(tasks: readonly Task[]): string | undefined {
+  return tasks.length === 1 ? tasks[0]?.title : formatCount(tasks.length, 'task');
 }
 
 function createTaskCommands({ store, device }: Runtime): TaskCommands {
@@ -28,11 +34,11 @@ function createTaskCommands({ store, device }: Runtime): TaskCommands {
     return formatWallClock(getWallClock(instantUtc, context.region.timeZone), context);
   }
 
-  function showCompletedToast(task: Task): void {
+  function showCompletedToast(tasks: readonly Task[]): void {
     showToast({
       title: 'Marked done',
-      message: task.title,
-      onUndo: () => actions.reopenTask(task.id),
+      message: describeTasks(tasks),
+      onUndo: () => tasks.forEach(({ id }) => actions.reopenTask(id)),
     });
   }
 
@@ -45,16 +51,19 @@ function createTaskCommands({ store, device }: Runtime): TaskCommands {
   }
 
   return {
-    completeTask(task) {
-      actions.completeTask(task.id);
-      showCompletedToast(task);
+    completeTasks(tasks) {
+      tasks.forEach(({ id }) => actions.completeTask(id));
+      showCompletedToast(tasks);
     },
-    reopenTask(task) {
-      actions.reopenTask(task.id);
+    reopenTasks(tasks) {
+      tasks.forEach(({ id }) => actions.reopenTask(id));
       showToast({
         title: 'Reopened',
-        message: task.title,
-        onUndo: () => actions.completeTask(task.id, task.completedAt ?? undefined),
+        message: describeTasks(tasks),
+        onUndo: () =>
+          tasks.forEach(({ id, completedAt }) =>
+            actions.completeTask(id, completedAt ?? undefined),
+          ),
       });
     },
     deleteTask(task) {

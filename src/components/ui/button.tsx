@@ -3,7 +3,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import type { ForegroundName } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { BUTTON_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -68,7 +68,7 @@ export function ButtonPair({ children }: { children: [ReactNode, ReactNode] }): 
 
 const useStyles = createStylesHook((colors) => ({
   button: {
-    minHeight: 50,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

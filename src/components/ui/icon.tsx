@@ -15,6 +15,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
@@ -79,6 +80,7 @@ const ICONS = {
   invalidFile: FileX,
   list: List,
   notes: TextAlignStart,
+  open: Circle,
   past: History,
   postpone: ChevronsRight,
   reminder: Bell,

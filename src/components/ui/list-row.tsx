@@ -190,7 +190,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.fill,
   },
-  texts: { flex: 1, paddingVertical: 6 },
+  texts: { flex: 1, paddingVertical: SPACING.sm },
   textsInline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   titlesInline: { flex: 1 },
   valueInline: { maxWidth: '58%', textAlign: 'right' },

@@ -54,6 +54,9 @@ const JOINING_WORD_PATTERNS: Readonly<Record<PhrasePart['kind'], RegExp>> = {
   duration: / due$/i,
 };
 
+/** As in `("anywhere on Earth")`. Other quotation marks belong to the title. */
+const QUOTED_AOE_PATTERN = /(\(?)["“](anywhere on earth|aoe)["”](\)?)/gi;
+
 /** Replaces typographic characters one for one, so that indexes still apply to `text`. */
 export function normalizePunctuation(text: string): string {
   return text
@@ -61,6 +64,7 @@ export function normalizePunctuation(text: string): string {
     .replace(SEPARATING_EM_DASH_PATTERN, '|')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\uff01-\uff5e]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
+    .replace(QUOTED_AOE_PATTERN, ' $1$2$3 ')
     .replaceAll('’', "'");
 }
 

@@ -119,10 +119,11 @@ function hasPlausibleYear({ text, start }: ChronoResult, context: DateContext): 
   return yearsAfter >= -MAX_YEARS_BEFORE && yearsAfter <= MAX_YEARS_AFTER;
 }
 
-/** Rewrites "the 1st of May", "next week on fri" and "May 15 (Sat" in forms that chrono knows. */
+/** Rewrites "the 1st of May", "May 1 '27", "next week on fri" and "May 15 (Sat" for chrono. */
 function rewriteForChrono(text: string): string {
   return text
     .replace(/\bthe (?=\d)/i, '')
+    .replace(/ '(\d\d)$/, ' 20$1')
     .replace(/^((?:this|next) week),? (?:on )?([a-z]+)$/i, '$2 $1')
     .replace(/^(.+) \(((?:mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/i, '$2 $1');
 }

@@ -138,3 +138,15 @@ it.each([
     ambiguousZoneQuery,
   });
 });
+
+it.each([
+  'Paper January 28, 2027 11:59PM UTC-12:00 ("anywhere on Earth")',
+  'Paper January 28, 2027 “AoE”',
+  "Paper Jan 28 '27 (Anywhere on Earth)",
+  'Paper January 28, 2027, end of day AoE',
+])('parses the call-for-papers wording %s', (text) => {
+  expect(parseDeadline(text, CONTEXT)).toMatchObject({
+    title: 'Paper',
+    deadlineUtc: '2027-01-29T11:59:00.000Z',
+  });
+});

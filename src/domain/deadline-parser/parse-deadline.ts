@@ -5,7 +5,7 @@ import {
   type ZonePart,
 } from './deadline-phrase';
 import { closeParenthesis, findTitleLength } from './deadline-title';
-import { isAfterMidnight, resolveMeridiem } from './parse-time';
+import { END_OF_DAY_PATTERN, isAfterMidnight, resolveMeridiem } from './parse-time';
 import { isMonthFirst } from '../time/date-format';
 import { formatInstant, truncateToMinute } from '../time/instant';
 import {
@@ -53,7 +53,7 @@ function getPeriodTime({ date, period }: DeadlinePhrase): string | undefined {
 
 function getPhraseTime(phrase: DeadlinePhrase, timeZone: string): string {
   const periodTime = getPeriodTime(phrase);
-  if (!phrase.time) {
+  if (!phrase.time || END_OF_DAY_PATTERN.test(phrase.time.text)) {
     // By convention, a day given in AoE lasts until it has ended everywhere.
     const isAnywhereOnEarth = timeZone === ANYWHERE_ON_EARTH_ZONE;
     return periodTime ?? (isAnywhereOnEarth ? END_OF_DAY_TIME : DEFAULT_DEADLINE_TIME);

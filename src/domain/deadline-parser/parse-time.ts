@@ -1,4 +1,10 @@
-import { DEFAULT_DEADLINE_TIME, END_OF_DAY_TIME } from '../time/wall-clock';
+import {
+  DEFAULT_DEADLINE_TIME,
+  END_OF_DAY_TIME,
+  getHour,
+  getMinute,
+  joinTime,
+} from '../time/wall-clock';
 
 export interface ParsedTime {
   /** "17:00". */
@@ -14,10 +20,13 @@ const NIGHT_END_TIME = '05:00';
 /** "5:30" means the afternoon, and "7:30" the morning. */
 const EARLIEST_MORNING_TIME = '07:00';
 
+export const END_OF_DAY_PATTERN = /^(?:eod|(?:the )?end of (?:the )?day)$/i;
+
 const NAMED_TIMES: readonly (readonly [pattern: RegExp, time: string])[] = [
   [/^(?:12(?::00)? ?)?(?:noon|midday)$/i, NOON_TIME],
   [/^(?:(?:12(?::00)? ?)?midnight|23\.59|24:00(?::00)?)$/i, END_OF_DAY_TIME],
-  [/^(?:eod|cob|(?:the )?end of (?:the )?day|close of business)$/i, DEFAULT_DEADLINE_TIME],
+  [END_OF_DAY_PATTERN, DEFAULT_DEADLINE_TIME],
+  [/^(?:cob|close of business)$/i, DEFAULT_DEADLINE_TIME],
 ];
 
 const DAY_PERIOD_TIMES: ReadonlyMap<string, string> = new Map([
@@ -31,10 +40,6 @@ const TWELVE_HOUR_PATTERN = /^(0?[1-9]|1[0-2])(?:[:.]?([0-5]\d)(?::[0-5]\d)?)? ?
 const TWENTY_FOUR_HOUR_PATTERN =
   /^([01]?\d|2[0-3])(?:[:h]([0-5]\d)(?::[0-5]\d(?:\.\d+)?)?(?: ?h| ?hrs)?| o'?clock)?$/i;
 
-function formatClockTime(hour: number, minutes: string): string {
-  return `${String(hour).padStart(2, '0')}:${minutes}`;
-}
-
 /** Returns the time that all of `text` names. Seconds are dropped, and midnight ends its day. */
 export function parseTime(text: string): ParsedTime | null {
   const namedTime = NAMED_TIMES.find(([pattern]) => pattern.test(text))?.[1];
@@ -45,10 +50,10 @@ export function parseTime(text: string): ParsedTime | null {
   const [, hours = '', minutes = '00', meridiem] = match;
   if (meridiem) {
     const hour = (Number(hours) % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0);
-    return { time: formatClockTime(hour, minutes), isMeridiemUnknown: false, isUnambiguous: true };
+    return { time: joinTime(hour, Number(minutes)), isMeridiemUnknown: false, isUnambiguous: true };
   }
   return {
-    time: formatClockTime(Number(hours), minutes),
+    time: joinTime(Number(hours), Number(minutes)),
     isMeridiemUnknown: /^(?:[1-9]|1[0-2])$/.test(hours),
     isUnambiguous: /^\d\d:(?:00|15|30|45|59)$|clock$/i.test(text),
   };
@@ -73,5 +78,5 @@ export function resolveMeridiem(
   if (isAfterMidnight(time, periodTime)) return time;
   if (time === NOON_TIME && periodTime === END_OF_DAY_TIME) return END_OF_DAY_TIME;
   const isAfterNoon = periodTime ? periodTime > NOON_TIME : time < EARLIEST_MORNING_TIME;
-  return isAfterNoon ? formatClockTime((Number(time.slice(0, 2)) % 12) + 12, time.slice(3)) : time;
+  return isAfterNoon ? joinTime((getHour(time) % 12) + 12, getMinute(time)) : time;
 }

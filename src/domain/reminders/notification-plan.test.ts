@@ -94,7 +94,7 @@ describe('body', () => {
 
   it.each([
     [{ timeZone: 'Asia/Tokyo' }, 'Due in 2 hours · 07:00'],
-    [{ uses24HourClock: false }, 'Due in 2 hours · 5:00 PM'],
+    [{ uses24HourClock: false }, 'Due in 2 hours · 5:00\u00a0PM'],
   ])('follows the device region %j', (regionChanges, expectedBody) => {
     expect(getBody('2027-02-10T22:00:00.000Z', 120, regionChanges)).toBe(expectedBody);
   });

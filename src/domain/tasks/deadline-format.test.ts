@@ -24,6 +24,6 @@ it('a New York deadline reads in Tokyo time first after travel to Tokyo', () => 
   const region = { ...NEW_YORK_REGION, timeZone: 'Asia/Tokyo' };
 
   expect(formatDeadline(deadline, { nowMs: NOW_MS, region, zoneDisplay: 'device' })).toBe(
-    'Thu 11 Feb 07:00 · Wed 17:00 New York',
+    'Thu 11 Feb 07:00 · Wed 17:00 New\u00a0York',
   );
 });

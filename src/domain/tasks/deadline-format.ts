@@ -23,7 +23,8 @@ export function getDeadlineParts(deadline: Deadline, context: DisplayContext): s
   const taskWallClock = getWallClock(deadline.deadlineUtc, taskZone);
   if (taskWallClock === deviceWallClock) return [formatWallClock(deviceWallClock, context)];
 
-  const zoneName = getZoneName(taskZone);
+  // Non-breaking spaces keep "Los Angeles" on one line.
+  const zoneName = getZoneName(taskZone).replaceAll(' ', '\u00a0');
   if (zoneDisplay === 'task') {
     const deviceTime = formatSecondaryTime(deviceWallClock, taskWallClock, region);
     return [`${formatWallClock(taskWallClock, context)} ${zoneName}`, `${deviceTime} local`];

@@ -18,9 +18,9 @@ it.each([
 });
 
 it.each([
-  ['00:05', '12:05 AM'],
-  ['12:00', '12:00 PM'],
-  ['23:59', '11:59 PM'],
+  ['00:05', '12:05\u00a0AM'],
+  ['12:00', '12:00\u00a0PM'],
+  ['23:59', '11:59\u00a0PM'],
 ])('formatTime writes %s as "%s" on a 12-hour clock', (time, expectedText) => {
   expect(formatTime(time, { ...NEW_YORK_REGION, uses24HourClock: false })).toBe(expectedText);
 });

@@ -50,11 +50,11 @@ export function getMonthName(date: string): string {
   return MONTH_NAMES[getMonthIndex(date)] ?? '';
 }
 
-/** Returns "17:00" or "5:00 PM" for `time` "17:00". */
+/** Returns "17:00" or "5:00 PM" for `time` "17:00". The space is non-breaking. */
 export function formatTime(time: string, region: Region): string {
   if (region.uses24HourClock) return time;
   const hour = getHour(time);
-  return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'AM' : 'PM'}`;
+  return `${hour % 12 || 12}:${time.slice(3)}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 function joinDayAndMonth(date: string, monthName: string, region: Region): string {

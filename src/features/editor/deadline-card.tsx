@@ -123,6 +123,7 @@ function TimeLeftRow({
   const deviceZone = context.region.timeZone;
   const remainingMs = getRemainingMs(deadline.deadlineUtc, context.nowMs);
   const urgency = getUrgency(remainingMs);
+  const countdownLabel = urgency === 'overdue' ? 'Deadline passed' : 'Time left';
   const deviceWallClock = getWallClock(deadline.deadlineUtc, deviceZone);
   const isDeviceTime = deviceWallClock === getWallClock(deadline.deadlineUtc, deadline.timeZone);
 
@@ -142,7 +143,7 @@ function TimeLeftRow({
         style={!isLargeText && styles.timeLeftLabel}
       >
         {isDeviceTime
-          ? 'Time left'
+          ? countdownLabel
           : `${formatWallClock(deviceWallClock, context)} your time (${getZoneName(deviceZone)})`}
       </Text>
       <CountdownText remainingMs={remainingMs} />

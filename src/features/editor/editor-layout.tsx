@@ -1,8 +1,8 @@
 import { useGlobalSearchParams } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
+import { DiscardGuard } from '@/components/overlay/discard-guard';
 import { ModalStack } from '@/components/overlay/modal-stack';
-import { useDiscardGuard } from '@/components/overlay/use-discard-guard';
 import type { EditorParams } from '@/hooks/navigation';
 import { useRuntime } from '@/hooks/use-runtime';
 
@@ -17,7 +17,7 @@ export function EditorLayout(): ReactElement {
   return (
     <EditorStoreProvider>
       <ModalStack>
-        <DiscardGuard />
+        <EditorDiscardGuard />
       </ModalStack>
     </EditorStoreProvider>
   );
@@ -34,11 +34,8 @@ function EditorStoreProvider({ children }: PropsWithChildren): ReactElement {
   return <EditorStoreContext value={editorStore}>{children}</EditorStoreContext>;
 }
 
-/** A component, because the guard's dialog needs the stack's overlay host above it. */
-function DiscardGuard(): null {
-  useDiscardGuard({
-    hasChanges: useEditorState(selectHasChanges),
-    isFinished: useEditorState((state) => state.isFinished),
-  });
-  return null;
+function EditorDiscardGuard(): ReactElement {
+  const hasChanges = useEditorState(selectHasChanges);
+  const isFinished = useEditorState((state) => state.isFinished);
+  return <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />;
 }

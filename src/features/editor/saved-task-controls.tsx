@@ -58,12 +58,12 @@ export function SavedTaskButtons({
     const savedTask = await saveTask();
     if (!savedTask) return;
     playSuccessHaptic();
-    commands.completeTask(savedTask);
+    commands.completeTasks([savedTask]);
   }
 
   async function saveAndReopen(): Promise<void> {
     const savedTask = await saveTask();
-    if (savedTask) commands.reopenTask(savedTask);
+    if (savedTask) commands.reopenTasks([savedTask]);
   }
 
   async function confirmDelete(taskToDelete: Task): Promise<void> {

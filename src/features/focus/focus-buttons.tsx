@@ -22,7 +22,7 @@ export function FocusButtons({ task, isOffer }: { task: Task; isOffer: boolean }
 
   function completeTask(): void {
     playSuccessHaptic();
-    commands.completeTask(task);
+    commands.completeTasks([task]);
   }
 
   if (isOffer) {

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DiscardGuard } from '@/components/overlay/discard-guard';
 import { useOverlays } from '@/components/overlay/overlay-context';
 import { OffsetField } from '@/components/reminder/offset-field';
 import { Button } from '@/components/ui/button';
@@ -21,7 +22,7 @@ import { usePresetForm } from './use-preset-form';
 export function PresetFormScreen(): ReactElement {
   const { showDialog } = useOverlays();
   const { presetId } = useLocalSearchParams<{ presetId?: string }>();
-  const { preset, input, defaultName, errors, updateInput, savePreset, deletePreset } =
+  const { preset, input, status, defaultName, errors, updateInput, savePreset, deletePreset } =
     usePresetForm(presetId);
 
   async function confirmDelete(): Promise<void> {
@@ -38,6 +39,7 @@ export function PresetFormScreen(): ReactElement {
 
   return (
     <Screen>
+      <DiscardGuard {...status} />
       <ModalHeader
         title={preset ? 'Edit preset' : 'New preset'}
         leading={<BackButton />}

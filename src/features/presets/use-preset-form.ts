@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import { useDiscardGuard } from '@/components/overlay/use-discard-guard';
+import type { FormStatus } from '@/components/overlay/discard-guard';
 import { getChangedValues } from '@/domain/changed-values';
 import {
   getOffsetCaption,
@@ -33,6 +33,7 @@ interface PresetForm {
   /** The preset as it was when the form opened. Undefined for a new one. */
   readonly preset: ReminderPreset | undefined;
   readonly input: PresetInput;
+  readonly status: FormStatus;
   readonly defaultName: string | null;
   readonly errors: Readonly<Record<'offset' | 'name' | 'isDefault', string | null>>;
   readonly updateInput: (changes: Partial<PresetInput>) => void;
@@ -56,7 +57,6 @@ export function usePresetForm(presetId: string | undefined): PresetForm {
   const [input, setInput] = useState(() => createInput(preset));
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
-  useDiscardGuard({ hasChanges: !shallow(input, createInput(preset)), isFinished });
 
   const { offsetMinutes, error: parseError } = parseOffset(input);
 
@@ -91,6 +91,7 @@ export function usePresetForm(presetId: string | undefined): PresetForm {
   return {
     preset,
     input,
+    status: { hasChanges: !shallow(input, createInput(preset)), isFinished },
     defaultName: offsetMinutes === null ? null : formatOffset(offsetMinutes),
     errors: { ...errors, offset: hasAttemptedSave ? errors.offset : null },
     updateInput: (changes) => setInput((currentInput) => ({ ...currentInput, ...changes })),

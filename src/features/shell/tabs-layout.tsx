@@ -6,13 +6,17 @@ import { OverlayHost } from '@/components/overlay/overlay-host';
 import { ToastHost } from '@/components/overlay/toast-host';
 import { useContentWidth } from '@/hooks/use-screen-metrics';
 import { useTheme } from '@/hooks/use-theme';
-import { ADD_BUTTON_SIZE, SPACING, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { ADD_BUTTON_SIZE, BUTTON_HEIGHT, SPACING, TAB_BAR_HEIGHT } from '@/theme/metrics';
 
 import { TabBar } from './tab-bar';
 import { useNotificationResponses } from './use-notification-responses';
 import { useStorageToasts } from './use-storage-toasts';
 
 const MIN_WIDTH_FOR_TOAST_BESIDE_BUTTON = 375;
+const PINNED_BUTTON_HEIGHTS: Readonly<Record<string, number>> = {
+  '/': ADD_BUTTON_SIZE + SPACING.md,
+  '/focus': 2 * (BUTTON_HEIGHT + SPACING.sm),
+};
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
@@ -30,16 +34,17 @@ export function TabsLayout(): ReactElement {
   );
 }
 
-/** Keeps toasts clear of the Timeline's add button: beside it, or above it when space is short. */
+/** Keeps toasts clear of the buttons that a tab pins above the tab bar. */
 function TabsToastHost(): ReactElement {
-  const hasAddButton = usePathname() === '/';
+  const pathname = usePathname();
   const { isLargeText } = useTheme();
-  const fitsBesideButton = useContentWidth() >= MIN_WIDTH_FOR_TOAST_BESIDE_BUTTON && !isLargeText;
-  const buttonClearance = hasAddButton ? ADD_BUTTON_SIZE + SPACING.md : 0;
+  const fitsBesideAddButton =
+    useContentWidth() >= MIN_WIDTH_FOR_TOAST_BESIDE_BUTTON && !isLargeText;
 
-  return fitsBesideButton ? (
-    <ToastHost bottomOffset={TAB_BAR_HEIGHT} trailingOffset={buttonClearance} />
-  ) : (
-    <ToastHost bottomOffset={TAB_BAR_HEIGHT + buttonClearance} />
-  );
+  if (pathname === '/' && fitsBesideAddButton) {
+    return (
+      <ToastHost bottomOffset={TAB_BAR_HEIGHT} trailingOffset={ADD_BUTTON_SIZE + SPACING.md} />
+    );
+  }
+  return <ToastHost bottomOffset={TAB_BAR_HEIGHT + (PINNED_BUTTON_HEIGHTS[pathname] ?? 0)} />;
 }

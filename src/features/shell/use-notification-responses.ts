@@ -24,7 +24,7 @@ export function useNotificationResponses(): void {
     reminders.clearActionResult();
     const task = selectTask(store.getState(), actionResult.taskId);
     if (!task) return;
-    if (actionResult.type === 'completed') commands.showCompletedToast(task);
+    if (actionResult.type === 'completed') commands.showCompletedToast([task]);
     else commands.showMovedToast(task, actionResult.previousDeadlineUtc, 'Postponed 1 hour');
   }, [actionResult, commands, reminders, store]);
 }

@@ -2,6 +2,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTaskCommands } from '@/components/task/use-task-commands';
 import { CardSegment } from '@/components/ui/card';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
@@ -18,6 +19,7 @@ import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 import { DoneTaskRow } from './done-task-row';
 import { NoMatchesState } from './empty-states';
 import { TaskList } from './task-list';
+import { useTapBatch } from './use-tap-batch';
 
 interface DoneListProps {
   readonly allTasks: readonly Task[];
@@ -29,6 +31,7 @@ interface DoneListProps {
 
 export function DoneList({ allTasks, recentTasks, query, context }: DoneListProps): ReactElement {
   const hideDoneAfterDays = useAppState((state) => state.settings.hideDoneAfterDays);
+  const { pendingTasks, addTask } = useTapBatch(useTaskCommands().reopenTasks);
   const [isArchiveShown, setIsArchiveShown] = useState(false);
   const tasks = useMemo(() => searchTasks(allTasks, query), [allTasks, query]);
   const archivedCount = tasks.length - recentTasks.length;
@@ -45,12 +48,17 @@ export function DoneList({ allTasks, recentTasks, query, context }: DoneListProp
           <SectionHeader title={item} />
         ) : (
           <CardSegment items={items} index={index}>
-            <DoneTaskRow task={item} context={context} />
+            <DoneTaskRow
+              task={item}
+              context={context}
+              isReopening={pendingTasks.has(item.id)}
+              onReopen={addTask}
+            />
           </CardSegment>
         )}
       </View>
     ),
-    [items, context],
+    [items, context, pendingTasks, addTask],
   );
 
   if (tasks.length === 0) return <NoMatchesState segment="done" />;

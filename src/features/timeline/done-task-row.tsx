@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTaskCommands } from '@/components/task/use-task-commands';
 import { Icon } from '@/components/ui/icon';
 import { Text, UserText } from '@/components/ui/text';
 import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
@@ -15,14 +14,17 @@ import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
 interface DoneTaskRowProps {
   readonly task: Task;
   readonly context: FormatContext;
+  readonly isReopening: boolean;
+  readonly onReopen: (task: Task) => void;
 }
 
 export const DoneTaskRow = memo(function DoneTaskRow({
   task,
   context,
+  isReopening,
+  onReopen,
 }: DoneTaskRowProps): ReactElement {
   const { colors, isLargeText } = useTheme();
-  const commands = useTaskCommands();
   const completion = formatCompletion(task, context);
   const margin = getCompletionMargin(task);
   const tone = margin.isLate ? 'overdue' : 'calm';
@@ -32,12 +34,12 @@ export const DoneTaskRow = memo(function DoneTaskRow({
       <Touchable
         label={`Reopen ${task.title}`}
         role="checkbox"
-        aria-checked
-        onPress={() => commands.reopenTask(task)}
+        aria-checked={!isReopening}
+        onPress={() => onReopen(task)}
         targetStyle={styles.checkboxTarget}
         style={styles.checkbox}
       >
-        <Icon name="done" size={24} color="mutedText" strokeWidth={1.6} />
+        <Icon name={isReopening ? 'open' : 'done'} size={24} color="mutedText" strokeWidth={1.6} />
       </Touchable>
       <Touchable
         label={`${task.title}, ${completion}, ${margin.description}`}

@@ -2,6 +2,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { useTaskCommands } from '@/components/task/use-task-commands';
 import { SectionHeader } from '@/components/ui/section-header';
 import { getBarScaleMs } from '@/domain/tasks/bar-scale';
 import type { DisplayContext } from '@/domain/tasks/deadline-format';
@@ -18,6 +19,7 @@ import { NowMarker } from './now-marker';
 import { OpenTaskRow } from './open-task-row';
 import { TaskList } from './task-list';
 import { AXIS_CENTER_X, AXIS_WIDTH, CARD_LEFT, useBarWidth } from './timeline-layout';
+import { useTapBatch } from './use-tap-batch';
 
 interface OpenListProps {
   /** The open tasks that match `query`, in deadline order. */
@@ -32,6 +34,7 @@ export const OpenList = memo(function OpenList({
   context,
 }: OpenListProps): ReactElement {
   const styles = useStyles();
+  const { pendingTasks, addTask } = useTapBatch(useTaskCommands().completeTasks);
   const barWidth = useBarWidth();
   // The scale covers every open task, so a search does not change the length of a bar.
   const scaleMs = useAppState((state) => {
@@ -50,11 +53,18 @@ export const OpenList = memo(function OpenList({
         <SectionHeader title={item} style={styles.groupHeader} />
       ) : (
         <>
-          <OpenTaskRow task={item} context={context} scaleMs={scaleMs} barWidth={barWidth} />
+          <OpenTaskRow
+            task={item}
+            context={context}
+            scaleMs={scaleMs}
+            barWidth={barWidth}
+            isCompleting={pendingTasks.has(item.id)}
+            onComplete={addTask}
+          />
           {item.id === hintTaskId && <GestureHint />}
         </>
       ),
-    [styles, context, scaleMs, barWidth, hintTaskId],
+    [styles, context, scaleMs, barWidth, hintTaskId, pendingTasks, addTask],
   );
 
   return (

@@ -23,7 +23,7 @@ function TaskMenuSheet({ task }: { task: Task }): ReactElement {
 
   function completeTask(): void {
     playSuccessHaptic();
-    commands.completeTask(task);
+    commands.completeTasks([task]);
     closeSheet();
   }
 

@@ -6,14 +6,14 @@ import { useCloseScreen } from '@/hooks/use-close-screen';
 
 import { useOverlays } from './overlay-context';
 
-interface FormStatus {
+export interface FormStatus {
   readonly hasChanges: boolean;
   /** Whether the form's record has been saved or deleted. */
   readonly isFinished: boolean;
 }
 
 /** Asks before any navigation discards a form's changes, and closes the form once it is finished. */
-export function useDiscardGuard({ hasChanges, isFinished }: FormStatus): void {
+export function DiscardGuard({ hasChanges, isFinished }: FormStatus): null {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const { showDialog } = useOverlays();
@@ -33,4 +33,6 @@ export function useDiscardGuard({ hasChanges, isFinished }: FormStatus): void {
   useEffect(() => {
     if (isFinished) closeScreen();
   }, [isFinished, closeScreen]);
+
+  return null;
 }

@@ -1,0 +1,14 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { getButton } from './locators';
+
+/** Resolves once a sheet has finished sliding in. A tap before that can miss its moving target. */
+export async function waitForSheet(page: Page): Promise<void> {
+  const backdrop = getButton(page, 'Close').locator('..');
+  await expect(backdrop).toHaveCSS('opacity', '1');
+}
+
+export async function tapInSheet(locator: Locator): Promise<void> {
+  await waitForSheet(locator.page());
+  await locator.tap();
+}
