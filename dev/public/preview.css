@@ -1,4 +1,4 @@
-/* Makes the browser behave as a phone does. */
+/* Makes the browser behave as a phone does. A broad `div:has()` here would slow every action. */
 :root {
   color-scheme: light dark;
   background: light-dark(#f7f7f8, #09090b);
@@ -32,11 +32,11 @@ textarea {
   field-sizing: content;
 }
 
-/* A wheel stops on an item. */
-[role='slider'] div {
+/* A wheel's scroll view stops on a cell. */
+[role='slider'] > * > * > * {
   scroll-snap-type: y proximity;
 
-  &:has(> [style*='rotateX']) {
+  > * > * {
     scroll-snap-align: center;
   }
 }
@@ -50,7 +50,7 @@ select {
 }
 
 /* A switch, at the size that iOS draws it. */
-div:has(> input[role='switch']) {
+[data-testid='switch'] {
   width: 51px !important;
   height: 31px !important;
 

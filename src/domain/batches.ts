@@ -1,6 +1,6 @@
 /** Abortable steps that keep long work from holding the JS thread. */
 
-export const BATCH_SIZE = 50;
+export const BATCH_SIZE = 100;
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
 export function throwIfAborted(signal: AbortSignal): void {

@@ -162,6 +162,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
       <ListRow {...content}>
         <View>
           <Switch
+            testID="switch"
             accessibilityLabel={content.title}
             value={isOn}
             onValueChange={onChange}

@@ -92,7 +92,7 @@ export function TimeZoneScreen(): ReactElement {
             // Keyed by position, so that a keystroke updates the mounted rows in place.
             keyExtractor={(_, index) => String(index)}
             initialNumToRender={14}
-            windowSize={3}
+            windowSize={2}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.gutters}
