@@ -103,9 +103,13 @@ test('a dragged preset keeps its position after a restart', async ({ page }) => 
     await touch.moveBy(0, 75);
     await page.waitForTimeout(400);
     await touch.release();
-    await page.waitForFunction(() => localStorage.getItem('dueline/state/presets'), null, {
-      timeout: 3000,
-    });
+    await page.waitForFunction(
+      () => localStorage.getItem('dueline/state/presets')?.includes('starter-1-day'),
+      null,
+      {
+        timeout: 3000,
+      },
+    );
   }).toPass();
   await page.reload();
 

@@ -1,5 +1,5 @@
 import { type Dispatch, memo, type ReactElement, type SetStateAction, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatTwoDigits } from '@/domain/text/number-format';
 import { formatTime } from '@/domain/time/date-format';
@@ -18,6 +18,8 @@ import { Wheel, WHEEL_ITEM_HEIGHT } from './wheel';
 import { Chip, ChipGroup } from '../ui/chip';
 import { Text } from '../ui/text';
 
+/** In a shorter window, the calendar needs their space. */
+const MIN_WINDOW_HEIGHT_FOR_CHIPS = 620;
 const COMMON_TIMES = ['09:00', '12:00', DEFAULT_DEADLINE_TIME, END_OF_DAY_TIME];
 const HOUR_LABELS_24 = Array.from({ length: 24 }, (_, hour) => formatTwoDigits(hour));
 const HOUR_LABELS_12 = Array.from({ length: 12 }, (_, hour) => String(hour || 12));
@@ -40,6 +42,7 @@ export const TimePicker = memo(function TimePicker({
   const styles = useStyles();
   // The wheels are uncontrolled, so a chip remounts them.
   const [wheelsKey, setWheelsKey] = useState(0);
+  const hasRoomForChips = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_CHIPS;
   const hourLabels = region.uses24HourClock ? HOUR_LABELS_24 : HOUR_LABELS_12;
 
   function updateHour(getNextHour: (hour: number) => number): void {
@@ -81,18 +84,20 @@ export const TimePicker = memo(function TimePicker({
           />
         )}
       </View>
-      <ChipGroup>
-        {COMMON_TIMES.map((commonTime) => (
-          <Chip
-            key={commonTime}
-            label={formatTime(commonTime, region)}
-            role="radio"
-            state={commonTime === time ? 'selected' : 'unselected'}
-            onPress={() => selectCommonTime(commonTime)}
-            isStretched
-          />
-        ))}
-      </ChipGroup>
+      {hasRoomForChips && (
+        <ChipGroup>
+          {COMMON_TIMES.map((commonTime) => (
+            <Chip
+              key={commonTime}
+              label={formatTime(commonTime, region)}
+              role="radio"
+              state={commonTime === time ? 'selected' : 'unselected'}
+              onPress={() => selectCommonTime(commonTime)}
+              isStretched
+            />
+          ))}
+        </ChipGroup>
+      )}
     </>
   );
 });

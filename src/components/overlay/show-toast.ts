@@ -23,13 +23,11 @@ function handleHidden(content: ToastContent): void {
 }
 
 function presentToast(content: ToastContent): void {
+  visibleContent = content;
   Toast.show({
     type: TOAST_TYPE,
     props: content,
     visibilityTime: UNDO_TIMEOUT_MS,
-    onShow: () => {
-      visibleContent = content;
-    },
     onHide: () => handleHidden(content),
   });
 }
@@ -48,9 +46,13 @@ export function showToast(content: ToastContent): void {
   );
 }
 
-/** Shows the visible toast again in the remaining host, after a modal's host has unmounted. */
-export function transferVisibleToast(): void {
-  const content = visibleContent;
+/** Shows the current toast in a host that has just mounted, such as after a modal's has closed. */
+export function resumeToast(): void {
+  if (visibleContent) presentToast(visibleContent);
+}
+
+/** Drops the current toast, so that no later host resumes it. */
+export function discardToast(): void {
   visibleContent = null;
-  if (content) presentToast(content);
+  queuedError = null;
 }

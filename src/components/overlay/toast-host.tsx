@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -15,7 +15,7 @@ import {
   SPACING,
 } from '@/theme/metrics';
 
-import { TOAST_TYPE, type ToastContent, transferVisibleToast } from './show-toast';
+import { TOAST_TYPE, type ToastContent } from './show-toast';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
@@ -31,8 +31,6 @@ export function ToastHost({ bottomOffset = 0, trailingOffset = 0 }: ToastHostPro
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const duration = useReducedMotion() ? 0 : PRESS_DURATION_MS;
-
-  useEffect(() => transferVisibleToast, []);
 
   function renderToast({
     props,

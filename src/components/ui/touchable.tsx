@@ -75,7 +75,7 @@ function Surface({
               borderRadius: StyleSheet.flatten([style]).borderRadius,
               opacity: isPressed ? 1 : 0,
               transitionProperty: 'opacity',
-              transitionDuration: PRESS_DURATION_MS,
+              transitionDuration: isPressed ? 0 : PRESS_DURATION_MS,
             },
           ]}
         />

@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+
+import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
+
+import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
+import { advanceClock, renderApp } from '../support/render-app';
+import {
+  enterText,
+  getTaskRow,
+  listRowTitles,
+  longPressRow,
+  pressButton,
+  pressControl,
+  pressTab,
+  tapCircles,
+} from '../support/user-actions';
+
+const task = createTaskFixture();
+
+describe('completion', () => {
+  const threeTasks = ['Essay', 'Slides', 'Invoice'].map((title, index) =>
+    createTaskFixture({ id: `${index}`, title }),
+  );
+
+  it('completes a task with one tap', async () => {
+    await renderApp({ tasks: [task] });
+
+    await tapCircles('Report');
+
+    expect(screen.getByRole('tab', { name: 'Done, 1 task' })).toBeOnTheScreen();
+  });
+
+  it('shows the all-done state when no task is open', async () => {
+    await renderApp({ tasks: [createTaskFixture({ status: 'done' })] });
+
+    expect(screen.getByText('All done')).toBeOnTheScreen();
+  });
+
+  it('keeps rows in place between quick taps', async () => {
+    await renderApp({ tasks: threeTasks });
+
+    await pressControl('checkbox', /Essay/);
+    await pressControl('checkbox', /Slides/);
+
+    expect(listRowTitles()).toEqual(['Essay', 'Slides', 'Invoice']);
+  });
+
+  it('undoes quick completions together', async () => {
+    await renderApp({ tasks: threeTasks });
+    await tapCircles('Essay', 'Slides');
+    expect(listRowTitles()).toEqual(['Invoice']);
+
+    await pressButton('Undo');
+
+    expect(listRowTitles()).toEqual(['Essay', 'Slides', 'Invoice']);
+  });
+
+  it('completes a tapped task even if its list unmounts first', async () => {
+    const { store } = await renderApp({ tasks: [task] });
+    await pressButton('Search');
+    await pressControl('checkbox', /Report/);
+
+    enterText('Search tasks', 'dentist');
+    await advanceClock(0);
+
+    expect(store.getState().taskRecords).toMatchObject([{ status: 'done' }]);
+  });
+
+  it('undoes a completion', async () => {
+    await renderApp({ tasks: [task] });
+    await longPressRow('Report');
+    await pressButton('Mark done');
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('checkbox', { name: 'Mark Report done' })).not.toBeChecked();
+  });
+
+  it('offers Undo for 5 seconds', async () => {
+    await renderApp({ tasks: [task] });
+    await longPressRow('Report');
+    await pressButton('Mark done');
+
+    await advanceClock(4400);
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+
+    await advanceClock(200);
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});
+
+describe('Done segment', () => {
+  function createDoneTask(title: string, ageMs: number, marginMs = 0) {
+    return createTaskFixture({
+      title,
+      status: 'done',
+      completedAt: getInstantFromNow(-ageMs),
+      deadlineUtc: getInstantFromNow(marginMs - ageMs),
+    });
+  }
+
+  beforeEach(async () => {
+    await renderApp({
+      tasks: [
+        createDoneTask('Claim', 3 * DAY_MS, -DAY_MS),
+        createDoneTask('Passport', 31 * DAY_MS),
+        createDoneTask('Essay', HOUR_MS, 5 * HOUR_MS),
+      ],
+    });
+    await pressTab('Done');
+  });
+
+  it('lists recent tasks, latest first', () => {
+    expect(listRowTitles()).toEqual(['Essay', 'Claim']);
+  });
+
+  it('says how early or late each task was', () => {
+    expect(getTaskRow('Essay')).toHaveTextContent(/5h early/);
+    expect(getTaskRow('Claim')).toHaveTextContent(/1d late/);
+  });
+
+  it('shows archived tasks on request', async () => {
+    await pressButton('Show 1 archived');
+
+    expect(listRowTitles()).toEqual(['Essay', 'Claim', 'Passport']);
+  });
+
+  it('reopens a task from its circle', async () => {
+    await tapCircles('Claim');
+    await pressTab('Open');
+
+    expect(listRowTitles()).toEqual(['Claim']);
+  });
+
+  it('restores the completion time when a reopening is undone', async () => {
+    await tapCircles('Claim');
+    await pressButton('Undo');
+
+    expect(getTaskRow('Claim')).toHaveTextContent(/Done Sat 9 Jan/);
+  });
+});
