@@ -17,7 +17,7 @@ const LAYERS = [
   'theme',
   'domain',
 ];
-const FEATURES = ['shell', 'timeline', 'editor', 'focus', 'presets', 'settings'];
+const FEATURES = ['shell', 'timeline', 'editor', 'import', 'focus', 'presets', 'settings'];
 
 const importZones = [
   ...LAYERS.map((layer, layerIndex) => ({

@@ -8,6 +8,7 @@ import {
   registerAndroidWidgetHandler,
 } from '@/adapters/android-widget/android-widget-host';
 import { asyncKeyValueStorage as storage } from '@/adapters/async-key-value-storage';
+import { consoleLogger as logger } from '@/adapters/console-logger';
 import { expoBackupFiles } from '@/adapters/expo-backup-files';
 import { expoDevice as device } from '@/adapters/expo-device';
 import { createExpoNotifier } from '@/adapters/expo-notifier';
@@ -24,6 +25,7 @@ if (isAndroid) registerAndroidWidgetHandler({ device, storage });
 registerRootComponent(
   createApp({
     device,
+    logger,
     storage,
     notifier: createExpoNotifier(),
     cloudSync: iCloudSyncModule && createICloudSync(iCloudSyncModule),

@@ -1,4 +1,5 @@
 import { asyncKeyValueStorage } from '@/adapters/async-key-value-storage';
+import { consoleLogger } from '@/adapters/console-logger';
 import { expoBackupFiles } from '@/adapters/expo-backup-files';
 import type { Services } from '@/create-runtime';
 import type { Device } from '@/services/device';
@@ -70,6 +71,7 @@ export async function createDevServices(options: LaunchOptions): Promise<DevServ
 
   return {
     device,
+    logger: consoleLogger,
     notifier,
     storage: await createStorage(options, device),
     cloudSync:

@@ -4,6 +4,7 @@ import type { BackupFiles } from '@/services/backup-files';
 import type { CloudSync } from '@/services/cloud-sync';
 import type { Device, Unsubscribe } from '@/services/device';
 import type { KeyValueStorage } from '@/services/key-value-storage';
+import type { Logger } from '@/services/logger';
 import type { Notifier } from '@/services/notifier';
 import type { WidgetHost } from '@/services/widget-host';
 import { createAppStore } from '@/store/app-store';
@@ -16,6 +17,7 @@ import { startSnapshotPublisher } from '@/widgets/snapshot-publisher';
 /** What an entry point hands in. */
 export interface Services {
   readonly device: Device;
+  readonly logger: Logger;
   readonly storage: KeyValueStorage;
   readonly notifier: Notifier;
   /** Null on a platform without iCloud. */
@@ -26,7 +28,7 @@ export interface Services {
 
 /** Has no side effect until `start`, because Android also loads the app just to redraw a widget. */
 export function createRuntime(services: Services): Runtime {
-  const { device, storage, notifier, cloudSync, widgetHost, backupFiles } = services;
+  const { device, logger, storage, notifier, cloudSync, widgetHost, backupFiles } = services;
   const store = createAppStore(device);
   const reminders = createReminderController({ store, device, notifier });
   const sync = createSyncEngine({ store, device, storage, cloudSync });
@@ -61,6 +63,7 @@ export function createRuntime(services: Services): Runtime {
     reminders,
     sync,
     device,
+    logger,
     backupFiles,
     start: launchJob.requestRun,
     stop: () => subscriptions.splice(0).forEach((unsubscribe) => unsubscribe()),

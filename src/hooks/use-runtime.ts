@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { ReminderController } from '@/reminders/reminder-controller';
 import type { BackupFiles } from '@/services/backup-files';
 import type { Device } from '@/services/device';
+import type { Logger } from '@/services/logger';
 import type { AppState } from '@/store/app-state';
 import type { Actions, AppStore } from '@/store/app-store';
 import type { SyncEngine } from '@/sync/sync-engine';
@@ -14,6 +15,7 @@ export interface Runtime {
   readonly reminders: ReminderController;
   readonly sync: SyncEngine;
   readonly device: Device;
+  readonly logger: Logger;
   readonly backupFiles: BackupFiles;
   /** Loads the store, then starts its subscribers. Retries a failed load; otherwise runs once. */
   start(): Promise<void>;

@@ -16,7 +16,7 @@ export const MIN_TOUCH_TARGET = 44;
 /** The height of a countdown bar, and also its minimum length. */
 export const BAR_HEIGHT = 6;
 
-export const PRESSED_SCALE = 0.98;
+export const PRESS_SCALE_FACTOR = 0.98;
 export const PRESS_DURATION_MS = 150;
 export const LAYOUT_DURATION_MS = 240;
 /** How long a row stays in place after the latest tap on any circle. */

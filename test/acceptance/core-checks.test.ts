@@ -10,7 +10,7 @@ import { PALETTES } from '@/theme/colors';
 
 import { createFakeServices } from '../support/fake-services';
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../support/fixtures';
-import { advanceClock, renderApp, runInApp } from '../support/render-app';
+import { advanceClock, renderApp, emitExternalEvent } from '../support/render-app';
 import { renderMediumWidgetRows } from '../support/render-widget';
 import { createTemporaryFiles } from '../support/temporary-files';
 import {
@@ -191,8 +191,8 @@ it('11: after offline edits on two devices, the later one wins on both', async (
   enterText('Title', 'Earlier edit');
   await pressButton('Save');
   tablet.store.actions.updateTask(task.id, { title: 'Later edit' });
-  await runInApp(() => tabletServices.cloudSync.setMode('available'));
-  await runInApp(() => phone.cloudSync.setMode('available'));
+  await emitExternalEvent(() => tabletServices.cloudSync.setMode('available'));
+  await emitExternalEvent(() => phone.cloudSync.setMode('available'));
   await advanceClock(MINUTE_MS);
 
   expect(listRowTitles()).toEqual(['Later edit']);

@@ -5,7 +5,7 @@ import { HOUR_MS } from '@/domain/time/instant';
 import { selectDoneTasks, selectOpenTasks } from '@/store/selectors';
 
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../support/fixtures';
-import { renderApp, runInApp } from '../support/render-app';
+import { renderApp, emitExternalEvent } from '../support/render-app';
 import {
   addTask,
   enterText,
@@ -194,7 +194,7 @@ describe('limits', () => {
 describe('leaving', () => {
   it.each([
     ['Cancel', () => pressButton('Cancel')],
-    ['the system Back action', () => runInApp(() => router.back())],
+    ['the system Back action', () => emitExternalEvent(() => router.back())],
     ['a widget link', () => openUrl(`dueline://focus?taskId=${task.id}`)],
   ])('asks before %s discards changes', async (_route, leaveEditor) => {
     await renderEditor();
@@ -250,7 +250,7 @@ describe('leaving', () => {
 describe('a merge during an edit', () => {
   async function mergeTask(store, changes) {
     const tasks = [{ ...task, ...changes, updatedAt: getInstantFromNow(0) }];
-    await runInApp(() => store.actions.mergeRecordSet({ tasks, presets: [] }));
+    await emitExternalEvent(() => store.actions.mergeRecordSet({ tasks, presets: [] }));
   }
 
   it('survives in the fields that the user did not change', async () => {

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
 
 import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
-import { advanceClock, renderApp, runInApp } from '../support/render-app';
+import { advanceClock, renderApp, emitExternalEvent } from '../support/render-app';
 import { openUrl, pressButton, pressControl, pressTab } from '../support/user-actions';
 
 const essay = createTaskFixture({ id: 'essay', title: 'Essay' });
@@ -68,7 +68,9 @@ describe('choosing a task', () => {
     const { store } = await renderFocus();
     const tombstone = { id: essay.id, updatedAt: getInstantFromNow(0), deleted: true };
 
-    await runInApp(() => store.actions.mergeRecordSet({ tasks: [tombstone], presets: [] }));
+    await emitExternalEvent(() =>
+      store.actions.mergeRecordSet({ tasks: [tombstone], presets: [] }),
+    );
 
     expectShownTask('Nearest deadline', 'Slides');
   });

@@ -4,7 +4,7 @@ import { TASK_KEY_PREFIX } from '@/store/storage-format';
 
 import { createFakeServices } from '../support/fake-services';
 import { createTaskFixture } from '../support/fixtures';
-import { advanceClock, renderApp, runInApp } from '../support/render-app';
+import { advanceClock, renderApp, emitExternalEvent } from '../support/render-app';
 import {
   addTask,
   enterText,
@@ -65,7 +65,7 @@ describe('storage', () => {
     await addTask({ title: 'Essay' });
 
     storage.shouldFailWrites = false;
-    await runInApp(() => device.enterForeground());
+    await emitExternalEvent(() => device.enterForeground());
     await restartApp();
 
     expect(listRowTitles()).toEqual(['Essay']);

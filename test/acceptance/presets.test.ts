@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { selectPresets } from '@/store/selectors';
 
 import { createPresetFixture } from '../support/fixtures';
-import { renderApp, runInApp } from '../support/render-app';
+import { renderApp, emitExternalEvent } from '../support/render-app';
 import {
   enterOffset,
   enterText,
@@ -55,7 +55,7 @@ it('keeps a change that arrived while the form was open', async () => {
   const { store } = await renderPresets();
   await pressButton('1 week before');
   enterText('Name', 'Start drafting');
-  await runInApp(() => store.actions.updatePreset('starter-1-week', { isDefault: true }));
+  await emitExternalEvent(() => store.actions.updatePreset('starter-1-week', { isDefault: true }));
 
   await pressButton('Save');
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@/domain/time/instant';
 
 import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
-import { renderApp, runInApp } from '../support/render-app';
+import { renderApp, emitExternalEvent } from '../support/render-app';
 import {
   addCustomReminder,
   addTask,
@@ -84,7 +84,7 @@ describe('permission', () => {
       expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
 
       notifier.setPermission('granted');
-      await runInApp(() => device.enterForeground());
+      await emitExternalEvent(() => device.enterForeground());
 
       expect(screen.queryByText(/^Notifications are off/)).toBeNull();
     },
@@ -129,7 +129,7 @@ it('shows the result of a notification action above an open editor', async () =>
   const { notifier } = await renderApp({ tasks: [task] });
   await pressButton('Add deadline');
 
-  await runInApp(() =>
+  await emitExternalEvent(() =>
     notifier.respondToNotification(notifier.getPendingNotifications()[0], 'complete'),
   );
 
@@ -144,7 +144,7 @@ describe.each([
   it('works while the app is running', async () => {
     const { notifier } = await renderApp({ tasks: [task] });
 
-    await runInApp(() =>
+    await emitExternalEvent(() =>
       notifier.respondToNotification(notifier.getPendingNotifications()[0], action),
     );
 

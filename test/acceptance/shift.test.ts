@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { selectTask } from '@/store/selectors';
 
 import { createTaskFixture } from '../support/fixtures';
-import { renderApp, runInApp } from '../support/render-app';
+import { renderApp, emitExternalEvent } from '../support/render-app';
 import {
   getTaskRow,
   longPressRow,
@@ -111,7 +111,7 @@ it('undoes the deadline alone, keeping an edit made meanwhile', async () => {
   const { store } = await renderApp({ tasks: [task] });
   await swipeRow(task.id, 100);
   await pressButton('+1d');
-  await runInApp(() => store.actions.updateTask(task.id, { title: 'Renamed' }));
+  await emitExternalEvent(() => store.actions.updateTask(task.id, { title: 'Renamed' }));
 
   await pressButton('Undo');
 

@@ -6,7 +6,7 @@ import { DAY_MS, MINUTE_MS } from '@/domain/time/instant';
 import { MemoryFiles } from '../../dev/fakes/memory-files';
 import { createFakeServices } from '../support/fake-services';
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../support/fixtures';
-import { advanceClock, renderApp, runInApp } from '../support/render-app';
+import { advanceClock, renderApp, emitExternalEvent } from '../support/render-app';
 import { addTask, listRowTitles, pressButton, pressTab, setSwitch } from '../support/user-actions';
 
 function renderSettings(options = {}) {
@@ -47,7 +47,7 @@ describe('status', () => {
     const { cloudSync, device } = await renderSettings();
 
     await cloudSync.writeDocument('tablet', '{"schemaVersion":1,"task');
-    await runInApp(() => device.enterForeground());
+    await emitExternalEvent(() => device.enterForeground());
 
     expect(screen.getByText(/^Some data in iCloud couldn’t be read/)).toBeOnTheScreen();
   });
@@ -57,7 +57,7 @@ describe('status', () => {
     ['Turn off sync', /^Off\./],
   ])('follows "%s" after the account changes', async (answer, expectedText) => {
     const { cloudSync } = await renderSettings();
-    await runInApp(() => cloudSync.setAccountId('other-account'));
+    await emitExternalEvent(() => cloudSync.setAccountId('other-account'));
     await advanceClock(MINUTE_MS);
 
     await pressButton(answer);
@@ -95,7 +95,7 @@ describe('a change on another device', () => {
     await tablet.start();
     editOnTablet(tablet.store.actions);
     await advanceClock(MINUTE_MS);
-    await runInApp(() => phone.device.enterForeground());
+    await emitExternalEvent(() => phone.device.enterForeground());
     return phone;
   }
 

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@/domain/time/instant';
 
 import { generateTasks } from '../../dev/sample-data/generated-tasks';
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../support/fixtures';
-import { advanceClock, renderApp, runInApp } from '../support/render-app';
+import { advanceClock, renderApp, emitExternalEvent } from '../support/render-app';
 import {
   enterText,
   getTaskRow,
@@ -42,7 +42,7 @@ describe('rows', () => {
       tasks: [createTaskFixture({ deadlineUtc: '2027-02-10T22:00:00.000Z' })],
     });
 
-    await runInApp(() => device.enterForeground({ timeZone: 'Asia/Tokyo' }));
+    await emitExternalEvent(() => device.enterForeground({ timeZone: 'Asia/Tokyo' }));
 
     expect(screen.getByText('Thu 11 Feb 07:00 · Wed 17:00 New York')).toBeOnTheScreen();
   });

@@ -8,6 +8,7 @@ import type { DevFiles } from '../../dev/fakes/dev-files';
 import { FakeBackupFiles } from '../../dev/fakes/fake-backup-files';
 import { type CloudMode, FakeCloudSync } from '../../dev/fakes/fake-cloud-sync';
 import { FakeDevice } from '../../dev/fakes/fake-device';
+import { FakeLogger } from '../../dev/fakes/fake-logger';
 import { FakeNotifier } from '../../dev/fakes/fake-notifier';
 import { FileWidgetHost } from '../../dev/fakes/file-widget-host';
 import { MemoryFiles } from '../../dev/fakes/memory-files';
@@ -31,6 +32,7 @@ export function createFakeServices(options: ServiceOptions = {}) {
   } = options;
   return {
     device: new FakeDevice({ ...NEW_YORK_REGION, ...options.region }),
+    logger: new FakeLogger(),
     storage: createStorageFixture(options),
     notifier: new FakeNotifier({ permission }),
     cloudSync:

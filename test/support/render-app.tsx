@@ -24,7 +24,7 @@ export async function advanceClock(durationMs = SETTLE_DURATION_MS) {
 }
 
 /** Runs an event that comes from outside the screens, and waits for its effects. */
-export async function runInApp(emitEvent: () => void) {
+export async function emitExternalEvent(emitEvent: () => void) {
   await act(async () => emitEvent());
   await advanceClock();
 }

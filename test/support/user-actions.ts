@@ -6,7 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { TAP_BATCH_TIMEOUT_MS } from '@/theme/metrics';
 
 import { deliverUrl } from './linking';
-import { advanceClock, runInApp } from './render-app';
+import { advanceClock, emitExternalEvent } from './render-app';
 
 type Name = string | RegExp;
 
@@ -61,7 +61,7 @@ export async function runAccessibilityAction(element, actionName: string) {
 }
 
 export async function openUrl(url: string) {
-  await runInApp(() => deliverUrl(url));
+  await emitExternalEvent(() => deliverUrl(url));
 }
 
 /** Steps a wheel as a screen reader does, since Jest cannot scroll it. */

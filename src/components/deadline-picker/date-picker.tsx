@@ -21,7 +21,7 @@ interface DatePickerProps {
   readonly onChange: (date: string) => void;
   /** The zone whose calendar is shown. */
   readonly timeZone: string;
-  readonly context: FormatContext;
+  readonly displayContext: FormatContext;
 }
 
 /** A month of days. Its title switches to a year of months, whose arrows jump by year. */
@@ -29,7 +29,7 @@ export const DatePicker = memo(function DatePicker({
   date,
   onChange,
   timeZone,
-  context,
+  displayContext,
 }: DatePickerProps): ReactElement {
   const [monthStart, setMonthStart] = useState(getMonthStart(date));
   const [isYearShown, setIsYearShown] = useState(false);
@@ -87,7 +87,7 @@ export const DatePicker = memo(function DatePicker({
               selectedDate={date}
               onSelect={onChange}
               timeZone={timeZone}
-              context={context}
+              displayContext={displayContext}
             />
           </DeferredContent>
         )}

@@ -24,7 +24,7 @@ interface DayGridProps {
   readonly selectedDate: string;
   readonly onSelect: (date: string) => void;
   readonly timeZone: string;
-  readonly context: FormatContext;
+  readonly displayContext: FormatContext;
 }
 
 export function DayGrid({
@@ -32,9 +32,9 @@ export function DayGrid({
   selectedDate,
   onSelect,
   timeZone,
-  context,
+  displayContext,
 }: DayGridProps): ReactElement {
-  const { nowMs, region } = context;
+  const { nowMs, region } = displayContext;
   const openTasks = useAppState(selectOpenTasks);
   const marks = useMemo(
     () => getCalendarMarks(openTasks, monthStart, timeZone, nowMs),

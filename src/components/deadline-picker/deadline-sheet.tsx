@@ -33,7 +33,7 @@ export function createDeadlineSheet(props: DeadlineSheetProps): SheetOptions {
 }
 
 function DeadlineSheet({ initialWallClock, timeZone, onSubmit }: DeadlineSheetProps): ReactElement {
-  const context = useDisplayContext();
+  const displayContext = useDisplayContext();
   const padding = useSheetPadding();
   const maxHeight = useMaxSheetContentHeight();
   const [date, setDate] = useState(getDatePart(initialWallClock));
@@ -41,21 +41,28 @@ function DeadlineSheet({ initialWallClock, timeZone, onSubmit }: DeadlineSheetPr
 
   const wallClock = joinWallClock(date, time);
   const { deadlineUtc, adjustment } = resolveWallClock(wallClock, timeZone);
-  const deviceWallClock = getWallClock(deadlineUtc, context.region.timeZone);
+  const deviceWallClock = getWallClock(deadlineUtc, displayContext.region.timeZone);
   const isDeviceTime = deviceWallClock === getWallClock(deadlineUtc, timeZone);
 
   return (
     <BottomSheetView style={[padding, { maxHeight }]}>
       {/* Only the calendar scrolls on a short screen, since a wheel cannot nest in a scroll view. */}
       <ScrollView alwaysBounceVertical={false} style={styles.calendar}>
-        <DatePicker date={date} onChange={setDate} timeZone={timeZone} context={context} />
+        <DatePicker
+          date={date}
+          onChange={setDate}
+          timeZone={timeZone}
+          displayContext={displayContext}
+        />
       </ScrollView>
       <SectionHeader
         title={`Time in ${getZoneName(timeZone)}`}
-        detail={isDeviceTime ? undefined : `${formatWallClock(deviceWallClock, context)} your time`}
+        detail={
+          isDeviceTime ? undefined : `${formatWallClock(deviceWallClock, displayContext)} your time`
+        }
         style={styles.timeHeader}
       />
-      <TimePicker time={time} onChange={setTime} region={context.region} />
+      <TimePicker time={time} onChange={setTime} region={displayContext.region} />
       <ClockChangeNotice deadline={{ wallClock, timeZone, deadlineUtc, adjustment }} />
       <Button label="Set deadline" onPress={() => onSubmit(wallClock)} style={styles.button} />
     </BottomSheetView>

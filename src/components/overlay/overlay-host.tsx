@@ -10,7 +10,7 @@ import {
   type Overlays,
   type SheetOptions,
 } from './overlay-context';
-import { Sheet, type SheetHandle } from './sheet';
+import { Sheet, type SheetRef } from './sheet';
 
 interface DialogRequest {
   readonly options: DialogOptions;
@@ -25,7 +25,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [sheet, setSheet] = useState<SheetOptions | null>(null);
   const [sheetKey, setSheetKey] = useState(0);
   const [dialog, setDialog] = useState<DialogRequest | null>(null);
-  const sheetRef = useRef<SheetHandle>(null);
+  const sheetRef = useRef<SheetRef>(null);
 
   const overlays = useMemo<Overlays>(
     () => ({

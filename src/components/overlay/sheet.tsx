@@ -22,12 +22,12 @@ import { type SheetOptions, useOverlays } from './overlay-context';
 import { GRABBER_AREA_HEIGHT, useSheetTopInset } from './sheet-content';
 import { useDismissTriggers } from './use-dismiss-triggers';
 
-export interface SheetHandle {
+export interface SheetRef {
   close(onClosed?: () => void): void;
 }
 
 interface SheetProps extends SheetOptions {
-  readonly ref: Ref<SheetHandle>;
+  readonly ref: Ref<SheetRef>;
   readonly onClosed: () => void;
 }
 
@@ -95,7 +95,7 @@ export function Sheet({
         style={{ marginHorizontal: sideMargin }}
         backdropComponent={Backdrop}
         backgroundComponent={Background}
-        handleComponent={Grabber}
+        handleComponent={SheetDragIndicator}
         onClose={handleClosed}
       >
         {content}
@@ -126,7 +126,7 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, useStyles().background]} />;
 }
 
-function Grabber(): ReactElement {
+function SheetDragIndicator(): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.grabberArea}>

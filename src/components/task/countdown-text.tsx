@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { describeCountdown, formatCountdown, getUrgency } from '@/domain/time/countdown';
+import { formatSpokenCountdown, formatCountdown, getUrgency } from '@/domain/time/countdown';
 
 import { Text } from '../ui/text';
 
@@ -11,7 +11,7 @@ export function CountdownText({ remainingMs }: { remainingMs: number }): ReactEl
       variant="rowCountdown"
       color={getUrgency(remainingMs)}
       isTabular
-      aria-label={describeCountdown(remainingMs)}
+      aria-label={formatSpokenCountdown(remainingMs)}
     >
       {formatCountdown(remainingMs)}
     </Text>

@@ -23,7 +23,7 @@ const DIRECTIONS = {
 interface ShiftChipsProps {
   readonly task: Task;
   readonly direction: ShiftDirection;
-  readonly context: FormatContext;
+  readonly displayContext: FormatContext;
   readonly onSelect: (deadlineUtc: string, toastTitle: string) => void;
   readonly isPrimary?: boolean;
 }
@@ -45,7 +45,7 @@ function formatShiftResult(
 export function ShiftChips({
   task,
   direction,
-  context,
+  displayContext,
   onSelect,
   isPrimary,
 }: ShiftChipsProps): ReactElement {
@@ -57,12 +57,18 @@ export function ShiftChips({
     <>
       <SectionHeader
         title={verb}
-        detail={isPrimary && task.timeZone !== context.region.timeZone ? 'Your time' : undefined}
+        detail={
+          isPrimary && task.timeZone !== displayContext.region.timeZone ? 'Your time' : undefined
+        }
       />
       <View style={styles.chips}>
         {SHIFT_STEPS.map(({ label, description, durationMs }) => {
-          const deadlineUtc = shiftDeadline(task, sign * durationMs, context.region.timeZone);
-          const result = formatShiftResult(deadlineUtc, sign * durationMs, context);
+          const deadlineUtc = shiftDeadline(
+            task,
+            sign * durationMs,
+            displayContext.region.timeZone,
+          );
+          const result = formatShiftResult(deadlineUtc, sign * durationMs, displayContext);
           return (
             <Touchable
               key={label}

@@ -30,10 +30,10 @@ export function createShiftSheet(task: Task, direction: ShiftDirection): SheetOp
 
 function ShiftSheet({ task, direction }: ShiftSheetProps): ReactElement {
   const { device } = useRuntime();
-  const context = useDisplayContext();
+  const displayContext = useDisplayContext();
   const commands = useTaskCommands();
   const { openSheet, closeSheet, showDialog } = useOverlays();
-  const deviceZone = context.region.timeZone;
+  const deviceZone = displayContext.region.timeZone;
 
   function isAdvanceIntoPast(deadlineUtc: string): boolean {
     return deadlineUtc < task.deadlineUtc && isPastDeadline(deadlineUtc, device.getNowMs());
@@ -44,7 +44,7 @@ function ShiftSheet({ task, direction }: ShiftSheetProps): ReactElement {
       icon: 'past',
       tone: 'near',
       title: 'Move into the past?',
-      message: `The task would be overdue, with a deadline of ${formatDeadline({ ...task, deadlineUtc }, context)}.`,
+      message: `The task would be overdue, with a deadline of ${formatDeadline({ ...task, deadlineUtc }, displayContext)}.`,
       cancelLabel: 'Keep',
       confirmLabel: 'Move',
     });
@@ -85,18 +85,18 @@ function ShiftSheet({ task, direction }: ShiftSheetProps): ReactElement {
       <ShiftChips
         task={task}
         direction={direction}
-        context={context}
+        displayContext={displayContext}
         onSelect={selectDeadline}
         isPrimary
       />
       <ShiftChips
         task={task}
         direction={direction === 'postpone' ? 'advance' : 'postpone'}
-        context={context}
+        displayContext={displayContext}
         onSelect={selectDeadline}
       />
       <View style={styles.buttons}>
-        {isPastDeadline(task.deadlineUtc, context.nowMs) ? (
+        {isPastDeadline(task.deadlineUtc, displayContext.nowMs) ? (
           <ButtonPair>
             <Button
               label="Tomorrow"
@@ -104,7 +104,7 @@ function ShiftSheet({ task, direction }: ShiftSheetProps): ReactElement {
               variant="secondary"
               onPress={() =>
                 selectDeadline(
-                  shiftToTomorrow(task, context.nowMs, deviceZone),
+                  shiftToTomorrow(task, displayContext.nowMs, deviceZone),
                   'Postponed to tomorrow',
                 )
               }

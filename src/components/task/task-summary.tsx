@@ -15,7 +15,7 @@ import { Text, UserText } from '../ui/text';
 /** The header of a sheet about one task. */
 export function TaskSummary({ task }: { task: Task }): ReactElement {
   const { isLargeText } = useTheme();
-  const context = useDisplayContext();
+  const displayContext = useDisplayContext();
   const summaryRef = useInitialFocus();
   return (
     <View ref={summaryRef} accessible style={[styles.summary, !isLargeText && styles.inline]}>
@@ -24,10 +24,10 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
           {task.title}
         </UserText>
         <Text variant="caption" color="mutedText">
-          Due {formatDeadline(task, context)}
+          Due {formatDeadline(task, displayContext)}
         </Text>
       </View>
-      <CountdownText remainingMs={getRemainingMs(task.deadlineUtc, context.nowMs)} />
+      <CountdownText remainingMs={getRemainingMs(task.deadlineUtc, displayContext.nowMs)} />
     </View>
   );
 }

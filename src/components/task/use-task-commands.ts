@@ -30,8 +30,11 @@ function createTaskCommands({ store, device }: Runtime): TaskCommands {
   const { actions } = store;
 
   function formatDeviceTime(instantUtc: string): string {
-    const context = selectDisplayContext(store.getState(), device.getNowMs());
-    return formatWallClock(getWallClock(instantUtc, context.region.timeZone), context);
+    const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
+    return formatWallClock(
+      getWallClock(instantUtc, displayContext.region.timeZone),
+      displayContext,
+    );
   }
 
   function showCompletedToast(tasks: readonly Task[]): void {

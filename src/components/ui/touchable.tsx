@@ -10,7 +10,7 @@ import {
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { createStylesHook } from '@/hooks/use-theme';
-import { MIN_TOUCH_TARGET, PRESS_DURATION_MS, PRESSED_SCALE } from '@/theme/metrics';
+import { MIN_TOUCH_TARGET, PRESS_DURATION_MS, PRESS_SCALE_FACTOR } from '@/theme/metrics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says. */
@@ -86,7 +86,7 @@ function Surface({
 
 const useStyles = createStylesHook((colors) => ({
   target: { minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
-  pressed: { transform: [{ scale: PRESSED_SCALE }] },
+  pressed: { transform: [{ scale: PRESS_SCALE_FACTOR }] },
   pressedOverlay: {
     position: 'absolute',
     inset: 0,

@@ -14,9 +14,9 @@ it.each([
   ['07-01T21:00', 'America/Lima', 'device', 'Thu 1 Jul 17:00 · 16:00 Lima'],
 ] as const)('%sZ in %s, %s zone first, reads "%s"', (time, timeZone, zoneDisplay, expectedText) => {
   const deadline = { deadlineUtc: `2027-${time}:00.000Z`, timeZone };
-  const context = { nowMs: NOW_MS, region: NEW_YORK_REGION, zoneDisplay };
+  const displayContext = { nowMs: NOW_MS, region: NEW_YORK_REGION, zoneDisplay };
 
-  expect(formatDeadline(deadline, context)).toBe(expectedText);
+  expect(formatDeadline(deadline, displayContext)).toBe(expectedText);
 });
 
 it('a New York deadline reads in Tokyo time first after travel to Tokyo', () => {

@@ -11,24 +11,24 @@ export interface DisplayContext extends FormatContext {
  * Returns "Thu 17:00". When the task's offset differs from the device's at the deadline, returns
  * "Thu 17:00 · 23:00 Berlin" or, with the task's zone first, "Thu 23:00 Berlin · 17:00 local".
  */
-export function formatDeadline(deadline: Deadline, context: DisplayContext): string {
-  return getDeadlineParts(deadline, context).join(' · ');
+export function formatDeadline(deadline: Deadline, displayContext: DisplayContext): string {
+  return getDeadlineParts(deadline, displayContext).join(' · ');
 }
 
 /** Returns the one or two times that `formatDeadline` joins. */
-export function getDeadlineParts(deadline: Deadline, context: DisplayContext): string[] {
-  const { region, zoneDisplay } = context;
+export function getDeadlineParts(deadline: Deadline, displayContext: DisplayContext): string[] {
+  const { region, zoneDisplay } = displayContext;
   const taskZone = getUsableZone(deadline.timeZone, region.timeZone);
   const deviceWallClock = getWallClock(deadline.deadlineUtc, region.timeZone);
   const taskWallClock = getWallClock(deadline.deadlineUtc, taskZone);
-  if (taskWallClock === deviceWallClock) return [formatWallClock(deviceWallClock, context)];
+  if (taskWallClock === deviceWallClock) return [formatWallClock(deviceWallClock, displayContext)];
 
   // Non-breaking spaces keep "Los Angeles" on one line.
   const zoneName = getZoneName(taskZone).replaceAll(' ', '\u00a0');
   if (zoneDisplay === 'task') {
     const deviceTime = formatSecondaryTime(deviceWallClock, taskWallClock, region);
-    return [`${formatWallClock(taskWallClock, context)} ${zoneName}`, `${deviceTime} local`];
+    return [`${formatWallClock(taskWallClock, displayContext)} ${zoneName}`, `${deviceTime} local`];
   }
   const taskTime = formatSecondaryTime(taskWallClock, deviceWallClock, region);
-  return [formatWallClock(deviceWallClock, context), `${taskTime} ${zoneName}`];
+  return [formatWallClock(deviceWallClock, displayContext), `${taskTime} ${zoneName}`];
 }

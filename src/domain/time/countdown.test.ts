@@ -1,4 +1,4 @@
-import { describeCountdown, formatCountdown, getRemainingMs, getUrgency } from './countdown';
+import { formatSpokenCountdown, formatCountdown, getRemainingMs, getUrgency } from './countdown';
 import { DAY_MS, HOUR_MS, MINUTE_MS, WEEK_MS } from './instant';
 
 it.each([
@@ -13,7 +13,7 @@ it.each([
   ['Overdue 2d', 'overdue by 2 days', -2 * DAY_MS - 4 * HOUR_MS],
 ])('a countdown reads "%s" and is spoken as "%s"', (expectedText, expectedSpeech, remainingMs) => {
   expect(formatCountdown(remainingMs)).toBe(expectedText);
-  expect(describeCountdown(remainingMs)).toBe(expectedSpeech);
+  expect(formatSpokenCountdown(remainingMs)).toBe(expectedSpeech);
 });
 
 it.each([

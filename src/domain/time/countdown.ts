@@ -68,7 +68,7 @@ export function formatCountdown(remainingMs: number): string {
 }
 
 /** Returns the countdown in words, for screen readers: "2 days 4 hours left". */
-export function describeCountdown(remainingMs: number): string {
+export function formatSpokenCountdown(remainingMs: number): string {
   if (Math.abs(remainingMs) < MINUTE_MS) return 'due now';
   if (remainingMs < 0) return `overdue by ${describeLargestUnit(-remainingMs)}`;
   return `${describeDuration(remainingMs)} left`;

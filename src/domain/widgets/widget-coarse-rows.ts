@@ -1,7 +1,7 @@
 /** Rows for a widget that is a still image, redrawn about every 30 minutes. */
 import { getWidgetRows, type WidgetRow } from './widget-rows';
 import type { WidgetPayload } from './widget-snapshot';
-import { describeCountdown, formatCountdown, getRemainingMs } from '../time/countdown';
+import { formatSpokenCountdown, formatCountdown, getRemainingMs } from '../time/countdown';
 import { formatTime, formatWallClock } from '../time/date-format';
 import { HOUR_MS } from '../time/instant';
 import { getWallClock } from '../time/time-zone';
@@ -30,7 +30,7 @@ export function getCoarseWidgetRows(payload: WidgetPayload, nowMs: number): Coar
       return {
         ...row,
         countdownText: formatCountdown(wholeHoursMs),
-        accessibilityLabel: `${row.accessibilityLabel}, ${describeCountdown(wholeHoursMs)}`,
+        accessibilityLabel: `${row.accessibilityLabel}, ${formatSpokenCountdown(wholeHoursMs)}`,
       };
     }
     if (row.urgency === 'overdue') return { ...row, countdownText: 'Overdue' };

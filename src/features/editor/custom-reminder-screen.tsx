@@ -23,11 +23,14 @@ import { useEditorState, useEditorStore } from './editor-store';
 function describeFireTime(
   deadlineUtc: string,
   offsetMinutes: number,
-  context: FormatContext,
+  displayContext: FormatContext,
 ): string {
   const fireUtc = formatInstant(getFireAtMs(deadlineUtc, offsetMinutes));
-  const fireTime = formatWallClock(getWallClock(fireUtc, context.region.timeZone), context);
-  return isPastDeadline(fireUtc, context.nowMs)
+  const fireTime = formatWallClock(
+    getWallClock(fireUtc, displayContext.region.timeZone),
+    displayContext,
+  );
+  return isPastDeadline(fireUtc, displayContext.nowMs)
     ? `That is ${fireTime}, which has already passed.`
     : `You’ll be reminded ${fireTime}.`;
 }
@@ -35,7 +38,7 @@ function describeFireTime(
 export function CustomReminderScreen(): ReactElement {
   const editorStore = useEditorStore();
   const closeScreen = useCloseScreen();
-  const context = useDisplayContext();
+  const displayContext = useDisplayContext();
   const deadlineUtc = useEditorState((state) => state.deadline.deadlineUtc);
   // Read once, so that the added reminder is not reported as its own duplicate.
   const [reminders] = useState(editorStore.getState().reminders);
@@ -67,7 +70,7 @@ export function CustomReminderScreen(): ReactElement {
           autoFocus
         />
         {offsetMinutes !== null && error === null && (
-          <HelpText>{describeFireTime(deadlineUtc, offsetMinutes, context)}</HelpText>
+          <HelpText>{describeFireTime(deadlineUtc, offsetMinutes, displayContext)}</HelpText>
         )}
       </FormScrollView>
     </Screen>

@@ -40,7 +40,7 @@ export function DeadlineCard(): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const editorStore = useEditorStore();
-  const context = useDisplayContext();
+  const displayContext = useDisplayContext();
   const { openSheet, closeSheet } = useOverlays();
   const deadline = useEditorState((state) => state.deadline);
   const taskId = useEditorState((state) => state.taskId);
@@ -72,12 +72,12 @@ export function DeadlineCard(): ReactElement {
             </Text>
             <ValuePill
               name="Date"
-              value={formatDate(getDatePart(wallClock), context)}
+              value={formatDate(getDatePart(wallClock), displayContext)}
               onPress={openDeadlineSheet}
             />
             <ValuePill
               name="Time"
-              value={formatTime(getTimePart(wallClock), context.region)}
+              value={formatTime(getTimePart(wallClock), displayContext.region)}
               onPress={openDeadlineSheet}
             />
           </View>
@@ -89,7 +89,7 @@ export function DeadlineCard(): ReactElement {
           value={formatZone(deadline)}
           onPress={() => router.navigate('/editor/time-zone')}
         />
-        {!isDone && <TimeLeftRow deadline={deadline} context={context} />}
+        {!isDone && <TimeLeftRow deadline={deadline} displayContext={displayContext} />}
       </Card>
       <ClockChangeNotice deadline={deadline} />
     </>
@@ -113,15 +113,15 @@ function ValuePill({ name, value, onPress }: ValuePillProps): ReactElement {
 /** The countdown, beside the deadline in the device's zone when that reads differently. */
 function TimeLeftRow({
   deadline,
-  context,
+  displayContext,
 }: {
   deadline: Deadline;
-  context: FormatContext;
+  displayContext: FormatContext;
 }): ReactElement {
   const styles = useStyles();
   const { colors, isLargeText } = useTheme();
-  const deviceZone = context.region.timeZone;
-  const remainingMs = getRemainingMs(deadline.deadlineUtc, context.nowMs);
+  const deviceZone = displayContext.region.timeZone;
+  const remainingMs = getRemainingMs(deadline.deadlineUtc, displayContext.nowMs);
   const urgency = getUrgency(remainingMs);
   const countdownLabel = urgency === 'overdue' ? 'Deadline passed' : 'Time left';
   const deviceWallClock = getWallClock(deadline.deadlineUtc, deviceZone);
@@ -144,7 +144,7 @@ function TimeLeftRow({
       >
         {isDeviceTime
           ? countdownLabel
-          : `${formatWallClock(deviceWallClock, context)} your time (${getZoneName(deviceZone)})`}
+          : `${formatWallClock(deviceWallClock, displayContext)} your time (${getZoneName(deviceZone)})`}
       </Text>
       <CountdownText remainingMs={remainingMs} />
     </View>

@@ -18,32 +18,32 @@ import { setWallClock, useEditorState, useEditorStore } from './editor-store';
 export function DeadlineShortcuts(): ReactElement {
   const styles = useStyles();
   const editorStore = useEditorStore();
-  const context = useDisplayContext();
+  const displayContext = useDisplayContext();
   const title = useEditorState((state) => state.title);
   const timeZone = useEditorState((state) => state.deadline.timeZone);
   const suggestion = useMemo(
-    () => findSuggestion(title, timeZone, context),
-    [title, timeZone, context],
+    () => findSuggestion(title, timeZone, displayContext),
+    [title, timeZone, displayContext],
   );
 
   return (
     <View style={styles.container}>
       {suggestion ? (
         <Touchable
-          label={`${formatInOwnZone(suggestion, context)}, use as deadline`}
+          label={`${formatInOwnZone(suggestion, displayContext)}, use as deadline`}
           onPress={() => acceptSuggestion(editorStore, suggestion)}
           style={styles.suggestion}
         >
           <Icon name="calendarCheck" color="accent" />
           <Text variant="chip" color="accent" style={styles.suggestionText}>
-            {formatInOwnZone(suggestion, context)}
+            {formatInOwnZone(suggestion, displayContext)}
           </Text>
           <Text variant="chip" weight="semibold" color="accent">
             Use
           </Text>
         </Touchable>
       ) : (
-        <DayChips nowMs={context.nowMs} />
+        <DayChips nowMs={displayContext.nowMs} />
       )}
     </View>
   );

@@ -13,23 +13,23 @@ import { applySuggestion, type EditorStore } from './editor-store';
 export function findSuggestion(
   title: string,
   draftZone: string,
-  context: FormatContext,
+  displayContext: FormatContext,
 ): ParsedDeadline | null {
   return parseDeadline(title, {
-    nowMs: context.nowMs,
+    nowMs: displayContext.nowMs,
     timeZone: draftZone,
-    locale: context.region.locale,
+    locale: displayContext.region.locale,
   });
 }
 
 /** Returns "Fri 15 Jan, 17:00 Berlin", without the zone when it is the device's. */
 export function formatInOwnZone(
   { deadlineUtc, timeZone }: Deadline,
-  context: FormatContext,
+  displayContext: FormatContext,
 ): string {
   const wallClock = getWallClock(deadlineUtc, timeZone);
-  const text = `${formatDate(getDatePart(wallClock), context)}, ${formatTime(getTimePart(wallClock), context.region)}`;
-  return timeZone === context.region.timeZone ? text : `${text} ${getZoneName(timeZone)}`;
+  const text = `${formatDate(getDatePart(wallClock), displayContext)}, ${formatTime(getTimePart(wallClock), displayContext.region)}`;
+  return timeZone === displayContext.region.timeZone ? text : `${text} ${getZoneName(timeZone)}`;
 }
 
 /** Applies `suggestion`, then lets the user pick the zone if the typed one is ambiguous. */

@@ -10,7 +10,7 @@ import type { TimeZoneOption } from '@/domain/zones/zone-search';
 interface TimeZoneRowProps {
   readonly option: TimeZoneOption;
   readonly isSelected: boolean;
-  readonly context: FormatContext;
+  readonly displayContext: FormatContext;
   readonly onSelect: (timeZone: string) => void;
 }
 
@@ -18,11 +18,11 @@ interface TimeZoneRowProps {
 export const TimeZoneRow = memo(function TimeZoneRow({
   option,
   isSelected,
-  context,
+  displayContext,
   onSelect,
 }: TimeZoneRowProps): ReactElement {
   const { id, name } = option;
-  const { nowMs, region } = context;
+  const { nowMs, region } = displayContext;
   if (!isKnownZone(id))
     return <ListRow title={name} subtitle="Not available until this device is updated" />;
 

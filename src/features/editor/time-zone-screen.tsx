@@ -32,7 +32,7 @@ type ZoneListItem = string | TimeZoneOption;
 export function TimeZoneScreen(): ReactElement {
   const editorStore = useEditorStore();
   const closeScreen = useCloseScreen();
-  const context = useDisplayContext();
+  const displayContext = useDisplayContext();
   const bottomInset = useBottomInset();
   const openTasks = useAppState(selectOpenTasks);
   const doneTasks = useAppState(selectDoneTasks);
@@ -40,7 +40,7 @@ export function TimeZoneScreen(): ReactElement {
   const initialQuery = useLocalSearchParams<{ query?: string }>().query ?? '';
   const [query, setQuery] = useState(initialQuery);
   const listRef = useRef<FlatList<ZoneListItem>>(null);
-  const deviceZone = context.region.timeZone;
+  const deviceZone = displayContext.region.timeZone;
 
   const items = useMemo((): ZoneListItem[] => {
     const options = searchTimeZones(query);
@@ -105,7 +105,7 @@ export function TimeZoneScreen(): ReactElement {
                   <TimeZoneRow
                     option={item}
                     isSelected={getCatalogId(item.id) === getCatalogId(selectedZone)}
-                    context={context}
+                    displayContext={displayContext}
                     onSelect={selectZone}
                   />
                 </CardSegment>

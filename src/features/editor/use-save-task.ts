@@ -20,10 +20,10 @@ export function useSaveTask(onInvalidField: (fieldKey: FieldKey) => void): SaveT
   const commands = useTaskCommands();
   const { showDialog } = useOverlays();
 
-  async function resolveUnusedSuggestion(context: FormatContext): Promise<boolean> {
+  async function resolveUnusedSuggestion(displayContext: FormatContext): Promise<boolean> {
     const { taskId, title, deadline, isDateSetAfterTitle } = editorStore.getState();
     if (taskId !== null || isDateSetAfterTitle) return true;
-    const suggestion = findSuggestion(title, deadline.timeZone, context);
+    const suggestion = findSuggestion(title, deadline.timeZone, displayContext);
     if (!suggestion) return true;
     if (
       suggestion.deadlineUtc === deadline.deadlineUtc &&
@@ -34,7 +34,7 @@ export function useSaveTask(onInvalidField: (fieldKey: FieldKey) => void): SaveT
     const result = await showDialog({
       icon: 'calendarCheck',
       title: 'Which deadline?',
-      message: `You typed ${formatInOwnZone(suggestion, context)}, but the date is set to ${formatInOwnZone(deadline, context)}.`,
+      message: `You typed ${formatInOwnZone(suggestion, displayContext)}, but the date is set to ${formatInOwnZone(deadline, displayContext)}.`,
       cancelLabel: 'Keep as set',
       confirmLabel: 'Use typed',
     });
@@ -54,17 +54,17 @@ export function useSaveTask(onInvalidField: (fieldKey: FieldKey) => void): SaveT
     return invalidField === undefined;
   }
 
-  async function confirmPastDeadline(context: FormatContext): Promise<boolean> {
+  async function confirmPastDeadline(displayContext: FormatContext): Promise<boolean> {
     const { taskId, deadline, initialDraft } = editorStore.getState();
     const isUnchanged =
       taskId !== null && deadline.deadlineUtc === initialDraft.deadline.deadlineUtc;
-    if (isUnchanged || !isPastDeadline(deadline.deadlineUtc, context.nowMs)) return true;
+    if (isUnchanged || !isPastDeadline(deadline.deadlineUtc, displayContext.nowMs)) return true;
 
     const result = await showDialog({
       icon: 'past',
       tone: 'near',
       title: 'This deadline has passed',
-      message: `${formatInOwnZone(deadline, context)} is in the past.`,
+      message: `${formatInOwnZone(deadline, displayContext)} is in the past.`,
       cancelLabel: 'Change it',
       confirmLabel: 'Save anyway',
     });
@@ -91,11 +91,11 @@ export function useSaveTask(onInvalidField: (fieldKey: FieldKey) => void): SaveT
   }
 
   return async function saveTask() {
-    const context = selectDisplayContext(store.getState(), device.getNowMs());
+    const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
     const canSave =
-      (await resolveUnusedSuggestion(context)) &&
+      (await resolveUnusedSuggestion(displayContext)) &&
       validateFields() &&
-      (await confirmPastDeadline(context));
+      (await confirmPastDeadline(displayContext));
     return canSave ? writeTask() : undefined;
   };
 }

@@ -7,14 +7,14 @@ import {
   getTimeUsedFraction,
   isFinalHour,
 } from '@/domain/tasks/focus-countdown';
-import { describeCountdown, getRemainingMs, getUrgency } from '@/domain/time/countdown';
+import { formatSpokenCountdown, getRemainingMs, getUrgency } from '@/domain/time/countdown';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
 import type { Task } from '@/domain/types';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { SPACING } from '@/theme/metrics';
 import { TYPOGRAPHY } from '@/theme/typography';
 
-import { ProgressRing } from './progress-ring';
+import { ElapsedTimeRing } from './elapsed-time-ring';
 
 /** The share of the dial's width that the digits may take without touching its ticks. */
 const DIGITS_SHARE_OF_DIAL = 0.62;
@@ -44,11 +44,11 @@ export function CountdownDial({ task, currentMinuteMs, size }: CountdownDialProp
     <View
       accessible
       role="timer"
-      aria-label={`${describeCountdown(remainingMs)}, ${usage}`}
+      aria-label={`${formatSpokenCountdown(remainingMs)}, ${usage}`}
       style={[styles.dial, { width: size, height: size }]}
     >
       <View style={StyleSheet.absoluteFill}>
-        <ProgressRing size={size} fraction={usedFraction} urgency={urgency} />
+        <ElapsedTimeRing size={size} fraction={usedFraction} urgency={urgency} />
       </View>
       <Text variant="overline" color="mutedText" isCompact>
         {heading}

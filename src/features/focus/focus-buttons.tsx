@@ -13,7 +13,13 @@ import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { createTaskPickerSheet } from './task-picker-sheet';
 
-export function FocusButtons({ task, isOffer }: { task: Task; isOffer: boolean }): ReactElement {
+export function FocusButtons({
+  task,
+  isSuggestedTask,
+}: {
+  task: Task;
+  isSuggestedTask: boolean;
+}): ReactElement {
   const actions = useActions();
   const commands = useTaskCommands();
   const { openSheet } = useOverlays();
@@ -25,7 +31,7 @@ export function FocusButtons({ task, isOffer }: { task: Task; isOffer: boolean }
     commands.completeTasks([task]);
   }
 
-  if (isOffer) {
+  if (isSuggestedTask) {
     return (
       <View style={styles.buttons}>
         <Button label="Focus on this" icon="focus" onPress={() => actions.focusTask(task.id)} />

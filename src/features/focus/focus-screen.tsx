@@ -14,18 +14,23 @@ import { useFocusLink } from './use-focus-link';
 
 export function FocusScreen(): ReactElement {
   useFocusLink();
-  const context = useDisplayContext();
+  const displayContext = useDisplayContext();
   const focusedTaskId = useAppState((state) => state.focus.taskId);
   const task = useAppState(
     (state) =>
       selectOpenTask(state, focusedTaskId) ??
-      orderByNearest(selectOpenTasks(state), context.nowMs)[0],
+      orderByNearest(selectOpenTasks(state), displayContext.nowMs)[0],
   );
 
   return (
     <Screen>
       {task ? (
-        <FocusTask key={task.id} task={task} isOffer={focusedTaskId === null} context={context} />
+        <FocusTask
+          key={task.id}
+          task={task}
+          isSuggestedTask={focusedTaskId === null}
+          displayContext={displayContext}
+        />
       ) : (
         <EmptyState
           icon="focus"

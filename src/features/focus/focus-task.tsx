@@ -21,16 +21,16 @@ const SHORT_WINDOW_HEIGHT = 700;
 interface FocusTaskProps {
   readonly task: Task;
   /** Whether `task` is the nearest one, offered because none is in focus. */
-  readonly isOffer: boolean;
-  readonly context: DisplayContext;
+  readonly isSuggestedTask: boolean;
+  readonly displayContext: DisplayContext;
 }
 
 export const FocusTask = memo(function FocusTask({
   task,
-  isOffer,
-  context,
+  isSuggestedTask,
+  displayContext,
 }: FocusTaskProps): ReactElement {
-  const deadline = formatDeadline(task, context);
+  const deadline = formatDeadline(task, displayContext);
   const { height } = useWindowDimensions();
   // A shorter title and a smaller dial keep the countdown in view without scrolling.
   const isSpaceLimited = useTheme().isLargeText || height < SHORT_WINDOW_HEIGHT;
@@ -42,7 +42,7 @@ export const FocusTask = memo(function FocusTask({
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <Text role="heading" variant="overline" color="mutedText" isCentered>
-          {isOffer ? 'Nearest deadline' : 'In focus'}
+          {isSuggestedTask ? 'Nearest deadline' : 'In focus'}
         </Text>
         <Touchable
           label={`Edit ${task.title}, ${deadline}`}
@@ -56,10 +56,10 @@ export const FocusTask = memo(function FocusTask({
             {deadline}
           </Text>
         </Touchable>
-        <CountdownDial task={task} currentMinuteMs={context.nowMs} size={dialSize} />
+        <CountdownDial task={task} currentMinuteMs={displayContext.nowMs} size={dialSize} />
         <TaskNotesCard task={task} />
       </ScrollView>
-      <FocusButtons task={task} isOffer={isOffer} />
+      <FocusButtons task={task} isSuggestedTask={isSuggestedTask} />
     </>
   );
 });

@@ -9,7 +9,7 @@ import { ChoiceRow } from '@/components/ui/list-row';
 import { formatDeadline } from '@/domain/tasks/deadline-format';
 import { orderByNearest } from '@/domain/tasks/task-order';
 import {
-  describeCountdown,
+  formatSpokenCountdown,
   formatCountdown,
   getRemainingMs,
   getUrgency,
@@ -28,19 +28,19 @@ export function createTaskPickerSheet(): SheetOptions {
 function TaskPickerSheet(): ReactElement {
   const actions = useActions();
   const { closeSheet } = useOverlays();
-  const context = useDisplayContext();
+  const displayContext = useDisplayContext();
   const padding = useSheetPadding();
   const focusedTaskId = useAppState((state) => state.focus.taskId);
-  const tasks = orderByNearest(useAppState(selectOpenTasks), context.nowMs);
+  const tasks = orderByNearest(useAppState(selectOpenTasks), displayContext.nowMs);
 
   function renderTask({ item: task, index }: ListRenderItemInfo<Task>): ReactElement {
-    const remainingMs = getRemainingMs(task.deadlineUtc, context.nowMs);
+    const remainingMs = getRemainingMs(task.deadlineUtc, displayContext.nowMs);
     return (
       <CardSegment items={tasks} index={index}>
         <ChoiceRow
-          label={`${task.title}, ${describeCountdown(remainingMs)}`}
+          label={`${task.title}, ${formatSpokenCountdown(remainingMs)}`}
           title={task.title}
-          subtitle={formatDeadline(task, context)}
+          subtitle={formatDeadline(task, displayContext)}
           value={formatCountdown(remainingMs)}
           valueColor={getUrgency(remainingMs)}
           isSelected={task.id === focusedTaskId}

@@ -53,9 +53,9 @@ export function useBackup(): BackupCommands {
   }
 
   async function shareBackup(): Promise<void> {
-    const context = selectDisplayContext(store.getState(), device.getNowMs());
-    const text = serializeBackup(selectRecordSet(store.getState()), context.nowMs);
-    await backupFiles.shareFile(getBackupFileName(getToday(context)), text);
+    const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
+    const text = serializeBackup(selectRecordSet(store.getState()), displayContext.nowMs);
+    await backupFiles.shareFile(getBackupFileName(getToday(displayContext)), text);
     if (new TextEncoder().encode(text).length > MAX_BACKUP_SIZE_BYTES) {
       showToast({
         title: 'This backup is too large to restore',
@@ -82,13 +82,13 @@ export function useBackup(): BackupCommands {
     const backup = parseBackup(await file.readText());
     if (!backup.isValid) return showRestoreError(backup.error);
 
-    const context = selectDisplayContext(store.getState(), device.getNowMs());
+    const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
     const backupDate = formatDate(
-      getZonedDate(Date.parse(backup.exportedAt), context.region.timeZone),
-      context,
+      getZonedDate(Date.parse(backup.exportedAt), displayContext.region.timeZone),
+      displayContext,
     );
     const changes = describeRestorePlan(
-      planRestore(selectRecordSet(store.getState()), backup.recordSet, context.nowMs),
+      planRestore(selectRecordSet(store.getState()), backup.recordSet, displayContext.nowMs),
     );
     const warning = describeInvalidRecords(backup.invalidRecordCount);
     if (changes === null) {

@@ -29,14 +29,14 @@ export function CellAnimationProvider({
   children,
 }: PropsWithChildren<Pick<ListState, 'items'>>): ReactElement {
   const taskRecords = useAppState((state) => state.taskRecords);
-  const [settledRecords, setSettledRecords] = useState(taskRecords);
+  const [previousRecords, setPreviousRecords] = useState(taskRecords);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setSettledRecords(taskRecords), 2 * LAYOUT_DURATION_MS);
+    const timeoutId = setTimeout(() => setPreviousRecords(taskRecords), 2 * LAYOUT_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [taskRecords]);
 
-  const shouldAnimate = taskRecords !== settledRecords;
+  const shouldAnimate = taskRecords !== previousRecords;
   const listState = useMemo(() => ({ items, shouldAnimate }), [items, shouldAnimate]);
   return <ListStateContext value={listState}>{children}</ListStateContext>;
 }

@@ -26,10 +26,15 @@ interface DoneListProps {
   /** Those of `allTasks` that match `query` and are not archived. */
   readonly recentTasks: readonly Task[];
   readonly query: string;
-  readonly context: FormatContext;
+  readonly displayContext: FormatContext;
 }
 
-export function DoneList({ allTasks, recentTasks, query, context }: DoneListProps): ReactElement {
+export function DoneList({
+  allTasks,
+  recentTasks,
+  query,
+  displayContext,
+}: DoneListProps): ReactElement {
   const hideDoneAfterDays = useAppState((state) => state.settings.hideDoneAfterDays);
   const { pendingTasks, addTask } = useTapBatch(useTaskCommands().reopenTasks);
   const [isArchiveShown, setIsArchiveShown] = useState(false);
@@ -37,8 +42,8 @@ export function DoneList({ allTasks, recentTasks, query, context }: DoneListProp
   const archivedCount = tasks.length - recentTasks.length;
   const shownTasks = isArchiveShown ? tasks : recentTasks;
   const items = useMemo(
-    () => groupDoneTasks([...shownTasks].sort(compareByLatestCompletion), context),
-    [shownTasks, context],
+    () => groupDoneTasks([...shownTasks].sort(compareByLatestCompletion), displayContext),
+    [shownTasks, displayContext],
   );
 
   const renderItem = useCallback<ListRenderItem<GroupedItem>>(
@@ -50,7 +55,7 @@ export function DoneList({ allTasks, recentTasks, query, context }: DoneListProp
           <CardSegment items={items} index={index}>
             <DoneTaskRow
               task={item}
-              context={context}
+              displayContext={displayContext}
               isReopening={pendingTasks.has(item.id)}
               onReopen={addTask}
             />
@@ -58,7 +63,7 @@ export function DoneList({ allTasks, recentTasks, query, context }: DoneListProp
         )}
       </View>
     ),
-    [items, context, pendingTasks, addTask],
+    [items, displayContext, pendingTasks, addTask],
   );
 
   if (tasks.length === 0) return <NoMatchesState segment="done" />;

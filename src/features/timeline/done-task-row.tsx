@@ -13,19 +13,19 @@ import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
 
 interface DoneTaskRowProps {
   readonly task: Task;
-  readonly context: FormatContext;
+  readonly displayContext: FormatContext;
   readonly isReopening: boolean;
   readonly onReopen: (task: Task) => void;
 }
 
 export const DoneTaskRow = memo(function DoneTaskRow({
   task,
-  context,
+  displayContext,
   isReopening,
   onReopen,
 }: DoneTaskRowProps): ReactElement {
   const { colors, isLargeText } = useTheme();
-  const completion = formatCompletion(task, context);
+  const completion = formatCompletion(task, displayContext);
   const margin = getCompletionMargin(task);
   const tone = margin.isLate ? 'overdue' : 'calm';
 

@@ -25,13 +25,13 @@ interface OpenListProps {
   /** The open tasks that match `query`, in deadline order. */
   readonly tasks: readonly Task[];
   readonly query: string;
-  readonly context: DisplayContext;
+  readonly displayContext: DisplayContext;
 }
 
 export const OpenList = memo(function OpenList({
   tasks,
   query,
-  context,
+  displayContext,
 }: OpenListProps): ReactElement {
   const styles = useStyles();
   const { pendingTasks, addTask } = useTapBatch(useTaskCommands().completeTasks);
@@ -40,12 +40,12 @@ export const OpenList = memo(function OpenList({
   const scaleMs = useAppState((state) => {
     const furthestTask = selectOpenTasks(state).at(-1);
     return getBarScaleMs(
-      furthestTask ? getRemainingMs(furthestTask.deadlineUtc, context.nowMs) : 0,
+      furthestTask ? getRemainingMs(furthestTask.deadlineUtc, displayContext.nowMs) : 0,
     );
   });
   const isHintDismissed = useAppState((state) => state.settings.isGestureHintDismissed);
   const hintTaskId = isHintDismissed || query !== '' ? undefined : tasks[0]?.id;
-  const items = useMemo(() => groupOpenTasks(tasks, context), [tasks, context]);
+  const items = useMemo(() => groupOpenTasks(tasks, displayContext), [tasks, displayContext]);
 
   const renderItem = useCallback<ListRenderItem<GroupedItem>>(
     ({ item }) =>
@@ -55,7 +55,7 @@ export const OpenList = memo(function OpenList({
         <>
           <OpenTaskRow
             task={item}
-            context={context}
+            displayContext={displayContext}
             scaleMs={scaleMs}
             barWidth={barWidth}
             isCompleting={pendingTasks.has(item.id)}
@@ -64,7 +64,7 @@ export const OpenList = memo(function OpenList({
           {item.id === hintTaskId && <GestureHint />}
         </>
       ),
-    [styles, context, scaleMs, barWidth, hintTaskId, pendingTasks, addTask],
+    [styles, displayContext, scaleMs, barWidth, hintTaskId, pendingTasks, addTask],
   );
 
   return (

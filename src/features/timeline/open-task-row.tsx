@@ -28,7 +28,7 @@ export const OpenTaskRow = memo(function OpenTaskRow({
   onComplete,
   ...content
 }: OpenTaskRowProps): ReactElement {
-  const { task, context } = content;
+  const { task, displayContext } = content;
   const { openSheet } = useOverlays();
   const actions = useActions();
 
@@ -52,7 +52,7 @@ export const OpenTaskRow = memo(function OpenTaskRow({
     <View style={styles.row}>
       <CompletionCircle
         taskTitle={task.title}
-        urgency={getUrgency(getRemainingMs(task.deadlineUtc, context.nowMs))}
+        urgency={getUrgency(getRemainingMs(task.deadlineUtc, displayContext.nowMs))}
         isChecked={isCompleting}
         onPress={completeTask}
       />

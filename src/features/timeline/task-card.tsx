@@ -10,7 +10,7 @@ import {
   formatDeadline,
   getDeadlineParts,
 } from '@/domain/tasks/deadline-format';
-import { describeCountdown, getRemainingMs } from '@/domain/time/countdown';
+import { formatSpokenCountdown, getRemainingMs } from '@/domain/time/countdown';
 import type { Task } from '@/domain/types';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
@@ -22,7 +22,7 @@ const LONG_PRESS_DELAY_MS = 400;
 
 export interface TaskCardContent {
   readonly task: Task;
-  readonly context: DisplayContext;
+  readonly displayContext: DisplayContext;
   readonly scaleMs: number;
   readonly barWidth: number;
 }
@@ -32,11 +32,11 @@ function hasNotesOrDetails(task: Task): boolean {
 }
 
 /** Returns the one sentence that a screen reader says for the card. */
-function describeTask(task: Task, context: DisplayContext): string {
+function describeTask(task: Task, displayContext: DisplayContext): string {
   const parts = [
     task.title,
-    describeCountdown(getRemainingMs(task.deadlineUtc, context.nowMs)),
-    `due ${getDeadlineParts(task, context).join(', ')}`,
+    formatSpokenCountdown(getRemainingMs(task.deadlineUtc, displayContext.nowMs)),
+    `due ${getDeadlineParts(task, displayContext).join(', ')}`,
     hasNotesOrDetails(task) && 'has notes',
     task.reminders.length > 0 && 'has reminders',
   ];
@@ -45,7 +45,7 @@ function describeTask(task: Task, context: DisplayContext): string {
 
 export function TaskCard({
   task,
-  context,
+  displayContext,
   scaleMs,
   barWidth,
   ...touchableProps
@@ -54,25 +54,25 @@ export function TaskCard({
   return (
     <Touchable
       {...touchableProps}
-      label={describeTask(task, context)}
+      label={describeTask(task, displayContext)}
       delayLongPress={LONG_PRESS_DELAY_MS}
       unstable_pressDelay={ROW_PRESS_DELAY_MS}
       style={styles.card}
     >
-      <CardBody task={task} context={context} scaleMs={scaleMs} barWidth={barWidth} />
+      <CardBody task={task} displayContext={displayContext} scaleMs={scaleMs} barWidth={barWidth} />
     </Touchable>
   );
 }
 
 const CardBody = memo(function CardBody({
   task,
-  context,
+  displayContext,
   scaleMs,
   barWidth,
 }: TaskCardContent): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const remainingMs = getRemainingMs(task.deadlineUtc, context.nowMs);
+  const remainingMs = getRemainingMs(task.deadlineUtc, displayContext.nowMs);
   return (
     <>
       <View style={!isLargeText && styles.titleLine}>
@@ -83,7 +83,7 @@ const CardBody = memo(function CardBody({
       </View>
       <View style={styles.deadlineLine}>
         <Text variant="caption" color="mutedText" style={styles.flexible}>
-          {formatDeadline(task, context)}
+          {formatDeadline(task, displayContext)}
         </Text>
         {hasNotesOrDetails(task) && <Icon name="notes" size={14} color="mutedText" />}
         {task.reminders.length > 0 && <Icon name="reminder" size={14} color="mutedText" />}

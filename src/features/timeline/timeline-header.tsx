@@ -9,7 +9,7 @@ import { type FormatContext, formatLongDate, getToday } from '@/domain/time/date
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 interface TimelineHeaderProps {
-  readonly context: FormatContext;
+  readonly displayContext: FormatContext;
   readonly canSearch: boolean;
   /** Null shows the title in place of the search field. */
   readonly searchText: string | null;
@@ -17,14 +17,17 @@ interface TimelineHeaderProps {
 }
 
 export const TimelineHeader = memo(function TimelineHeader({
-  context,
+  displayContext,
   canSearch,
   searchText,
   onSearchTextChange,
 }: TimelineHeaderProps): ReactElement {
   if (searchText === null) {
     return (
-      <ScreenHeader overline={formatLongDate(getToday(context), context.region)} title="Timeline">
+      <ScreenHeader
+        overline={formatLongDate(getToday(displayContext), displayContext.region)}
+        title="Timeline"
+      >
         {canSearch && (
           <IconButton
             label="Search"

@@ -19,7 +19,7 @@ import { TimelineBanners } from './timeline-banners';
 import { TimelineHeader } from './timeline-header';
 
 export function TimelineScreen(): ReactElement {
-  const context = useDisplayContext();
+  const displayContext = useDisplayContext();
   const allOpenTasks = useAppState(selectOpenTasks);
   const allDoneTasks = useAppState(selectDoneTasks);
   const hideDoneAfterDays = useAppState((state) => state.settings.hideDoneAfterDays);
@@ -30,8 +30,12 @@ export function TimelineScreen(): ReactElement {
   const query = searchText?.trim() ?? '';
   const openTasks = useMemo(() => searchTasks(allOpenTasks, query), [allOpenTasks, query]);
   const recentDoneTasks = useMemo(
-    () => searchTasks(excludeArchivedTasks(allDoneTasks, hideDoneAfterDays, context.nowMs), query),
-    [allDoneTasks, hideDoneAfterDays, context.nowMs, query],
+    () =>
+      searchTasks(
+        excludeArchivedTasks(allDoneTasks, hideDoneAfterDays, displayContext.nowMs),
+        query,
+      ),
+    [allDoneTasks, hideDoneAfterDays, displayContext.nowMs, query],
   );
   const hasTasks = allOpenTasks.length + allDoneTasks.length > 0;
 
@@ -43,7 +47,8 @@ export function TimelineScreen(): ReactElement {
   }
 
   function renderOpenSegment(): ReactElement {
-    if (openTasks.length > 0) return <OpenList tasks={openTasks} query={query} context={context} />;
+    if (openTasks.length > 0)
+      return <OpenList tasks={openTasks} query={query} displayContext={displayContext} />;
     if (query !== '') return <NoMatchesState segment="open" />;
     return hasTasks ? <AllDoneState /> : <NoTasksState onAdd={addTask} />;
   }
@@ -55,7 +60,7 @@ export function TimelineScreen(): ReactElement {
         allTasks={allDoneTasks}
         recentTasks={recentDoneTasks}
         query={query}
-        context={context}
+        displayContext={displayContext}
       />
     );
   }
@@ -63,7 +68,7 @@ export function TimelineScreen(): ReactElement {
   return (
     <Screen>
       <TimelineHeader
-        context={context}
+        displayContext={displayContext}
         canSearch={hasTasks}
         searchText={searchText}
         onSearchTextChange={setSearchText}

@@ -26,7 +26,7 @@ interface ProgressRingProps {
   readonly urgency: Urgency;
 }
 
-export function ProgressRing({ size, fraction, urgency }: ProgressRingProps): ReactElement {
+export function ElapsedTimeRing({ size, fraction, urgency }: ProgressRingProps): ReactElement {
   const { colors } = useTheme();
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
