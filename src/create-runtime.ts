@@ -9,6 +9,7 @@ import type { Notifier } from '@/services/notifier';
 import type { WidgetHost } from '@/services/widget-host';
 import { createAppStore } from '@/store/app-store';
 import { startPersistence } from '@/store/persistence';
+import { startRepeatTimer } from '@/store/repeat-timer';
 import { openRepository } from '@/store/repository';
 import { createSerialJob } from '@/store/serial-job';
 import { createSyncEngine } from '@/sync/sync-engine';
@@ -52,6 +53,7 @@ export function createRuntime(services: Services): Runtime {
     subscriptions.push(
       // Subscribed first, so that the other foreground listeners see the new region.
       device.subscribeToForeground(refreshFromDevice),
+      startRepeatTimer(store, device),
       reminders.start(),
       startSnapshotPublisher({ store, device, widgetHost }),
       sync.start(),

@@ -1,5 +1,12 @@
-import { DEFAULT_SETTINGS, NO_FOCUS } from '@/domain/defaults';
-import type { FocusState, PresetRecord, Settings, TaskRecord } from '@/domain/types';
+import { DEFAULT_SETTINGS, INITIAL_SYNC_METADATA, NO_FOCUS } from '@/domain/defaults';
+import type {
+  FocusState,
+  PresetRecord,
+  Settings,
+  Snooze,
+  SyncMetadata,
+  TaskRecord,
+} from '@/domain/types';
 import type { StorageEntry } from '@/services/key-value-storage';
 import { encodeChanges } from '@/store/storage-format';
 
@@ -9,6 +16,8 @@ export interface StoredData {
   readonly presets?: readonly PresetRecord[];
   readonly focus?: FocusState;
   readonly settings?: Partial<Settings>;
+  readonly syncMetadata?: Partial<SyncMetadata>;
+  readonly snoozes?: readonly Snooze[];
 }
 
 /** Returns the storage entries of an install that holds `data`. */
@@ -18,5 +27,7 @@ export function encodeStoredData(data: StoredData): StorageEntry[] {
     presetRecords: data.presets ?? [],
     focus: data.focus ?? NO_FOCUS,
     settings: { ...DEFAULT_SETTINGS, ...data.settings },
+    syncMetadata: { ...INITIAL_SYNC_METADATA, ...data.syncMetadata },
+    snoozes: data.snoozes ?? [],
   });
 }

@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { DEMO_DATA, LONGEST_TITLE, type ScreenState } from './screen-state';
-import { createTaskFixture, getInstantFromNow } from '../../test/support/fixtures';
+import {
+  createTaskFixture,
+  createTombstoneFixture,
+  getInstantFromNow,
+} from '../../test/support/fixtures';
 import { getButton, getInput } from '../support/locators';
 import { pushFromOtherDevice } from '../support/other-device';
 import { tapInSheet } from '../support/sheet';
@@ -161,8 +165,7 @@ export const EDITOR_STATES: readonly ScreenState[] = [
   {
     name: 'editor-deleted-elsewhere',
     ...SAVED_TASK,
-    runSteps: (page) =>
-      pushFromOtherDevice(page, [{ id: 'deck', updatedAt: getInstantFromNow(0), deleted: true }]),
+    runSteps: (page) => pushFromOtherDevice(page, [createTombstoneFixture('deck')]),
     expectedText: /deleted on another device/,
   },
   {

@@ -1,4 +1,5 @@
 import { STARTER_PRESETS } from '@/domain/defaults';
+import { deleteRecord } from '@/domain/records/deletion';
 import { formatOffset } from '@/domain/reminders/reminder-offset';
 
 import type { ScreenState } from './screen-state';
@@ -16,7 +17,7 @@ export const PRESET_STATES: readonly ScreenState[] = [
   {
     name: 'presets-empty',
     path: '/presets',
-    presets: STARTER_PRESETS.map((preset) => ({ ...preset, deleted: true })),
+    presets: STARTER_PRESETS.map((preset) => deleteRecord(preset, 0)),
     expectedText: 'No presets yet',
   },
   {

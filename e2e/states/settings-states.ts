@@ -36,7 +36,7 @@ const STATES: readonly ScreenState[] = [
   },
   {
     name: 'settings-account-changed',
-    settings: { syncAccountId: 'previous-account' },
+    syncMetadata: { accountId: 'previous-account' },
     expectedText: 'Paused',
   },
   { name: 'settings-android', options: { cloud: 'none' }, expectedText: /^iCloud is for iPhone/ },

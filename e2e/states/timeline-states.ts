@@ -113,7 +113,7 @@ export const TIMELINE_STATES: readonly ScreenState[] = [
   {
     name: 'timeline-new-device',
     ...DEMO_DATA,
-    settings: { syncAccountId: 'previous-account' },
+    syncMetadata: { accountId: 'previous-account' },
     options: { permission: 'undetermined' },
     expectedText: 'iCloud sync is paused.',
   },

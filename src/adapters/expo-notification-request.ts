@@ -2,7 +2,7 @@
 import * as Notifications from 'expo-notifications';
 import { z } from 'zod';
 
-import { instantSchema } from '@/domain/records/schemas';
+import { instantSchema } from '@/domain/records/value-schemas';
 import type { ReminderNotification } from '@/domain/reminders/notification-plan';
 import { formatInstant } from '@/domain/time/instant';
 

@@ -1,66 +1,21 @@
 /** Every instant in the model is a string from `Date.toISOString`, so instants sort as strings. */
+import type { z } from 'zod';
 
-/** The fields that a merge compares. */
-export interface SyncRecord {
-  readonly id: string;
-  readonly updatedAt: string;
-  readonly deleted: boolean;
-}
+import type * as deviceSchemas from './records/device-schemas';
+import type * as recordSchemas from './records/schemas';
 
-/** What remains of a deleted record after its content has expired. */
-export interface Tombstone extends SyncRecord {
-  readonly deleted: true;
-}
+type DeepReadonly<T> = T extends object ? { readonly [Key in keyof T]: DeepReadonly<T[Key]> } : T;
+type Infer<Schema extends z.ZodTypeAny> = DeepReadonly<z.infer<Schema>>;
 
-export interface Detail {
-  readonly label: string;
-  readonly value: string;
-}
-
-export interface Reminder {
-  readonly id: string;
-  readonly taskId: string;
-  readonly offsetMinutes: number;
-  /** May name a preset that has since been deleted, which reads as null. */
-  readonly presetId: string | null;
-}
-
-export interface Task extends SyncRecord {
-  readonly title: string;
-  readonly deadlineUtc: string;
-  /** IANA id, which this device may not know. See `getUsableZone`. */
-  readonly timeZone: string;
-  readonly notes: string;
-  readonly details: readonly Detail[];
-  readonly reminders: readonly Reminder[];
-  readonly status: 'open' | 'done';
-  readonly createdAt: string;
-  readonly completedAt: string | null;
-}
-
-export type ReminderFields = Pick<Reminder, 'offsetMinutes' | 'presetId'>;
-
-/** The fields of a task that a user enters. */
-export interface TaskFields extends Pick<
-  Task,
-  'title' | 'deadlineUtc' | 'timeZone' | 'notes' | 'details'
-> {
-  readonly reminders: readonly ReminderFields[];
-}
-
-export type Deadline = Pick<Task, 'deadlineUtc' | 'timeZone'>;
-
-export interface ReminderPreset extends SyncRecord {
-  readonly label: string;
-  readonly offsetMinutes: number;
-  readonly sortOrder: number;
-  readonly isDefault: boolean;
-}
-
-export type PresetFields = Pick<ReminderPreset, 'label' | 'offsetMinutes' | 'isDefault'>;
+export type Task = Infer<typeof recordSchemas.taskSchema>;
+export type ReminderPreset = Infer<typeof recordSchemas.presetSchema>;
+/** What remains of a deleted record after its content has been removed. */
+export type Tombstone = Infer<typeof recordSchemas.tombstoneSchema>;
+export type RepeatRule = Infer<typeof recordSchemas.repeatRuleSchema>;
 
 export type TaskRecord = Task | Tombstone;
 export type PresetRecord = ReminderPreset | Tombstone;
+export type SyncRecord = TaskRecord | PresetRecord;
 
 /** Everything that is synced. */
 export interface RecordSet {
@@ -68,28 +23,35 @@ export interface RecordSet {
   readonly presets: readonly PresetRecord[];
 }
 
-export interface FocusState {
-  readonly taskId: string | null;
-  readonly startedAt: string | null;
+export type Detail = Task['details'][number];
+export type Reminder = Task['reminders'][number];
+export type Deadline = Pick<Task, 'deadlineUtc' | 'timeZone'>;
+
+export type ReminderFields = Pick<Reminder, 'offsetMinutes' | 'presetId'>;
+/** The part of a repeat rule that a user chooses. The task's deadline supplies the rest. */
+export type RepeatSchedule = Pick<RepeatRule, 'unit' | 'interval' | 'endDate'>;
+export type PresetFields = Pick<ReminderPreset, 'label' | 'offsetMinutes' | 'isDefault'>;
+
+/** The fields of a task that a user enters. */
+export interface TaskFields extends Pick<
+  Task,
+  'title' | 'deadlineUtc' | 'timeZone' | 'notes' | 'details'
+> {
+  readonly reminders: readonly ReminderFields[];
+  /** When null or omitted, the task does not repeat. */
+  readonly repeat?: RepeatSchedule | null;
 }
 
-export type ZoneDisplay = 'device' | 'task';
-
-export interface Settings {
-  readonly syncEnabled: boolean;
-  readonly lastSyncAt: string | null;
-  /** Opaque identity of the iCloud account that this device last merged with. */
-  readonly syncAccountId: string | null;
-  /** Null never archives. */
-  readonly hideDoneAfterDays: number | null;
-  readonly zoneDisplay: ZoneDisplay;
-  readonly isGestureHintDismissed: boolean;
-}
+export type FocusState = Infer<typeof deviceSchemas.focusStateSchema>;
+export type Settings = Infer<typeof deviceSchemas.settingsSchema>;
+export type SyncMetadata = Infer<typeof deviceSchemas.syncMetadataSchema>;
+export type Snooze = Infer<typeof deviceSchemas.snoozeSchema>;
+export type ZoneDisplay = Settings['zoneDisplay'];
 
 /** The device's time zone and format preferences. */
 export interface Region {
   readonly timeZone: string;
-  /** BCP 47 tag, such as "en-GB". */
+  /** A BCP 47 tag, such as "en-GB". */
   readonly locale: string;
   readonly uses24HourClock: boolean;
   /** 0 is Sunday. */

@@ -30,6 +30,6 @@ export function applyResponse(
   // Android can replay a response on a later launch, which must not postpone the task again.
   if (task.deadlineUtc !== notification.deadlineUtc) return null;
   const deadlineUtc = shiftDeadline(task, HOUR_MS, store.getState().region.timeZone);
-  store.actions.updateTask(taskId, { deadlineUtc });
+  store.actions.moveDeadline(taskId, deadlineUtc);
   return { actionResult: { type: 'postponed', taskId, previousDeadlineUtc: task.deadlineUtc } };
 }

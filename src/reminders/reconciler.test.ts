@@ -4,7 +4,12 @@ import type { Task } from '@/domain/types';
 import type { Actions } from '@/store/app-store';
 
 import { RETRY_DELAYS_MS } from './reminder-controller';
-import { createTaskFixture, getInstantFromNow, NOW_MS } from '../../test/support/fixtures';
+import {
+  createRemoteEdit,
+  createTaskFixture,
+  getInstantFromNow,
+  NOW_MS,
+} from '../../test/support/fixtures';
 import { startReminders, waitForReconciliation } from '../../test/support/start-reminders';
 
 const task = createTaskFixture({
@@ -15,7 +20,7 @@ const task = createTaskFixture({
 const FIRE_AT_MS = NOW_MS + 5 * MINUTE_MS;
 
 function mergeRemoteEdit(actions: Actions, changes: Partial<Task>) {
-  const remoteTask = { ...task, ...changes, updatedAt: new Date().toISOString() };
+  const remoteTask = createRemoteEdit(task, changes, Date.now());
   actions.mergeRecordSet({ tasks: [remoteTask], presets: [] });
 }
 

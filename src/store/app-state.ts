@@ -1,6 +1,15 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { FocusState, PresetRecord, Region, Settings, TaskRecord } from '@/domain/types';
+import type { EditContext } from '@/domain/records/task-edits';
+import type {
+  FocusState,
+  PresetRecord,
+  Region,
+  Settings,
+  Snooze,
+  SyncMetadata,
+  TaskRecord,
+} from '@/domain/types';
 
 /** The part of the state that the repository persists. */
 export interface StoredState {
@@ -9,6 +18,8 @@ export interface StoredState {
   readonly presetRecords: readonly PresetRecord[];
   readonly focus: FocusState;
   readonly settings: Settings;
+  readonly syncMetadata: SyncMetadata;
+  readonly snoozes: readonly Snooze[];
 }
 
 export interface AppState extends StoredState {
@@ -24,4 +35,5 @@ export interface AppState extends StoredState {
 
 export interface ActionContext extends Pick<StoreApi<AppState>, 'getState' | 'setState'> {
   readonly getNowMs: () => number;
+  readonly getEditContext: () => EditContext;
 }

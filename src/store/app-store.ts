@@ -1,15 +1,26 @@
+import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { DEFAULT_SETTINGS, NO_FOCUS } from '@/domain/defaults';
+import { DEFAULT_SETTINGS, INITIAL_SYNC_METADATA, NO_FOCUS } from '@/domain/defaults';
 import type { Device } from '@/services/device';
 
 import type { ActionContext, AppState } from './app-state';
+import { createImportActions, type ImportActions } from './import-actions';
 import { createPreferenceActions, type PreferenceActions } from './preference-actions';
 import { createPresetActions, type PresetActions } from './preset-actions';
 import { createRecordActions, type RecordActions } from './record-actions';
+import { createRepeatActions, type RepeatActions } from './repeat-actions';
 import { createTaskActions, type TaskActions } from './task-actions';
 
-export type Actions = TaskActions & PresetActions & RecordActions & PreferenceActions;
+/** The last 12 digits of a version 4 UUID are all random. */
+const WRITER_ID_LENGTH = 12;
+
+export type Actions = TaskActions &
+  RepeatActions &
+  ImportActions &
+  PresetActions &
+  RecordActions &
+  PreferenceActions;
 
 export interface AppStore extends StoreApi<AppState> {
   readonly actions: Actions;
@@ -22,21 +33,31 @@ export function createAppStore(device: Device): AppStore {
     presetRecords: [],
     focus: NO_FOCUS,
     settings: DEFAULT_SETTINGS,
+    syncMetadata: INITIAL_SYNC_METADATA,
+    snoozes: [],
     loadStatus: 'loading',
     skippedRecordCount: 0,
     hasNewSkippedRecords: false,
     writeFailureCount: 0,
     region: device.getRegion(),
   }));
-  const context: ActionContext = { ...store, getNowMs: () => device.getNowMs() };
+  // A stored id could be cloned by a device backup or outlive a lost write, so each launch has its own.
+  const writerId = createUuid().slice(-WRITER_ID_LENGTH);
+  const actionContext: ActionContext = {
+    ...store,
+    getNowMs: () => device.getNowMs(),
+    getEditContext: () => ({ writerId, nowMs: device.getNowMs() }),
+  };
 
   return {
     ...store,
     actions: {
-      ...createTaskActions(context),
-      ...createPresetActions(context),
-      ...createRecordActions(context),
-      ...createPreferenceActions(context),
+      ...createTaskActions(actionContext),
+      ...createRepeatActions(actionContext),
+      ...createImportActions(actionContext),
+      ...createPresetActions(actionContext),
+      ...createRecordActions(actionContext),
+      ...createPreferenceActions(actionContext),
     },
   };
 }

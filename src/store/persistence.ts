@@ -10,7 +10,9 @@ function hasStoredStateChanged(state: AppState, previousState: AppState): boolea
     state.taskRecords !== previousState.taskRecords ||
     state.presetRecords !== previousState.presetRecords ||
     state.focus !== previousState.focus ||
-    state.settings !== previousState.settings
+    state.settings !== previousState.settings ||
+    state.syncMetadata !== previousState.syncMetadata ||
+    state.snoozes !== previousState.snoozes
   );
 }
 

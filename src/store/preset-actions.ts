@@ -1,8 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { editRecord, isActiveRecord } from '@/domain/records/record-versions';
-import { formatInstant } from '@/domain/time/instant';
+import { deleteRecord, isActiveRecord } from '@/domain/records/deletion';
+import { createPresetRecord, editPreset } from '@/domain/records/preset-edits';
+import { createStamp } from '@/domain/records/stamps';
 import type { PresetFields, ReminderPreset } from '@/domain/types';
 
 import type { ActionContext } from './app-state';
@@ -22,49 +23,37 @@ export function createPresetActions({
   setState,
   getNowMs,
 }: ActionContext): PresetActions {
-  /**
-   * Applies `getChanges` to each active preset. An unchanged preset keeps its `updatedAt`, or it
-   * would override another device's edit.
-   */
-  function editPresets(
-    getChanges: (preset: ReminderPreset) => Partial<ReminderPreset> | null,
-  ): void {
-    const presetRecords = getState().presetRecords.map((record) => {
-      if (!isActiveRecord(record)) return record;
-      const changes = getChanges(record);
-      if (!changes || shallow(record, { ...record, ...changes })) return record;
-      return editRecord(record, changes, getNowMs());
-    });
+  /** `mapPreset` receives each active preset, and returns the same object to leave it unchanged. */
+  function mapPresets(mapPreset: (preset: ReminderPreset) => ReminderPreset): void {
+    const presetRecords = getState().presetRecords.map((record) =>
+      isActiveRecord(record) ? mapPreset(record) : record,
+    );
     if (!shallow(presetRecords, getState().presetRecords)) setState({ presetRecords });
   }
 
   return {
-    createPreset({ label, offsetMinutes, isDefault }) {
-      const preset: ReminderPreset = {
-        id: createUuid(),
-        updatedAt: formatInstant(getNowMs()),
-        deleted: false,
-        label,
-        offsetMinutes,
-        sortOrder: (selectPresets(getState()).at(-1)?.sortOrder ?? -1) + 1,
-        isDefault,
-      };
+    createPreset(fields) {
+      const sortOrder = (selectPresets(getState()).at(-1)?.sortOrder ?? -1) + 1;
+      const values = { ...fields, id: createUuid(), sortOrder };
+      const preset = createPresetRecord(values, createStamp('edited', getNowMs()));
       setState({ presetRecords: [...getState().presetRecords, preset] });
       return preset;
     },
 
     updatePreset(presetId, changes) {
-      editPresets(({ id }) => (id === presetId ? changes : null));
+      mapPresets((preset) =>
+        preset.id === presetId ? editPreset(preset, changes, getNowMs()) : preset,
+      );
     },
 
     deletePreset(presetId) {
-      editPresets(({ id }) => (id === presetId ? { deleted: true } : null));
+      mapPresets((preset) => (preset.id === presetId ? deleteRecord(preset, getNowMs()) : preset));
     },
 
     reorderPresets(orderedPresetIds) {
-      editPresets((preset) => {
+      mapPresets((preset) => {
         const sortOrder = orderedPresetIds.indexOf(preset.id);
-        return sortOrder === -1 ? null : { sortOrder };
+        return sortOrder === -1 ? preset : editPreset(preset, { sortOrder }, getNowMs());
       });
     },
   };

@@ -1,13 +1,20 @@
-import { expireDeletedContent, mergeRecords } from '@/domain/records/record-versions';
+import { expireDeletedContent } from '@/domain/records/deletion';
+import { mergeRecordSets } from '@/domain/records/merge';
+import { planRestore, type RestorePlan } from '@/domain/records/restore-plan';
+import { reconcileSeries } from '@/domain/repeat/series-updates';
 import type { RecordSet } from '@/domain/types';
 
 import type { ActionContext } from './app-state';
-import { selectValidFocus } from './selectors';
+import { replaceRecords } from './commit-tasks';
+import { selectRecordSet, selectSeries, selectValidFocus } from './selectors';
 
-/** Neither action notifies subscribers when no record changed. */
+/** No action notifies subscribers when no record changed. */
 export interface RecordActions {
-  /** Merges records from another device or from a backup. */
+  /** Merges records from another device, then brings each series in line with its latest rule. */
   mergeRecordSet(recordSet: RecordSet): void;
+  /** Returns what `restoreBackup` would do now, and changes nothing. */
+  previewRestore(backupRecordSet: RecordSet): RestorePlan;
+  restoreBackup(backupRecordSet: RecordSet): void;
   expireDeletedRecords(): void;
 }
 
@@ -15,6 +22,7 @@ export function createRecordActions({
   getState,
   setState,
   getNowMs,
+  getEditContext,
 }: ActionContext): RecordActions {
   function setRecords({ tasks: taskRecords, presets: presetRecords }: RecordSet): void {
     const state = getState();
@@ -23,12 +31,24 @@ export function createRecordActions({
     setState({ taskRecords, presetRecords, focus });
   }
 
+  function mergeRecordSet(recordSet: RecordSet): void {
+    const { tasks, presets } = mergeRecordSets(selectRecordSet(getState()), recordSet);
+    const seriesChanges = selectSeries({ taskRecords: tasks }).flatMap((series) =>
+      reconcileSeries(series, getNowMs()),
+    );
+    setRecords({ tasks: replaceRecords(tasks, seriesChanges), presets });
+  }
+
+  function previewRestore(backupRecordSet: RecordSet): RestorePlan {
+    return planRestore(selectRecordSet(getState()), backupRecordSet, getEditContext());
+  }
+
   return {
-    mergeRecordSet({ tasks, presets }) {
-      setRecords({
-        tasks: mergeRecords(getState().taskRecords, tasks),
-        presets: mergeRecords(getState().presetRecords, presets),
-      });
+    mergeRecordSet,
+    previewRestore,
+
+    restoreBackup(backupRecordSet) {
+      mergeRecordSet(previewRestore(backupRecordSet).recordSet);
     },
 
     expireDeletedRecords() {

@@ -1,7 +1,8 @@
 /** Selectors return the same array until their records change, so hooks can use them directly. */
 import { NO_FOCUS } from '@/domain/defaults';
 import { memoizeLatest } from '@/domain/memoize';
-import { isActiveRecord } from '@/domain/records/record-versions';
+import { getDeletedAt, hasContent, isActiveRecord } from '@/domain/records/deletion';
+import { listSeries, type Series } from '@/domain/repeat/series';
 import type { DisplayContext } from '@/domain/tasks/deadline-format';
 import { compareByDeadline } from '@/domain/tasks/task-order';
 import { compareStrings } from '@/domain/text/strings';
@@ -32,6 +33,14 @@ const listDoneTasks = memoizeLatest((records: readonly TaskRecord[]) =>
   filterByStatus(records, 'done'),
 );
 
+const listDeletedTasks = memoizeLatest((records: readonly TaskRecord[]) =>
+  records
+    .filter((record): record is Task => record.deleted && hasContent(record))
+    .sort((left, right) => compareStrings(getDeletedAt(right), getDeletedAt(left))),
+);
+
+const listLatestSeries = memoizeLatest(listSeries);
+
 const listPresets = memoizeLatest((records: readonly PresetRecord[]) =>
   records
     .filter(isActiveRecord<ReminderPreset>)
@@ -46,6 +55,15 @@ export function selectOpenTasks(state: TaskState): readonly Task[] {
 /** Returns done tasks, archived ones included, unsorted. */
 export function selectDoneTasks(state: TaskState): readonly Task[] {
   return listDoneTasks(state.taskRecords);
+}
+
+/** Returns the deleted tasks that can still be restored, latest deletion first. */
+export function selectDeletedTasks(state: TaskState): readonly Task[] {
+  return listDeletedTasks(state.taskRecords);
+}
+
+export function selectSeries(state: TaskState): readonly Series[] {
+  return listLatestSeries(state.taskRecords);
 }
 
 /** Returns presets that are not deleted, in the user's order. */
@@ -65,6 +83,10 @@ export function selectTask(state: TaskState, taskId: string | null): Task | unde
 export function selectOpenTask(state: TaskState, taskId: string | null): Task | undefined {
   const task = selectTask(state, taskId);
   return task?.status === 'open' ? task : undefined;
+}
+
+export function selectDeletedTask(state: TaskState, taskId: string): Task | undefined {
+  return selectDeletedTasks(state).find(({ id }) => id === taskId);
 }
 
 /** Returns `state.focus` while its task is open, and no focus otherwise. */

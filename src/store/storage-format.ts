@@ -1,16 +1,28 @@
 /** Converts between the stored state and storage entries. */
 import { z } from 'zod';
 
-import { DEFAULT_SETTINGS, NO_FOCUS, STARTER_PRESETS } from '@/domain/defaults';
-import { parseDocument, parseRecords, serializeDocument } from '@/domain/records/documents';
-import { mergeRecords } from '@/domain/records/record-versions';
+import {
+  DEFAULT_SETTINGS,
+  INITIAL_SYNC_METADATA,
+  NO_FOCUS,
+  STARTER_PRESETS,
+} from '@/domain/defaults';
 import {
   focusStateSchema,
-  presetRecordSchema,
   settingsSchema,
-  taskRecordSchema,
-} from '@/domain/records/schemas';
-import type { PresetRecord } from '@/domain/types';
+  snoozeSchema,
+  syncMetadataSchema,
+} from '@/domain/records/device-schemas';
+import {
+  type ParsedContent,
+  parseDocument,
+  parsePresetRecord,
+  type Schema,
+  serializeDocument,
+} from '@/domain/records/documents';
+import { mergePresetRecord, mergeRecords } from '@/domain/records/merge';
+import type { ValueKind } from '@/domain/records/migrations';
+import { taskRecordSchema } from '@/domain/records/schemas';
 import type { StorageEntry } from '@/services/key-value-storage';
 
 import type { StoredState } from './app-state';
@@ -22,8 +34,15 @@ export const TASK_KEY_PREFIX = `${STATE_KEY_PREFIX}task/`;
 const PRESETS_KEY = `${STATE_KEY_PREFIX}presets`;
 const FOCUS_KEY = `${STATE_KEY_PREFIX}focus`;
 const SETTINGS_KEY = `${STATE_KEY_PREFIX}settings`;
+const SNOOZES_KEY = `${STATE_KEY_PREFIX}snoozes`;
 
 const presetListSchema = z.object({ presets: z.array(z.unknown()) });
+const snoozeListSchema = z.object({ snoozes: z.array(snoozeSchema) });
+/** The two share a key, so that their migration from version 1's one object is a single write. */
+const settingsDocumentSchema = z.object({
+  settings: settingsSchema,
+  syncMetadata: syncMetadataSchema,
+});
 
 export interface DecodedState {
   readonly state: StoredState;
@@ -35,36 +54,47 @@ export function decodeState(entries: readonly StorageEntry[]): DecodedState {
   const valuesByKey = new Map(entries);
   const invalidKeys = new Set<string>();
 
-  function decodeValue<T>(key: string, schema: z.ZodType<T>): T | undefined {
+  function decodeValue<T>(
+    key: string,
+    schema: Schema<T>,
+    kind?: ValueKind,
+  ): ParsedContent<T> | undefined {
     const value = valuesByKey.get(key);
     if (value === undefined) return undefined;
-    const document = parseDocument(value, schema);
-    if (document.isValid) return document.content;
+    const document = parseDocument(value, schema, kind);
+    if (document.isValid) return document;
     invalidKeys.add(key);
     return undefined;
   }
 
   const taskRecords = entries
     .filter(([key]) => key.startsWith(TASK_KEY_PREFIX))
-    .flatMap(([key]) => decodeValue(key, taskRecordSchema) ?? []);
+    .flatMap(([key]) => decodeValue(key, taskRecordSchema, 'task')?.content ?? []);
 
-  const presetValues = decodeValue(PRESETS_KEY, presetListSchema)?.presets ?? [];
-  const presets = parseRecords(presetValues, presetRecordSchema);
-  if (presets.invalidCount > 0) invalidKeys.add(PRESETS_KEY);
+  const presetList = decodeValue(PRESETS_KEY, presetListSchema);
+  const presetRecords = presetList?.content.presets.flatMap((value) => {
+    const record = parsePresetRecord(value, presetList.schemaVersion);
+    if (!record) invalidKeys.add(PRESETS_KEY);
+    return record ?? [];
+  });
 
-  const focus = decodeValue(FOCUS_KEY, focusStateSchema) ?? NO_FOCUS;
+  const focus = decodeValue(FOCUS_KEY, focusStateSchema)?.content ?? NO_FOCUS;
   // Unreadable settings may have had sync turned off, so nothing uploads until the user chooses.
-  const settings = decodeValue(SETTINGS_KEY, settingsSchema) ?? {
-    ...DEFAULT_SETTINGS,
-    syncEnabled: !invalidKeys.has(SETTINGS_KEY),
+  const { settings, syncMetadata } = decodeValue(SETTINGS_KEY, settingsDocumentSchema, 'settings')
+    ?.content ?? {
+    settings: { ...DEFAULT_SETTINGS, syncEnabled: !invalidKeys.has(SETTINGS_KEY) },
+    syncMetadata: INITIAL_SYNC_METADATA,
   };
+  const snoozes = decodeValue(SNOOZES_KEY, snoozeListSchema)?.content.snoozes ?? [];
 
   return {
     state: {
       taskRecords,
-      presetRecords: mergeRecords<PresetRecord>(STARTER_PRESETS, presets.records),
+      presetRecords: mergeRecords(STARTER_PRESETS, presetRecords ?? [], mergePresetRecord),
       focus: selectValidFocus({ taskRecords, focus }),
       settings,
+      syncMetadata,
+      snoozes,
     },
     invalidEntries: entries.filter(([key]) => invalidKeys.has(key)),
   };
@@ -80,8 +110,10 @@ export function encodeChanges(state: StoredState, savedState?: StoredState): Sto
     entries.push([PRESETS_KEY, serializeDocument({ presets: state.presetRecords })]);
   }
   if (state.focus !== savedState?.focus) entries.push([FOCUS_KEY, serializeDocument(state.focus)]);
-  if (state.settings !== savedState?.settings) {
-    entries.push([SETTINGS_KEY, serializeDocument(state.settings)]);
+  const { settings, syncMetadata, snoozes } = state;
+  if (settings !== savedState?.settings || syncMetadata !== savedState.syncMetadata) {
+    entries.push([SETTINGS_KEY, serializeDocument({ settings, syncMetadata })]);
   }
+  if (snoozes !== savedState?.snoozes) entries.push([SNOOZES_KEY, serializeDocument({ snoozes })]);
   return entries;
 }

@@ -1,97 +1,116 @@
 import { v4 as createUuid } from 'uuid';
 
 import { NO_FOCUS } from '@/domain/defaults';
-import { editRecord } from '@/domain/records/record-versions';
+import { compareValues } from '@/domain/records/compare-values';
+import { resolveConflicts } from '@/domain/records/conflicts';
+import { deleteRecord, removeContent, undeleteRecord } from '@/domain/records/deletion';
+import {
+  createTaskRecord,
+  editTask,
+  type SeenText,
+  type TaskChanges,
+} from '@/domain/records/task-edits';
+import { getEditedRepeat } from '@/domain/repeat/repeat-edits';
+import { createRepeatRule } from '@/domain/repeat/repeat-rule';
+import { withdrawSuccessors } from '@/domain/repeat/series-updates';
 import { formatInstant } from '@/domain/time/instant';
-import type { Reminder, ReminderFields, Task, TaskFields } from '@/domain/types';
+import type { Task, TaskFields } from '@/domain/types';
 
 import type { ActionContext } from './app-state';
-import { selectOpenTask, selectTask, selectValidFocus } from './selectors';
+import { commitTask } from './commit-tasks';
+import { selectDeletedTask, selectOpenTask, selectTask } from './selectors';
 
 /** Callers validate the fields. An action on a task in the wrong state changes nothing. */
 export interface TaskActions {
   createTask(fields: TaskFields): Task;
-  /** Applies only `changes` to the current record, so other fields keep concurrent edits. */
-  updateTask(taskId: string, changes: Partial<TaskFields>): void;
+  /**
+   * Applies only `changes`, so other fields keep concurrent edits. A new deadline also moves the
+   * later occurrences of a series. Replaced text that `seenText` lacks is kept as a conflict.
+   */
+  updateTask(taskId: string, changes: Partial<TaskFields>, seenText?: SeenText): void;
+  /** Moves this task only, even when it repeats. */
+  moveDeadline(taskId: string, deadlineUtc: string): void;
+  resolveConflicts(taskId: string, conflictIds: readonly string[]): void;
   /** `completedAt` defaults to now. */
   completeTask(taskId: string, completedAt?: string): void;
   reopenTask(taskId: string): void;
+  /** For a repeating task, this skips the occurrence. */
   deleteTask(taskId: string): void;
   undeleteTask(taskId: string): void;
+  /** Permanently removes the text of a deleted task. */
+  purgeTask(taskId: string): void;
   focusTask(taskId: string): void;
   clearFocus(): void;
 }
 
-/** Returns full reminders for `fieldsList`. An offset in `previousReminders` keeps its id. */
-function buildReminders(
-  taskId: string,
-  fieldsList: readonly ReminderFields[],
-  previousReminders: readonly Reminder[],
-): Reminder[] {
-  return fieldsList.map(({ offsetMinutes, presetId }) => {
-    const previous = previousReminders.find((reminder) => reminder.offsetMinutes === offsetMinutes);
-    return { id: previous?.id ?? createUuid(), taskId, offsetMinutes, presetId };
-  });
-}
+export function createTaskActions(actionContext: ActionContext): TaskActions {
+  const { getState, setState, getNowMs, getEditContext } = actionContext;
 
-export function createTaskActions({ getState, setState, getNowMs }: ActionContext): TaskActions {
-  function editTask(task: Task, changes: Partial<Task>): void {
-    const editedTask = editRecord(task, changes, getNowMs());
-    const taskRecords = getState().taskRecords.map((record) =>
-      record === task ? editedTask : record,
-    );
-    setState({ taskRecords, focus: selectValidFocus({ taskRecords, focus: getState().focus }) });
+  function commitEdit(task: Task, changes: TaskChanges): void {
+    commitTask(actionContext, editTask(task, changes, getEditContext()));
+  }
+
+  /** Stores `task` and starts its series afresh from it, which generates a successor if one is due. */
+  function commitWithoutSuccessors(task: Task): void {
+    commitTask(actionContext, task, withdrawSuccessors(getState().taskRecords, task, getNowMs()));
   }
 
   return {
     createTask(fields) {
-      const id = createUuid();
-      const nowUtc = formatInstant(getNowMs());
-      const task: Task = {
-        id,
-        updatedAt: nowUtc,
-        deleted: false,
-        title: fields.title,
-        deadlineUtc: fields.deadlineUtc,
-        timeZone: fields.timeZone,
-        notes: fields.notes,
-        details: fields.details,
-        reminders: buildReminders(id, fields.reminders, []),
-        status: 'open',
-        createdAt: nowUtc,
-        completedAt: null,
-      };
-      setState({ taskRecords: [...getState().taskRecords, task] });
+      const repeat = fields.repeat
+        ? { anchorIndex: 0, rule: createRepeatRule(fields, fields.repeat) }
+        : null;
+      const content = { ...fields, repeat, importedDeadlineUtc: null };
+      const task = createTaskRecord(createUuid(), content, getEditContext());
+      commitTask(actionContext, task);
       return task;
     },
 
-    updateTask(taskId, changes) {
+    updateTask(taskId, changes, seenText) {
       const task = selectTask(getState(), taskId);
-      if (!task || Object.keys(changes).length === 0) return;
-      const reminders = changes.reminders
-        ? buildReminders(taskId, changes.reminders, task.reminders)
-        : task.reminders;
-      editTask(task, { ...changes, reminders });
+      if (!task) return;
+      const repeat = getEditedRepeat(task, changes, getState().region.timeZone);
+      const editedTask = editTask(task, { ...changes, repeat }, getEditContext(), seenText);
+      if (compareValues(repeat, task.repeat) !== 0) commitWithoutSuccessors(editedTask);
+      else commitTask(actionContext, editedTask);
+    },
+
+    moveDeadline(taskId, deadlineUtc) {
+      const task = selectTask(getState(), taskId);
+      if (task) commitEdit(task, { deadlineUtc });
+    },
+
+    resolveConflicts(taskId, conflictIds) {
+      const task = selectTask(getState(), taskId);
+      if (task) commitTask(actionContext, resolveConflicts(task, conflictIds, getNowMs()));
     },
 
     completeTask(taskId, completedAt = formatInstant(getNowMs())) {
       const task = selectOpenTask(getState(), taskId);
-      if (task) editTask(task, { status: 'done', completedAt });
+      if (task) commitEdit(task, { status: 'done', completedAt });
     },
 
     reopenTask(taskId) {
       const task = selectTask(getState(), taskId);
-      if (task?.status === 'done') editTask(task, { status: 'open', completedAt: null });
+      if (task?.status !== 'done') return;
+      commitWithoutSuccessors(
+        editTask(task, { status: 'open', completedAt: null }, getEditContext()),
+      );
     },
 
     deleteTask(taskId) {
       const task = selectTask(getState(), taskId);
-      if (task) editTask(task, { deleted: true });
+      if (task) commitTask(actionContext, deleteRecord(task, getNowMs()));
     },
 
     undeleteTask(taskId) {
-      const record = getState().taskRecords.find(({ id }) => id === taskId);
-      if (record?.deleted && 'title' in record) editTask(record, { deleted: false });
+      const task = selectDeletedTask(getState(), taskId);
+      if (task) commitWithoutSuccessors(undeleteRecord(task, getNowMs()));
+    },
+
+    purgeTask(taskId) {
+      const task = selectDeletedTask(getState(), taskId);
+      if (task) commitTask(actionContext, removeContent(task));
     },
 
     focusTask(taskId) {

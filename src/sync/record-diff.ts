@@ -1,17 +1,23 @@
 import { mapInBatches } from '@/domain/batches';
-import { indexRecords, isNewerVersion, mergeRecords } from '@/domain/records/record-versions';
-import { EMPTY_RECORD_SET } from '@/domain/records/sync-document';
+import {
+  EMPTY_RECORD_SET,
+  indexRecords,
+  mergePresetRecord,
+  mergeRecordSets,
+  mergeTaskRecord,
+} from '@/domain/records/merge';
 import type { RecordSet, SyncRecord } from '@/domain/types';
 
 function filterNewerRecords<T extends SyncRecord>(
   candidates: readonly T[],
   baseRecords: readonly T[],
+  mergePair: (local: T, remote: T) => T,
   signal: AbortSignal,
 ): Promise<T[]> {
   const baseRecordsById = indexRecords(baseRecords);
   function isNewerThanBase(candidate: T): boolean {
     const baseRecord = baseRecordsById.get(candidate.id);
-    return !baseRecord || (candidate !== baseRecord && isNewerVersion(candidate, baseRecord));
+    return !baseRecord || mergePair(baseRecord, candidate) !== baseRecord;
   }
   return mapInBatches(candidates, (batch) => batch.filter(isNewerThanBase), signal);
 }
@@ -26,8 +32,13 @@ export async function findNewerRecords(
   signal: AbortSignal,
 ): Promise<RecordSet> {
   return {
-    tasks: await filterNewerRecords(candidateSet.tasks, baseSet.tasks, signal),
-    presets: await filterNewerRecords(candidateSet.presets, baseSet.presets, signal),
+    tasks: await filterNewerRecords(candidateSet.tasks, baseSet.tasks, mergeTaskRecord, signal),
+    presets: await filterNewerRecords(
+      candidateSet.presets,
+      baseSet.presets,
+      mergePresetRecord,
+      signal,
+    ),
   };
 }
 
@@ -40,11 +51,7 @@ export async function collectChanges(
   let changes = EMPTY_RECORD_SET;
   for (const recordSet of recordSets) {
     const candidateSet = await findNewerRecords(recordSet, baseSet, signal);
-    const { tasks, presets } = await findNewerRecords(candidateSet, changes, signal);
-    changes = {
-      tasks: mergeRecords(changes.tasks, tasks),
-      presets: mergeRecords(changes.presets, presets),
-    };
+    changes = mergeRecordSets(changes, await findNewerRecords(candidateSet, changes, signal));
   }
   return changes;
 }

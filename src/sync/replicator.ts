@@ -1,5 +1,5 @@
 import { throwIfAborted } from '@/domain/batches';
-import { EMPTY_RECORD_SET } from '@/domain/records/sync-document';
+import { EMPTY_RECORD_SET } from '@/domain/records/merge';
 import type { RecordSet } from '@/domain/types';
 import type { CloudSync, OwnDocument, PullResult, SyncScope } from '@/services/cloud-sync';
 import type { KeyValueStorage } from '@/services/key-value-storage';

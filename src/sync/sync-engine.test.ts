@@ -40,7 +40,7 @@ describe('with sync on', () => {
 
   it('records the time of a finished sync', () => {
     expect(getSyncState(phone).status).toBe('synced');
-    expect(phone.store.getState().settings.lastSyncAt).toBe(formatInstant(NOW_MS));
+    expect(phone.store.getState().syncMetadata.lastSyncAt).toBe(formatInstant(NOW_MS));
   });
 
   it('stores only a revision in the key-value store', () => {

@@ -41,7 +41,7 @@ describe.each(['getAccountId', 'getDeviceId', 'listFiles', 'writeFile'] as const
 
     it('is reported and leaves the last sync time', () => {
       expect(getSyncState(phone).status).toBe('unreachable');
-      expect(phone.store.getState().settings.lastSyncAt).toBe(formatInstant(NOW_MS));
+      expect(phone.store.getState().syncMetadata.lastSyncAt).toBe(formatInstant(NOW_MS));
     });
 
     it.each([

@@ -59,14 +59,14 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
     const cloudStatus = await getCloudStatus();
     const status = hasReadFailure ? 'unreachable' : STATUS_BY_CLOUD_STATE[cloudStatus.state];
     if (status === 'synced') {
-      store.actions.updateSettings({ lastSyncAt: formatInstant(device.getNowMs()) });
+      store.actions.updateSyncMetadata({ lastSyncAt: formatInstant(device.getNowMs()) });
     }
     reportState({ status });
   }
 
   async function syncIfAccountMatches(): Promise<void> {
     const cloudStatus = await getCloudStatus();
-    const { syncAccountId } = store.getState().settings;
+    const syncAccountId = store.getState().syncMetadata.accountId;
     pendingAccountId = null;
 
     if (cloudStatus.state === 'signed-out') {
@@ -75,7 +75,7 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
       pendingAccountId = cloudStatus.accountId;
       reportState({ status: 'account-changed', documentProblem: null });
     } else {
-      store.actions.updateSettings({ syncAccountId: cloudStatus.accountId });
+      store.actions.updateSyncMetadata({ accountId: cloudStatus.accountId });
       await syncAccount(cloudStatus.accountId);
     }
   }
@@ -91,7 +91,7 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
 
     acceptPendingAccount() {
       if (pendingAccountId === null) return;
-      store.actions.updateSettings({ syncAccountId: pendingAccountId, lastSyncAt: null });
+      store.actions.updateSyncMetadata({ accountId: pendingAccountId, lastSyncAt: null });
       pendingAccountId = null;
       reportState({ status: 'syncing' });
     },

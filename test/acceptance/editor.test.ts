@@ -4,7 +4,12 @@ import { router } from 'expo-router';
 import { HOUR_MS } from '@/domain/time/instant';
 import { selectDoneTasks, selectOpenTasks } from '@/store/selectors';
 
-import { createTaskFixture, getInstantFromNow, NOW_MS } from '../support/fixtures';
+import {
+  createRemoteEdit,
+  createTaskFixture,
+  getInstantFromNow,
+  NOW_MS,
+} from '../support/fixtures';
 import { renderApp, emitExternalEvent } from '../support/render-app';
 import {
   addTask,
@@ -249,7 +254,7 @@ describe('leaving', () => {
 
 describe('a merge during an edit', () => {
   async function mergeTask(store, changes) {
-    const tasks = [{ ...task, ...changes, updatedAt: getInstantFromNow(0) }];
+    const tasks = [createRemoteEdit(task, changes)];
     await emitExternalEvent(() => store.actions.mergeRecordSet({ tasks, presets: [] }));
   }
 

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
 
-import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
+import { createTaskFixture, createTombstoneFixture, getInstantFromNow } from '../support/fixtures';
 import { advanceClock, renderApp, emitExternalEvent } from '../support/render-app';
 import { openUrl, pressButton, pressControl, pressTab } from '../support/user-actions';
 
@@ -66,7 +66,7 @@ describe('choosing a task', () => {
 
   it('clears when a merge deletes the task', async () => {
     const { store } = await renderFocus();
-    const tombstone = { id: essay.id, updatedAt: getInstantFromNow(0), deleted: true };
+    const tombstone = createTombstoneFixture(essay.id);
 
     await emitExternalEvent(() =>
       store.actions.mergeRecordSet({ tasks: [tombstone], presets: [] }),

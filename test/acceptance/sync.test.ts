@@ -79,7 +79,7 @@ it.each(['slow', 'signed-out', 'full', 'unreachable'])(
 );
 
 it('says on the Timeline that an account change has paused sync', async () => {
-  await renderApp({ cloudMode: 'available', settings: { syncAccountId: 'previous-account' } });
+  await renderApp({ cloudMode: 'available', syncMetadata: { accountId: 'previous-account' } });
 
   expect(screen.getByText('iCloud sync is paused.')).toBeOnTheScreen();
 });

@@ -1,9 +1,17 @@
 import { STARTER_PRESETS } from '@/domain/defaults';
+import { createTombstone, deleteRecord } from '@/domain/records/deletion';
+import { createPresetRecord } from '@/domain/records/preset-edits';
+import { createStamp } from '@/domain/records/stamps';
 import { DAY_MS, formatInstant } from '@/domain/time/instant';
-import type { Region, ReminderPreset, Task } from '@/domain/types';
+import type { Region, ReminderPreset, Task, Tombstone } from '@/domain/types';
 
 import { MemoryStorage } from '../../dev/fakes/memory-storage';
-import { createSampleTask, type SampleTaskFields } from '../../dev/sample-data/sample-task';
+import {
+  createSampleTask,
+  editSampleTask,
+  type SampleTaskChanges,
+  type SampleTaskFields,
+} from '../../dev/sample-data/sample-task';
 import { encodeStoredData, type StoredData } from '../../dev/sample-data/stored-data';
 
 export type { StoredData };
@@ -38,8 +46,17 @@ export function createTaskFixture(overrides: SampleTaskFields = {}): Task {
   });
 }
 
+/** Returns `task` as another device would have it after making `changes` at `editedAtMs`. */
+export function createRemoteEdit(task: Task, changes: SampleTaskChanges, editedAtMs = NOW_MS) {
+  return editSampleTask(task, changes, editedAtMs);
+}
+
+export function createTombstoneFixture(id: string, deletedAtMs = NOW_MS): Tombstone {
+  return createTombstone(id, createStamp('edited', deletedAtMs));
+}
+
 export function createPresetFixture(overrides: Partial<ReminderPreset> = {}): ReminderPreset {
-  return {
+  const values = {
     id: `preset-${++fixtureCount}`,
     updatedAt: getInstantFromNow(-DAY_MS),
     deleted: false,
@@ -49,6 +66,9 @@ export function createPresetFixture(overrides: Partial<ReminderPreset> = {}): Re
     isDefault: false,
     ...overrides,
   };
+  const updatedAtMs = Date.parse(values.updatedAt);
+  const preset = createPresetRecord(values, createStamp('edited', updatedAtMs));
+  return values.deleted ? deleteRecord(preset, updatedAtMs) : preset;
 }
 
 export function createStorageFixture(data: StoredData = {}) {

@@ -49,7 +49,7 @@ function createTaskCommands({ store, device }: Runtime): TaskCommands {
     showToast({
       title: toastTitle,
       message: `Now due ${formatDeviceTime(task.deadlineUtc)}`,
-      onUndo: () => actions.updateTask(task.id, { deadlineUtc: previousDeadlineUtc }),
+      onUndo: () => actions.moveDeadline(task.id, previousDeadlineUtc),
     });
   }
 
@@ -81,7 +81,7 @@ function createTaskCommands({ store, device }: Runtime): TaskCommands {
       // A sync may have changed the task since its sheet opened.
       const currentTask = selectTask(store.getState(), task.id);
       if (!currentTask) return;
-      actions.updateTask(task.id, { deadlineUtc });
+      actions.moveDeadline(task.id, deadlineUtc);
       showMovedToast({ ...currentTask, deadlineUtc }, currentTask.deadlineUtc, toastTitle);
     },
     showAddedToast(task) {

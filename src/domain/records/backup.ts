@@ -1,11 +1,18 @@
 /** The backup file. */
 import { z } from 'zod';
 
-import { type DocumentError, parseDocument, parseRecords, serializeDocument } from './documents';
-import { isActiveRecord } from './record-versions';
-import { instantSchema, presetRecordSchema, taskRecordSchema } from './schemas';
+import { isActiveRecord } from './deletion';
+import {
+  type DocumentError,
+  parseDocument,
+  parsePresetRecord,
+  parseTaskRecord,
+  serializeDocument,
+} from './documents';
+import { indexRecords } from './merge';
+import { instantSchema } from './value-schemas';
 import { formatInstant } from '../time/instant';
-import type { RecordSet } from '../types';
+import type { RecordSet, SyncRecord } from '../types';
 
 export const MAX_BACKUP_SIZE_BYTES = 50 * 1024 * 1024;
 
@@ -17,7 +24,10 @@ export type ParsedBackup =
       readonly isValid: true;
       readonly recordSet: RecordSet;
       readonly exportedAt: string;
-      readonly invalidRecordCount: number;
+      readonly invalidTaskCount: number;
+      readonly invalidPresetCount: number;
+      /** The records whose id an earlier one in the file has. A restore merges them into one. */
+      readonly duplicateIdCount: number;
     }
   | { readonly isValid: false; readonly error: BackupError };
 
@@ -53,6 +63,10 @@ function getBackupError(text: string, documentError: DocumentError): BackupError
   return documentError === 'not-json' ? 'not-json' : 'not-backup';
 }
 
+function countDuplicateIds(records: readonly SyncRecord[]): number {
+  return records.length - indexRecords(records).size;
+}
+
 /** Skips and counts invalid records. */
 export function parseBackup(text: string): ParsedBackup {
   // trim also removes a byte order mark, which JSON.parse rejects.
@@ -64,12 +78,15 @@ export function parseBackup(text: string): ParsedBackup {
     return { isValid: false, error: getBackupError(trimmedText, document.error) };
   }
 
-  const tasks = parseRecords(document.content.tasks, taskRecordSchema);
-  const presets = parseRecords(document.content.presets, presetRecordSchema);
+  const { content, schemaVersion } = document;
+  const tasks = content.tasks.flatMap((value) => parseTaskRecord(value, schemaVersion) ?? []);
+  const presets = content.presets.flatMap((value) => parsePresetRecord(value, schemaVersion) ?? []);
   return {
     isValid: true,
-    recordSet: { tasks: tasks.records, presets: presets.records },
-    exportedAt: document.content.exportedAt,
-    invalidRecordCount: tasks.invalidCount + presets.invalidCount,
+    recordSet: { tasks, presets },
+    exportedAt: content.exportedAt,
+    invalidTaskCount: content.tasks.length - tasks.length,
+    invalidPresetCount: content.presets.length - presets.length,
+    duplicateIdCount: countDuplicateIds(tasks) + countDuplicateIds(presets),
   };
 }

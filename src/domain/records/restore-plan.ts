@@ -1,11 +1,24 @@
-import { getNextUpdatedAt, indexRecords, isNewerVersion, mergeRecords } from './record-versions';
-import type { RecordSet, SyncRecord } from '../types';
+import { compareValues } from './compare-values';
+import { listDetailsConflicts, listNotesConflicts } from './conflicts';
+import { hasContent, isActiveRecord, undeleteRecord } from './deletion';
+import { indexRecords, mergePresets, mergeTasks } from './merge';
+import { findMissingDetails, findMissingNotes } from './missing-text';
+import {
+  type ContentRecord,
+  PRESET_FIELDS,
+  type StampedField,
+  TASK_FIELDS,
+} from './stamped-fields';
+import type { EditContext } from './task-edits';
+import { addConflict, type TextHistory, type TextRegister } from './text-history';
+import { getDetailsRegister, getNotesRegister } from './text-registers';
+import type { RecordSet, Task, Tombstone } from '../types';
 
 export interface RestoreCounts {
   readonly addedCount: number;
-  readonly revivedCount: number;
+  readonly undeletedCount: number;
+  /** Records in which the backup has a newer value. */
   readonly updatedCount: number;
-  readonly unchangedCount: number;
 }
 
 export interface RestorePlan {
@@ -13,48 +26,123 @@ export interface RestorePlan {
   readonly recordSet: RecordSet;
   readonly tasks: RestoreCounts;
   readonly presets: RestoreCounts;
+  /** Tasks that gain a conflict, because the backup's notes or details differ from theirs. */
+  readonly conflictedTaskCount: number;
 }
 
-function planRecords<T extends SyncRecord>(
-  localRecords: readonly T[],
-  backupRecords: readonly T[],
+/** Adds each of `versions` as a conflict, unless `register` already holds all of its text. */
+function keepMissingText<Value extends { readonly length: number }>(
+  register: TextRegister<Value>,
+  versions: readonly TextRegister<Value>[],
+  findMissingValue: (value: Value, otherValue: Value) => Value,
+  writerId: string,
+): TextHistory<Value> {
+  return versions.reduce((history, version) => {
+    const isHeld = [register, ...history.conflicts].some(
+      ({ value }) => findMissingValue(value, version.value).length === 0,
+    );
+    return isHeld ? history : addConflict(history, writerId, version);
+  }, register.history);
+}
+
+/**
+ * Merges `backup` into `local`, and keeps the backup's text even where a later edit replaced it.
+ * The local text is kept too when the stamps are equal, as they are in a backup edited by hand.
+ */
+function mergeBackupTask(local: Task, backup: Task, writerId: string): Task {
+  const task = mergeTasks(local, backup);
+  const listVersions = <Value>(
+    getRegister: (task: Task) => TextRegister<Value>,
+  ): TextRegister<Value>[] =>
+    getRegister(local).stamp === getRegister(backup).stamp
+      ? [getRegister(backup), getRegister(local)]
+      : [getRegister(backup)];
+
+  const notesHistory = keepMissingText(
+    getNotesRegister(task),
+    listVersions(getNotesRegister),
+    findMissingNotes,
+    writerId,
+  );
+  const detailsHistory = keepMissingText(
+    getDetailsRegister(task),
+    listVersions(getDetailsRegister),
+    findMissingDetails,
+    writerId,
+  );
+  const isUnchanged = notesHistory === task.notesHistory && detailsHistory === task.detailsHistory;
+  return isUnchanged ? task : { ...task, notesHistory, detailsHistory };
+}
+
+/** Returns the records that `backupRecords` add to or change in `localRecordsById`. */
+function buildRestoredRecords<T extends ContentRecord>(
+  localRecordsById: ReadonlyMap<string, T | Tombstone>,
+  backupRecords: readonly (T | Tombstone)[],
+  mergeContent: (local: T, backup: T) => T,
   nowMs: number,
-): { records: T[]; counts: RestoreCounts } {
-  const localRecordsById = indexRecords(localRecords);
-  const uniqueBackupRecords = mergeRecords([], backupRecords);
-  const records: T[] = [];
-  const counts = { addedCount: 0, revivedCount: 0, updatedCount: 0, unchangedCount: 0 };
-
-  for (const backupRecord of uniqueBackupRecords.filter(({ deleted }) => !deleted)) {
-    const localRecord = localRecordsById.get(backupRecord.id);
-    if (!localRecord) {
-      records.push(backupRecord);
-      counts.addedCount += 1;
-    } else if (localRecord.deleted) {
-      // The record must be newer than its deletion, or the next sync would delete it again.
-      records.push({ ...backupRecord, updatedAt: getNextUpdatedAt(localRecord.updatedAt, nowMs) });
-      counts.revivedCount += 1;
-    } else if (isNewerVersion(backupRecord, localRecord)) {
-      records.push(backupRecord);
-      counts.updatedCount += 1;
-    } else {
-      counts.unchangedCount += 1;
-    }
+): T[] {
+  const restoredRecordsById = new Map<string, T>();
+  for (const backup of backupRecords.filter(isActiveRecord<T>)) {
+    const local = restoredRecordsById.get(backup.id) ?? localRecordsById.get(backup.id);
+    const record = local && hasContent(local) ? mergeContent(local, backup) : backup;
+    if (record === local && !local.deleted) continue;
+    // Without a new stamp, a deletion that has not arrived yet would remove the record again.
+    restoredRecordsById.set(record.id, undeleteRecord(record, nowMs, local));
   }
-  return { records, counts };
+  return [...restoredRecordsById.values()];
 }
 
-/** Adds missing records, revives deleted ones, updates older ones and deletes nothing. */
+function countChanges<T extends ContentRecord>(
+  localRecordsById: ReadonlyMap<string, T | Tombstone>,
+  restoredRecords: readonly T[],
+  fields: readonly StampedField<T>[],
+): RestoreCounts {
+  const fieldKeys = fields.flatMap(({ keys }) => keys);
+  const counts = { addedCount: 0, undeletedCount: 0, updatedCount: 0 };
+  for (const record of restoredRecords) {
+    const local = localRecordsById.get(record.id);
+    if (!local) counts.addedCount += 1;
+    else if (!isActiveRecord(local)) counts.undeletedCount += 1;
+    else if (fieldKeys.some((key) => compareValues(record[key], local[key]) !== 0))
+      counts.updatedCount += 1;
+  }
+  return counts;
+}
+
+function listConflictIds(record: Task | Tombstone | undefined): string[] {
+  if (!record || !hasContent(record)) return [];
+  return [...listNotesConflicts(record), ...listDetailsConflicts(record)].map(({ id }) => id);
+}
+
+/** Adds missing records, undeletes deleted ones, takes newer values and deletes nothing. */
 export function planRestore(
   localRecordSet: RecordSet,
   backupRecordSet: RecordSet,
-  nowMs: number,
+  { writerId, nowMs }: EditContext,
 ): RestorePlan {
-  const tasks = planRecords(localRecordSet.tasks, backupRecordSet.tasks, nowMs);
-  const presets = planRecords(localRecordSet.presets, backupRecordSet.presets, nowMs);
+  const localTasksById = indexRecords(localRecordSet.tasks);
+  const localPresetsById = indexRecords(localRecordSet.presets);
+  const tasks = buildRestoredRecords<Task>(
+    localTasksById,
+    backupRecordSet.tasks,
+    (local, backup) => mergeBackupTask(local, backup, writerId),
+    nowMs,
+  );
+  const presets = buildRestoredRecords(
+    localPresetsById,
+    backupRecordSet.presets,
+    mergePresets,
+    nowMs,
+  );
+  const conflictedTasks = tasks.filter((task) => {
+    const previousIds = listConflictIds(localTasksById.get(task.id));
+    return listConflictIds(task).some((id) => !previousIds.includes(id));
+  });
+
   return {
-    recordSet: { tasks: tasks.records, presets: presets.records },
-    tasks: tasks.counts,
-    presets: presets.counts,
+    recordSet: { tasks, presets },
+    tasks: countChanges(localTasksById, tasks, TASK_FIELDS),
+    presets: countChanges(localPresetsById, presets, PRESET_FIELDS),
+    conflictedTaskCount: conflictedTasks.length,
   };
 }

@@ -5,8 +5,8 @@
 import { z } from 'zod';
 
 import { mapInBatches } from '../batches';
-import { parseDocument, parseRecords, serializeDocument } from './documents';
-import { presetRecordSchema, taskRecordSchema } from './schemas';
+import { parseDocument, parsePresetRecord, parseTaskRecord, serializeDocument } from './documents';
+import { EMPTY_RECORD_SET } from './merge';
 import type { RecordSet } from '../types';
 
 export type DocumentProblem = 'invalid' | 'newer-version';
@@ -16,8 +16,6 @@ export interface ParsedSyncDocument {
   readonly recordSet: RecordSet;
   readonly problem: DocumentProblem | null;
 }
-
-export const EMPTY_RECORD_SET: RecordSet = { tasks: [], presets: [] };
 
 const countSchema = z.number().int().nonnegative();
 const headerSchema = z.object({ taskCount: countSchema, presetCount: countSchema });
@@ -46,12 +44,12 @@ function parseJsonLine(line: string): unknown {
 
 function parseRecordLines<T>(
   lines: readonly string[],
-  schema: z.ZodType<T>,
+  parseRecord: (value: unknown) => T | undefined,
   signal: AbortSignal,
 ): Promise<T[]> {
   return mapInBatches(
     lines,
-    (batch) => parseRecords(batch.map(parseJsonLine), schema).records,
+    (batch) => batch.flatMap((line) => parseRecord(parseJsonLine(line)) ?? []),
     signal,
   );
 }
@@ -74,8 +72,16 @@ export async function parseSyncDocument(
     return { recordSet: EMPTY_RECORD_SET, problem: 'invalid' };
   }
 
-  const tasks = await parseRecordLines(recordLines.slice(0, taskCount), taskRecordSchema, signal);
-  const presets = await parseRecordLines(recordLines.slice(taskCount), presetRecordSchema, signal);
+  const tasks = await parseRecordLines(
+    recordLines.slice(0, taskCount),
+    (value) => parseTaskRecord(value, header.schemaVersion),
+    signal,
+  );
+  const presets = await parseRecordLines(
+    recordLines.slice(taskCount),
+    (value) => parsePresetRecord(value, header.schemaVersion),
+    signal,
+  );
   const hasInvalidRecord = tasks.length + presets.length < recordLines.length;
   return { recordSet: { tasks, presets }, problem: hasInvalidRecord ? 'invalid' : null };
 }

@@ -11,3 +11,14 @@ export function formatInstant(instantMs: number): string {
 export function truncateToMinute(instantMs: number): number {
   return Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
 }
+
+/** Every calculation on an instant in this range stays within four-digit years. */
+export const MIN_INSTANT_UTC = '1900-01-01T00:00:00.000Z';
+export const MAX_INSTANT_UTC = '9000-01-01T00:00:00.000Z';
+const MIN_INSTANT_MS = Date.parse(MIN_INSTANT_UTC);
+const MAX_INSTANT_MS = Date.parse(MAX_INSTANT_UTC);
+
+/** Formats the instant nearest to `instantMs` that a record may hold. */
+export function formatClampedInstant(instantMs: number): string {
+  return formatInstant(Math.min(Math.max(instantMs, MIN_INSTANT_MS), MAX_INSTANT_MS));
+}

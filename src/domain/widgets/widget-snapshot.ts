@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { parseDocument } from '../records/documents';
-import { instantSchema } from '../records/schemas';
+import { instantSchema } from '../records/value-schemas';
 import type { DisplayContext } from '../tasks/deadline-format';
 import { orderByNearest } from '../tasks/task-order';
 import { formatInstant } from '../time/instant';

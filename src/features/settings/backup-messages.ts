@@ -19,7 +19,8 @@ export const RESTORE_ERROR_MESSAGES: Readonly<Record<RestoreError, string>> = {
 export function describeRestorePlan({ tasks, presets }: RestorePlan): string | null {
   const listClauses = (counts: RestoreCounts, noun: string): (string | false)[] => [
     counts.addedCount > 0 && `add ${formatCount(counts.addedCount, noun)}`,
-    counts.revivedCount > 0 && `bring back ${formatCount(counts.revivedCount, `deleted ${noun}`)}`,
+    counts.undeletedCount > 0 &&
+      `bring back ${formatCount(counts.undeletedCount, `deleted ${noun}`)}`,
     counts.updatedCount > 0 && `update ${formatCount(counts.updatedCount, noun)}`,
   ];
   const clauses = [...listClauses(tasks, 'task'), ...listClauses(presets, 'preset')].filter(

@@ -50,7 +50,7 @@ export function SyncSection(): ReactElement {
   const nowMs = useCurrentMinute();
   const { status, documentProblem } = useStore(sync.statusStore);
   const isSyncEnabled = useAppState((state) => state.settings.syncEnabled);
-  const lastSyncAt = useAppState((state) => state.settings.lastSyncAt);
+  const lastSyncAt = useAppState((state) => state.syncMetadata.lastSyncAt);
   const subtitle =
     status === 'synced' && lastSyncAt !== null
       ? formatLastSync(lastSyncAt, nowMs)

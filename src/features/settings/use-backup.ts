@@ -8,7 +8,6 @@ import {
   parseBackup,
   serializeBackup,
 } from '@/domain/records/backup';
-import { planRestore } from '@/domain/records/restore-plan';
 import { formatDate, getToday } from '@/domain/time/date-format';
 import { getZonedDate } from '@/domain/time/time-zone';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -87,10 +86,8 @@ export function useBackup(): BackupCommands {
       getZonedDate(Date.parse(backup.exportedAt), displayContext.region.timeZone),
       displayContext,
     );
-    const changes = describeRestorePlan(
-      planRestore(selectRecordSet(store.getState()), backup.recordSet, displayContext.nowMs),
-    );
-    const warning = describeInvalidRecords(backup.invalidRecordCount);
+    const changes = describeRestorePlan(store.actions.previewRestore(backup.recordSet));
+    const warning = describeInvalidRecords(backup.invalidTaskCount + backup.invalidPresetCount);
     if (changes === null) {
       const message = `The backup from ${backupDate} has nothing that isn’t already here.${warning}`;
       await showDialog({ icon: 'done', title: 'Nothing to restore', message, confirmLabel: 'OK' });
@@ -105,13 +102,7 @@ export function useBackup(): BackupCommands {
       confirmLabel: 'Restore',
     });
     if (result !== 'confirm') return;
-    // Planned again, because a sync may have arrived while the dialog was open.
-    const plan = planRestore(
-      selectRecordSet(store.getState()),
-      backup.recordSet,
-      device.getNowMs(),
-    );
-    store.actions.mergeRecordSet(plan.recordSet);
+    store.actions.restoreBackup(backup.recordSet);
     showToast({ title: 'Backup restored' });
   }
 
