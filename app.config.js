@@ -77,6 +77,7 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   primaryColor: ACCENT_COLOR,
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),

@@ -11,6 +11,8 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform, testMatch, otherPlatform) {
+  // Metro sets `supportsReactCompiler` from `experiments.reactCompiler`, and jest-expo does not.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -18,6 +20,7 @@ function createProject(platform, testMatch, otherPlatform) {
     testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.`],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-worklets/plugin/',
