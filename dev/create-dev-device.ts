@@ -24,6 +24,7 @@ function readRegion(): Region {
 export function createDevDevice(notifier: FakeNotifier): Device {
   const device = new FakeDevice(readRegion());
   expoDevice.subscribeToForeground(() => device.enterForeground(readRegion()));
+  expoDevice.subscribeToBackground(() => device.enterBackground());
   device.openSystemSettings = () => {
     notifier.setPermission('granted');
     device.enterForeground();

@@ -1,12 +1,13 @@
 import type { Region } from '@/domain/types';
 import type { Device, Unsubscribe } from '@/services/device';
 
-/** A device whose region, clock skew and foreground events are set by the caller. */
+/** A device whose region, clock skew and lifecycle events are set by the caller. */
 export class FakeDevice implements Device {
   region: Region;
   clockSkewMs = 0;
   hasOpenedSystemSettings = false;
   private readonly foregroundListeners = new Set<() => void>();
+  private readonly backgroundListeners = new Set<() => void>();
 
   constructor(region: Region) {
     this.region = region;
@@ -27,8 +28,19 @@ export class FakeDevice implements Device {
     };
   }
 
+  subscribeToBackground(listener: () => void): Unsubscribe {
+    this.backgroundListeners.add(listener);
+    return () => {
+      this.backgroundListeners.delete(listener);
+    };
+  }
+
   openSystemSettings(): void {
     this.hasOpenedSystemSettings = true;
+  }
+
+  enterBackground(): void {
+    [...this.backgroundListeners].forEach((listener) => listener());
   }
 
   /** Simulates a return to the foreground, after `regionChanges` were made in the background. */

@@ -1,10 +1,17 @@
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { getUsableZone } from '@/domain/time/time-zone';
 import { getCurrentZoneId, UTC_ZONE } from '@/domain/zones/zone-ids';
-import type { Device } from '@/services/device';
+import type { Device, Unsubscribe } from '@/services/device';
+
+function subscribeToAppState(expectedState: AppStateStatus, listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === expectedState) listener();
+  });
+  return () => subscription.remove();
+}
 
 export const expoDevice: Device = {
   getNowMs: () => Date.now(),
@@ -23,12 +30,8 @@ export const expoDevice: Device = {
     };
   },
 
-  subscribeToForeground(listener) {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') listener();
-    });
-    return () => subscription.remove();
-  },
+  subscribeToForeground: (listener) => subscribeToAppState('active', listener),
+  subscribeToBackground: (listener) => subscribeToAppState('background', listener),
 
   openSystemSettings() {
     void openSettings();

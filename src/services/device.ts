@@ -9,6 +9,8 @@ export interface Device {
   getRegion(): Region;
   /** Calls listeners in subscription order each time the app returns to the foreground. */
   subscribeToForeground(listener: () => void): Unsubscribe;
+  /** Calls `listener` each time the app goes to the background. */
+  subscribeToBackground(listener: () => void): Unsubscribe;
   /** Opens the app's page in the system settings. */
   openSystemSettings(): void;
 }

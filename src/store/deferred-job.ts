@@ -3,12 +3,18 @@ import { createSerialJob } from './serial-job';
 interface DeferredJobOptions {
   readonly startDelayMs: number;
   readonly retryDelaysMs: readonly number[];
+  /** When given, retries continue at this interval after the last of `retryDelaysMs`. */
+  readonly retryIntervalMs?: number;
   readonly signal: AbortSignal;
+  /** Receives the reason of each rejected run, unless `signal` has aborted. */
+  readonly onError?: (error: unknown) => void;
 }
 
 export interface DeferredJob {
   /** Requests made within `startDelayMs` of each other share one run. */
   requestRun(): void;
+  /** Skips the delay. Resolves when a run that started after this call has ended. Never rejects. */
+  runNow(): Promise<void>;
 }
 
 /**
@@ -17,36 +23,50 @@ export interface DeferredJob {
  */
 export function createDeferredJob(
   runJob: () => Promise<void>,
-  { startDelayMs, retryDelaysMs, signal }: DeferredJobOptions,
+  { startDelayMs, retryDelaysMs, retryIntervalMs, signal, onError }: DeferredJobOptions,
 ): DeferredJob {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
   let retryCount = 0;
 
   const serialJob = createSerialJob(async () => {
     if (signal.aborted) return;
-    await runJob().catch(scheduleRetry);
+    try {
+      await runJob();
+      retryCount = 0;
+    } catch (error) {
+      if (signal.aborted) return;
+      onError?.(error);
+      scheduleRetry();
+    }
   });
 
-  function scheduleRun(delayMs: number): void {
-    if (signal.aborted) return;
+  function cancelScheduledRun(): void {
     clearTimeout(timeoutId);
-    timeoutId = setTimeout(() => {
-      timeoutId = undefined;
-      void serialJob.requestRun();
-    }, delayMs);
+    timeoutId = undefined;
+  }
+
+  function runNow(): Promise<void> {
+    cancelScheduledRun();
+    return serialJob.requestRun();
+  }
+
+  function scheduleRun(delayMs: number): void {
+    cancelScheduledRun();
+    if (!signal.aborted) timeoutId = setTimeout(runNow, delayMs);
   }
 
   function scheduleRetry(): void {
-    const delayMs = retryDelaysMs[retryCount];
+    const delayMs = retryDelaysMs[retryCount] ?? retryIntervalMs;
     const isRunScheduled = timeoutId !== undefined;
     if (delayMs === undefined || isRunScheduled) return;
     retryCount += 1;
     scheduleRun(delayMs);
   }
 
-  signal.addEventListener('abort', () => clearTimeout(timeoutId));
+  signal.addEventListener('abort', cancelScheduledRun);
 
   return {
+    runNow,
     requestRun() {
       retryCount = 0;
       scheduleRun(startDelayMs);

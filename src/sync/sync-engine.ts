@@ -15,6 +15,9 @@ export type { SyncState, SyncStatus } from './sync-state';
 /** Short, because iOS suspends the app soon after the user leaves it. */
 export const SYNC_DEBOUNCE_MS = 1000;
 
+/** The longest time for which `isCheckingCloud` stays set. */
+export const CLOUD_CHECK_TIMEOUT_MS = 20_000;
+
 export interface SyncEngine {
   readonly statusStore: StoreApi<SyncState>;
   /** Call once the store has loaded. The returned function also aborts a run in progress. */
@@ -53,6 +56,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const statusStore = createStore<SyncState>(() => ({
     status: cloudSync ? 'off' : 'unsupported',
     documentProblem: null,
+    isCheckingCloud: false,
   }));
   /** Null unless the engine is started and sync is on. */
   let activeRunner: SyncRunner | null = null;
@@ -62,6 +66,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   function updateState(changes: Partial<SyncState>): void {
     const state = { ...statusStore.getState(), ...changes };
+    if (state.status !== 'syncing') state.isCheckingCloud = false;
     if (!shallow(state, statusStore.getState())) statusStore.setState(state);
   }
 
@@ -70,13 +75,16 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     const controller = new AbortController();
     const { signal } = controller;
     activeRunner = createSyncRunner({ ...options, cloudSync, signal, onStateChange: updateState });
+    const timer = setTimeout(() => updateState({ isCheckingCloud: false }), CLOUD_CHECK_TIMEOUT_MS);
     runnerCleanups = [
+      () => clearTimeout(timer),
       () => controller.abort(),
       subscribeToRecordChanges(store, syncNow),
       device.subscribeToForeground(syncNow),
       cloudSync.subscribeToChanges(syncNow),
     ];
-    updateState({ status: 'syncing' });
+    const isCheckingCloud = store.getState().syncMetadata.lastSyncAt === null;
+    updateState({ status: 'syncing', isCheckingCloud });
     void syncNow();
   }
 

@@ -15,4 +15,6 @@ export interface SyncState {
   readonly status: SyncStatus;
   /** Set for as long as the cloud holds a document that this app cannot read in full. */
   readonly documentProblem: DocumentProblem | null;
+  /** Whether a device that has never synced is still waiting for the tasks that iCloud may hold. */
+  readonly isCheckingCloud: boolean;
 }
