@@ -9,37 +9,37 @@ import { tapInSheet, waitForSheet } from '../support/sheet';
 import { test } from '../support/test';
 import { dragElement, longPressElement } from '../support/touch';
 
-const INVOICE = 'Send December invoice';
+const LAB_REPORT = 'Lab report';
 
 test('one swipe and one tap postpone a task, and Undo restores it', async ({ page }) => {
   await launchApp(page, DEMO_DATA);
 
-  await dragElement(getTaskRow(page, INVOICE), 110);
+  await dragElement(getTaskRow(page, LAB_REPORT), 110);
   await tapInSheet(getButton(page, /^Postpone 1 hour/));
-  await expect(getTaskRow(page, INVOICE)).toContainText('Tue 23:00');
+  await expect(getTaskRow(page, LAB_REPORT)).toContainText('Tue 23:00');
 
   await getButton(page, 'Undo').tap();
-  await expect(getTaskRow(page, INVOICE)).toContainText('Tue 22:00');
+  await expect(getTaskRow(page, LAB_REPORT)).toContainText('Tue 22:00');
 });
 
 test('a swipe to the left advances a task', async ({ page }) => {
   await launchApp(page, DEMO_DATA);
 
-  await dragElement(getTaskRow(page, INVOICE), -110);
+  await dragElement(getTaskRow(page, LAB_REPORT), -110);
   await tapInSheet(getButton(page, /15 minutes/).first());
 
-  await expect(getTaskRow(page, INVOICE)).toContainText('Tue 21:45');
+  await expect(getTaskRow(page, LAB_REPORT)).toContainText('Tue 21:45');
 });
 
 test('a shifted row moves to its new position', async ({ page }) => {
   await launchApp(page, DEMO_DATA);
   const getTop = async (title: string) => (await getTaskRow(page, title).boundingBox())?.y ?? NaN;
 
-  await dragElement(getTaskRow(page, INVOICE), 110);
+  await dragElement(getTaskRow(page, LAB_REPORT), 110);
   await tapInSheet(getButton(page, /^Postpone 1 week/));
 
   await expect
-    .poll(async () => (await getTop(INVOICE)) - (await getTop('Visa application')))
+    .poll(async () => (await getTop(LAB_REPORT)) - (await getTop('Visa application')))
     .toBeGreaterThan(80);
 });
 
@@ -55,7 +55,7 @@ test('a long press opens the task menu', async ({ page }) => {
 test('one tap completes a task', async ({ page }) => {
   await launchApp(page, DEMO_DATA);
 
-  await page.getByRole('checkbox', { name: INVOICE }).tap();
+  await page.getByRole('checkbox', { name: LAB_REPORT }).tap();
 
   await expect(page.getByRole('tab', { name: 'Done, 5 tasks' })).toBeVisible();
 });
@@ -71,10 +71,10 @@ test('a vertical drag scrolls the list and opens nothing', async ({ page }) => {
 
 test('a sheet closes when dragged down', async ({ page }) => {
   await launchApp(page, DEMO_DATA);
-  await dragElement(getTaskRow(page, INVOICE), 110);
+  await dragElement(getTaskRow(page, LAB_REPORT), 110);
   await waitForSheet(page);
 
-  await dragElement(page.getByRole('heading', { name: INVOICE }), 0, 300);
+  await dragElement(page.getByRole('heading', { name: LAB_REPORT }), 0, 300);
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -67,5 +67,5 @@ test('a reminder that comes due is delivered, and opens Focus', async ({ page })
 test('the demo link shows sample tasks', async ({ page }) => {
   await page.goto('/?scenario=demo');
 
-  await expect(page.getByRole('tab', { name: 'Open, 6 tasks' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Open, 20 tasks' })).toBeVisible();
 });

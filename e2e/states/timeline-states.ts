@@ -8,10 +8,10 @@ import { getButton, getTab, getTaskRow } from '../support/locators';
 import { tapInSheet } from '../support/sheet';
 import { dragElement, longPressElement, startTouch } from '../support/touch';
 
-const INVOICE = 'Send December invoice';
+const LAB_REPORT = 'Lab report';
 
-async function shiftInvoice(page: Page, chipName: RegExp): Promise<void> {
-  await dragElement(getTaskRow(page, INVOICE), 110);
+async function shiftLabReport(page: Page, chipName: RegExp): Promise<void> {
+  await dragElement(getTaskRow(page, LAB_REPORT), 110);
   await tapInSheet(getButton(page, chipName));
 }
 
@@ -21,7 +21,7 @@ async function searchTasks(page: Page, query: string): Promise<void> {
 }
 
 export const TIMELINE_STATES: readonly ScreenState[] = [
-  { name: 'timeline', ...DEMO_DATA, expectedText: INVOICE, isCapturedAtEverySize: true },
+  { name: 'timeline', ...DEMO_DATA, expectedText: LAB_REPORT, isCapturedAtEverySize: true },
   { name: 'timeline-empty', expectedText: 'No deadlines yet', isCapturedAtEverySize: true },
   {
     name: 'timeline-all-done',
@@ -61,20 +61,20 @@ export const TIMELINE_STATES: readonly ScreenState[] = [
     name: 'timeline-mid-swipe',
     isMidGesture: true,
     ...DEMO_DATA,
-    runSteps: async (page) => (await startTouch(getTaskRow(page, INVOICE))).moveBy(104, 0),
+    runSteps: async (page) => (await startTouch(getTaskRow(page, LAB_REPORT))).moveBy(104, 0),
     expectedText: 'Postpone',
   },
   {
     name: 'timeline-mid-swipe-left',
     isMidGesture: true,
     ...DEMO_DATA,
-    runSteps: async (page) => (await startTouch(getTaskRow(page, INVOICE))).moveBy(-104, 0),
+    runSteps: async (page) => (await startTouch(getTaskRow(page, LAB_REPORT))).moveBy(-104, 0),
     expectedText: 'Advance',
   },
   {
     name: 'timeline-shift-sheet',
     ...DEMO_DATA,
-    runSteps: (page) => dragElement(getTaskRow(page, INVOICE), 110),
+    runSteps: (page) => dragElement(getTaskRow(page, LAB_REPORT), 110),
     expectedText: '+15m',
     isCapturedAtEverySize: true,
   },
@@ -87,19 +87,19 @@ export const TIMELINE_STATES: readonly ScreenState[] = [
   {
     name: 'timeline-task-menu',
     ...DEMO_DATA,
-    runSteps: (page) => longPressElement(getTaskRow(page, INVOICE)),
+    runSteps: (page) => longPressElement(getTaskRow(page, LAB_REPORT)),
     expectedText: 'Duplicate',
   },
   {
     name: 'timeline-advance-into-past',
     ...DEMO_DATA,
-    runSteps: (page) => shiftInvoice(page, /^Advance 1 day/),
+    runSteps: (page) => shiftLabReport(page, /^Advance 1 day/),
     expectedText: 'Move into the past?',
   },
   {
     name: 'timeline-undo-toast',
     ...DEMO_DATA,
-    runSteps: (page) => shiftInvoice(page, /^Postpone 1 hour/),
+    runSteps: (page) => shiftLabReport(page, /^Postpone 1 hour/),
     expectedText: 'Postponed 1 hour',
     isCapturedAtEverySize: true,
   },

@@ -23,6 +23,7 @@ function createTextToken(fontSize: number, lineHeight: number, weight: FontWeigh
 
 export const TYPOGRAPHY = {
   focusDigits: createTextToken(54, 60, 'bold'),
+  nextCountdown: createTextToken(36, 42, 'bold'),
   screenTitle: createTextToken(28, 34, 'bold'),
   taskHeading: createTextToken(24, 30, 'bold'),
   sheetTitle: createTextToken(20, 26, 'bold'),

@@ -4,6 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
@@ -15,6 +16,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -28,14 +30,17 @@ import Copy from 'lucide-react-native/icons/copy';
 import Database from 'lucide-react-native/icons/database';
 import Download from 'lucide-react-native/icons/download';
 import FileX from 'lucide-react-native/icons/file-x';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Globe from 'lucide-react-native/icons/globe';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import History from 'lucide-react-native/icons/history';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import List from 'lucide-react-native/icons/list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -61,6 +66,7 @@ const ICONS = {
   brokenLink: Link2Off,
   calendar: Calendar,
   calendarCheck: CalendarCheck,
+  calendarImport: CalendarArrowDown,
   check: Check,
   clear: CircleX,
   clockChange: ClockArrowUp,
@@ -68,6 +74,7 @@ const ICONS = {
   cloud: Cloud,
   cloudOff: CloudOff,
   collapse: ChevronUp,
+  conflict: GitCompareArrows,
   delete: Trash2,
   discard: PencilOff,
   done: CircleCheck,
@@ -87,12 +94,14 @@ const ICONS = {
   reminderAdd: BellPlus,
   reminderOff: BellOff,
   remove: CircleMinus,
+  repeat: Repeat,
   reschedule: CalendarClock,
   restore: Download,
   retry: RotateCcw,
   search: Search,
   searchEmpty: SearchX,
   settings: Settings2,
+  steps: ListChecks,
   storage: Database,
   swipe: MoveHorizontal,
   switch: ArrowLeftRight,
@@ -100,6 +109,7 @@ const ICONS = {
   timeline: ChartNoAxesGantt,
   undo: Undo2,
   warning: TriangleAlert,
+  zoom: ChevronsUpDown,
 } as const;
 
 export type IconName = keyof typeof ICONS;
