@@ -1,3 +1,5 @@
+import { normalizeDigits } from './digits';
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
@@ -32,9 +34,9 @@ export function isBlank(text: string): boolean {
   return text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim() === '';
 }
 
-/** Returns `text` in lower case without accents, for comparison in a search. */
+/** Returns `text` in lower case, without accents and with ASCII digits, for comparison in a search. */
 export function normalizeSearchText(text: string): string {
-  return text
+  return normalizeDigits(text)
     .normalize('NFKD')
     .replace(DIACRITIC_PATTERN, '')
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
