@@ -1,18 +1,15 @@
 /** Names that people search for and the zone data lacks. */
 
-/** Cities and regions by zone id, separated by commas. */
+/** Cities and informal areas by zone id, separated by commas. */
 export const EXTRA_LOCATIONS: Readonly<Record<string, string>> = {
   'America/New_York':
-    'NYC, NY, Boston, Washington, Washington DC, DC, Atlanta, Miami, Orlando, Philadelphia, Pittsburgh, Baltimore, Charlotte, Raleigh, Cleveland, Columbus, Cambridge, Georgia, East Coast',
+    'NYC, NY, Boston, Washington, Washington DC, DC, Atlanta, Miami, Orlando, Philadelphia, Pittsburgh, Baltimore, Charlotte, Raleigh, Cleveland, Columbus, Cambridge, East Coast',
   'America/Chicago':
     'Austin, Dallas, Houston, Minneapolis, Nashville, New Orleans, St. Louis, Kansas City, Milwaukee',
-  'America/Denver': 'Salt Lake City, Boulder, Colorado, Utah',
+  'America/Denver': 'Salt Lake City, Boulder',
   'America/Los_Angeles':
-    'LA, SF, Seattle, Portland, Las Vegas, Sacramento, Palo Alto, Silicon Valley, California, West Coast',
-  'America/Phoenix': 'Arizona',
-  'America/Anchorage': 'Alaska',
-  'Pacific/Honolulu': 'Hawaii',
-  'America/Toronto': 'Ottawa, Québec',
+    'LA, SF, Seattle, Portland, Las Vegas, Sacramento, Palo Alto, Silicon Valley, West Coast',
+  'America/Toronto': 'Ottawa',
   'America/Sao_Paulo': 'Brasília',
   'Europe/London': 'Edinburgh, Manchester, Oxford, Cambridge, Cardiff',
   'Europe/Berlin': 'Frankfurt, München, Cologne, Stuttgart, Düsseldorf',

@@ -16,6 +16,7 @@ import {
   getZoneName,
   UTC_ZONE,
 } from './zone-ids';
+import { PARTIAL_REGIONS, REGIONS } from './zone-regions';
 import { normalizeSearchText } from '../text/strings';
 
 /** Kinds of search term, best first. */
@@ -122,6 +123,7 @@ function listLocations(id: string, group: ZoneGroup, aliasIds: readonly string[]
   return [
     ...(group.name === id ? group.mainCities : []),
     ...(EXTRA_LOCATIONS[id]?.split(', ') ?? []),
+    ...(REGIONS[id]?.split(', ') ?? []),
     ...aliasIds.filter((aliasId) => LOCATION_ID_PATTERN.test(aliasId)).map(getZoneName),
   ].filter((location) => location !== '' && !zoneNames.includes(location));
 }
@@ -138,6 +140,12 @@ function listNameTerms(option: TimeZoneOption): SearchTerm[] {
     ...createTerms([country, ...countryAliases], TERM_RANKS.country, option),
     ...listLocations(id, group, aliasIds).flatMap((city) =>
       createTerms([city], TERM_RANKS.city, { ...option, description: `${city}, ${country}` }),
+    ),
+    ...(PARTIAL_REGIONS[id]?.split(', ') ?? []).flatMap((region) =>
+      createTerms([region], TERM_RANKS.alias, {
+        ...option,
+        description: `Part of ${region}, ${country}`,
+      }),
     ),
     ...createTerms([id, ...aliasIds], TERM_RANKS.alias, option),
     ...createTerms([group.alternativeName], TERM_RANKS.alias, {
