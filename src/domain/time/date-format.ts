@@ -1,5 +1,6 @@
 /** English date and time text in the device's day-month order and hour cycle. */
 import { memoizeByKey } from '../memoize';
+import { MONTH_NAMES, WEEKDAY_NAMES } from './calendar-names';
 import { getZonedDate } from './time-zone';
 import type { Region } from '../types';
 import {
@@ -17,12 +18,6 @@ export interface FormatContext {
   readonly nowMs: number;
   readonly region: Region;
 }
-
-const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
-const MONTH_NAMES =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
 
 /** Returns whether `locale` writes the month before the day. */
 export const isMonthFirst = memoizeByKey((locale: string): boolean => {

@@ -1,7 +1,14 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
 import fc from 'fast-check';
 
-import { DAY_MS, formatInstant, MINUTE_MS } from './instant';
+import {
+  DAY_MS,
+  formatInstant,
+  MAX_INSTANT_UTC,
+  MIN_INSTANT_UTC,
+  MINUTE_MS,
+  truncateToMinute,
+} from './instant';
 import { getDayStartUtc, getUsableZone, getWallClock, resolveWallClock } from './time-zone';
 
 describe.each([
@@ -84,4 +91,53 @@ it('getDayStartUtc returns the transition instant when midnight is skipped', () 
 
 it('getUsableZone returns the device zone for an unknown id', () => {
   expect(getUsableZone('Mars/Olympus_Mons', 'Asia/Tokyo')).toBe('Asia/Tokyo');
+});
+
+describe('from 1900 to 9000', () => {
+  const zones = fc.constantFrom(
+    'Africa/Monrovia',
+    'America/St_Johns',
+    'Asia/Kolkata',
+    'Europe/Dublin',
+    'Pacific/Apia',
+  );
+  const instants = fc
+    .oneof(
+      fc.date({ min: new Date(MIN_INSTANT_UTC), max: new Date('1975'), noInvalidDate: true }),
+      fc.date({ min: new Date('1975'), max: new Date(MAX_INSTANT_UTC), noInvalidDate: true }),
+    )
+    .map((date) => formatInstant(truncateToMinute(date.getTime())));
+
+  it('getWallClock returns the minute that Intl shows', () => {
+    fc.assert(
+      fc.property(instants, zones, (instantUtc, timeZone) => {
+        const intlText = new Date(instantUtc).toLocaleString('sv-SE', { timeZone });
+
+        expect(getWallClock(instantUtc, timeZone)).toBe(intlText.slice(0, 16).replace(' ', 'T'));
+      }),
+      { seed: 2027, numRuns: 300 },
+    );
+  });
+
+  it('resolveWallClock inverts getWallClock, up to a repeated hour', () => {
+    fc.assert(
+      fc.property(instants, zones, (instantUtc, timeZone) => {
+        const resolved = resolveWallClock(getWallClock(instantUtc, timeZone), timeZone);
+
+        fc.pre(resolved.adjustment !== 'ambiguous');
+        expect(resolved.deadlineUtc).toBe(instantUtc);
+      }),
+      { seed: 2027, numRuns: 300 },
+    );
+  });
+});
+
+it('builds one Intl formatter for a zone, under all of its ids', () => {
+  const constructorSpy = jest.spyOn(Intl, 'DateTimeFormat');
+
+  resolveWallClock('2027-03-28T03:30', 'Europe/Kyiv');
+  getWallClock('2031-07-01T00:00:00.000Z', 'Europe/Kiev');
+
+  expect(constructorSpy).toHaveBeenCalledTimes(1);
+  constructorSpy.mockRestore();
 });

@@ -1,9 +1,4 @@
-/**
- * Conversion between instants and wall clocks. Only the offset comes from date-fns-tz, because its
- * conversion functions depend on the device's own zone near a transition.
- */
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-
+/** Conversion between instants and wall clocks. It never depends on the device's own zone. */
 import { DAY_MS, formatInstant, MINUTE_MS, truncateToMinute } from './instant';
 import { memoizeByKey } from '../memoize';
 import { getDatePart, joinWallClock } from './wall-clock';
@@ -22,18 +17,34 @@ export interface EnteredDeadline extends ResolvedWallClock {
 
 type OffsetLookup = (instantMs: number) => number;
 
-function readOffsetMinutes(instantMs: number, timeZone: string): number {
-  const offset = formatInTimeZone(instantMs, timeZone, 'xxx');
-  const minutes = Number(offset.slice(1, 3)) * 60 + Number(offset.slice(4, 6));
-  return offset.startsWith('-') ? -minutes : minutes;
-}
-
-function canReadOffset(timeZone: string): boolean {
+/** Building a formatter is slow on Android. Returns null for an id that Intl rejects. */
+const getFormatter = memoizeByKey((timeZone: string): Intl.DateTimeFormat | null => {
   try {
-    return Number.isFinite(readOffsetMinutes(0, timeZone));
+    return new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      second: '2-digit',
+    });
   } catch {
-    return false;
+    return null;
   }
+});
+
+/**
+ * Some offsets before 1972 have seconds. They are rounded down, so that an instant on a whole
+ * minute converts to the minute that clocks showed, and back to the same instant.
+ */
+function readOffsetMinutes(instantMs: number, formatter: Intl.DateTimeFormat): number {
+  const minuteStartMs = truncateToMinute(instantMs);
+  const fields = formatter.format(minuteStartMs).match(/\d+/g)?.map(Number) ?? [];
+  const [month = NaN, day, year = NaN, hour = NaN, minute] = fields;
+  // With `hour12: false`, some engines write the first hour of a day as 24.
+  return (Date.UTC(year, month - 1, day, hour % 24, minute) - minuteStartMs) / MINUTE_MS;
 }
 
 /** Returns null for a zone that this device does not know under any of its ids. */
@@ -41,17 +52,18 @@ const getOffsetLookup = memoizeByKey((timeZone: string): OffsetLookup | null => 
   const fixedOffsetMinutes = getFixedOffsetMinutes(timeZone);
   if (fixedOffsetMinutes !== null) return () => fixedOffsetMinutes;
 
-  const knownId = listZoneAliases(timeZone).find(canReadOffset);
-  if (knownId === undefined) return null;
+  const knownId = listZoneAliases(timeZone).find(getFormatter);
+  const formatter = knownId === undefined ? null : getFormatter(knownId);
+  if (!formatter) return null;
 
   // Intl is slow on Hermes, so an exact instant is read only on a day that has a transition.
   const getDayStartOffset = memoizeByKey((dayIndex: number) =>
-    readOffsetMinutes(dayIndex * DAY_MS, knownId),
+    readOffsetMinutes(dayIndex * DAY_MS, formatter),
   );
   return (instantMs) => {
     const dayIndex = Math.floor(instantMs / DAY_MS);
     const hasTransition = getDayStartOffset(dayIndex) !== getDayStartOffset(dayIndex + 1);
-    return hasTransition ? readOffsetMinutes(instantMs, knownId) : getDayStartOffset(dayIndex);
+    return hasTransition ? readOffsetMinutes(instantMs, formatter) : getDayStartOffset(dayIndex);
   };
 });
 
