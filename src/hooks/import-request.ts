@@ -1,0 +1,31 @@
+/** Hands text or a file to the review screen, because neither fits in a route's query. */
+import { router } from 'expo-router';
+
+import type { PickedFile } from '@/services/backup-files';
+
+export type ImportSource =
+  | { readonly kind: 'list'; readonly text: string }
+  | { readonly kind: 'calendar'; readonly file: PickedFile };
+
+export interface ImportRequest {
+  readonly source: ImportSource;
+  /** Runs when the user adds deadlines, before every modal closes to show the Timeline. */
+  readonly onAdded?: () => void;
+}
+
+let pendingRequest: ImportRequest | null = null;
+
+/** Opens the review screen above the current screen, to which Cancel returns. */
+export function openReview(request: ImportRequest): void {
+  pendingRequest = request;
+  router.navigate('/import');
+}
+
+/** Returns null when the review screen was opened by a link. */
+export function getImportRequest(): ImportRequest | null {
+  return pendingRequest;
+}
+
+export function clearImportRequest(): void {
+  pendingRequest = null;
+}
