@@ -9,8 +9,8 @@ import {
 } from '@/adapters/android-widget/android-widget-host';
 import { asyncKeyValueStorage as storage } from '@/adapters/async-key-value-storage';
 import { consoleLogger as logger } from '@/adapters/console-logger';
-import { expoBackupFiles } from '@/adapters/expo-backup-files';
 import { expoDevice as device } from '@/adapters/expo-device';
+import { createExpoFileTransfer } from '@/adapters/expo-file-transfer';
 import { createExpoNotifier } from '@/adapters/expo-notifier';
 import { createICloudSync } from '@/adapters/icloud-sync';
 import { createIosWidgetHost } from '@/adapters/ios-widget/ios-widget-host';
@@ -30,6 +30,6 @@ registerRootComponent(
     notifier: createExpoNotifier(),
     cloudSync: iCloudSyncModule && createICloudSync(iCloudSyncModule),
     widgetHost: isAndroid ? createAndroidWidgetHost({ device, storage }) : createIosWidgetHost(),
-    backupFiles: expoBackupFiles,
+    fileTransfer: createExpoFileTransfer(logger),
   }),
 );

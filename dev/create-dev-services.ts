@@ -1,6 +1,6 @@
 import { asyncKeyValueStorage } from '@/adapters/async-key-value-storage';
 import { consoleLogger } from '@/adapters/console-logger';
-import { expoBackupFiles } from '@/adapters/expo-backup-files';
+import { createExpoFileTransfer } from '@/adapters/expo-file-transfer';
 import type { Services } from '@/create-runtime';
 import type { Device } from '@/services/device';
 import type { KeyValueStorage } from '@/services/key-value-storage';
@@ -11,7 +11,7 @@ import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { createDevDevice } from './create-dev-device';
-import { browserBackupFiles } from './fakes/browser-backup-files';
+import { createBrowserFileTransfer } from './fakes/browser-file-transfer';
 import { FakeCloudSync } from './fakes/fake-cloud-sync';
 import { FakeNotifier } from './fakes/fake-notifier';
 import { FileWidgetHost } from './fakes/file-widget-host';
@@ -85,6 +85,8 @@ export async function createDevServices(options: LaunchOptions): Promise<DevServ
             pollIntervalMs: CLOUD_POLL_INTERVAL_MS,
           }),
     widgetHost: new FileWidgetHost(files, `widgets/${deviceId}.json`),
-    backupFiles: isBrowser ? browserBackupFiles : expoBackupFiles,
+    fileTransfer: isBrowser
+      ? createBrowserFileTransfer({ canSave: options.cloud === 'none' })
+      : createExpoFileTransfer(consoleLogger),
   };
 }

@@ -1,8 +1,8 @@
 import type { Runtime } from '@/hooks/use-runtime';
 import { createReminderController } from '@/reminders/reminder-controller';
-import type { BackupFiles } from '@/services/backup-files';
 import type { CloudSync } from '@/services/cloud-sync';
 import type { Device, Unsubscribe } from '@/services/device';
+import type { FileTransfer } from '@/services/file-transfer';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Logger } from '@/services/logger';
 import type { Notifier } from '@/services/notifier';
@@ -24,12 +24,12 @@ export interface Services {
   /** Null on a platform without iCloud. */
   readonly cloudSync: CloudSync | null;
   readonly widgetHost: WidgetHost;
-  readonly backupFiles: BackupFiles;
+  readonly fileTransfer: FileTransfer;
 }
 
 /** Has no side effect until `start`, because Android also loads the app just to redraw a widget. */
 export function createRuntime(services: Services): Runtime {
-  const { device, logger, storage, notifier, cloudSync, widgetHost, backupFiles } = services;
+  const { device, logger, storage, notifier, cloudSync, widgetHost, fileTransfer } = services;
   const store = createAppStore(device);
   const reminders = createReminderController({ store, device, notifier });
   const sync = createSyncEngine({ store, device, storage, cloudSync });
@@ -58,6 +58,7 @@ export function createRuntime(services: Services): Runtime {
       startSnapshotPublisher({ store, device, widgetHost }),
       sync.start(),
     );
+    fileTransfer.removeCachedFiles();
   });
 
   return {
@@ -66,7 +67,7 @@ export function createRuntime(services: Services): Runtime {
     sync,
     device,
     logger,
-    backupFiles,
+    fileTransfer,
     start: launchJob.requestRun,
     stop: () => subscriptions.splice(0).forEach((unsubscribe) => unsubscribe()),
   };

@@ -2,8 +2,8 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 import type { ReminderController } from '@/reminders/reminder-controller';
-import type { BackupFiles } from '@/services/backup-files';
 import type { Device } from '@/services/device';
+import type { FileTransfer } from '@/services/file-transfer';
 import type { Logger } from '@/services/logger';
 import type { AppState } from '@/store/app-state';
 import type { Actions, AppStore } from '@/store/app-store';
@@ -16,7 +16,7 @@ export interface Runtime {
   readonly sync: SyncEngine;
   readonly device: Device;
   readonly logger: Logger;
-  readonly backupFiles: BackupFiles;
+  readonly fileTransfer: FileTransfer;
   /** Loads the store, then starts its subscribers. Retries a failed load; otherwise runs once. */
   start(): Promise<void>;
   stop(): void;

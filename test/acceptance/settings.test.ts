@@ -58,12 +58,12 @@ it('gives new tasks the chosen default reminders', async () => {
 describe('backup', () => {
   /** Exports `task`, then picks the file on a fresh install. */
   async function pickExportedBackup() {
-    const { backupFiles } = await renderSettings([task]);
+    const { fileTransfer } = await renderSettings([task]);
     await pressButton('Export backup');
     screen.unmount();
 
     const freshApp = await renderSettings();
-    freshApp.backupFiles.setPickedFile(backupFiles.sharedFiles[0]);
+    freshApp.fileTransfer.setPickedFile(fileTransfer.sharedFiles[0]);
     await pressButton('Restore from backup');
     return freshApp;
   }
@@ -102,8 +102,8 @@ describe('backup', () => {
     [{ text: '{"schemaVersion":2,"format":"dueline-backup"}' }, /newer version/],
     [{ text: '', sizeBytes: 51 * 1024 * 1024 }, /over 50 MB/],
   ])('names the cause of refusing %j', async (file, expectedMessage) => {
-    const { backupFiles } = await renderSettings();
-    backupFiles.setPickedFile({ name: 'backup.json', ...file });
+    const { fileTransfer } = await renderSettings();
+    fileTransfer.setPickedFile({ name: 'backup.json', ...file });
 
     await pressButton('Restore from backup');
 

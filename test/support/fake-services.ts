@@ -5,9 +5,9 @@ import type { NotificationPermission } from '@/services/notifier';
 
 import { createStorageFixture, NEW_YORK_REGION, type StoredData } from './fixtures';
 import type { DevFiles } from '../../dev/fakes/dev-files';
-import { FakeBackupFiles } from '../../dev/fakes/fake-backup-files';
 import { type CloudMode, FakeCloudSync } from '../../dev/fakes/fake-cloud-sync';
 import { FakeDevice } from '../../dev/fakes/fake-device';
+import { FakeFileTransfer } from '../../dev/fakes/fake-file-transfer';
 import { FakeLogger } from '../../dev/fakes/fake-logger';
 import { FakeNotifier } from '../../dev/fakes/fake-notifier';
 import { FileWidgetHost } from '../../dev/fakes/file-widget-host';
@@ -38,7 +38,7 @@ export function createFakeServices(options: ServiceOptions = {}) {
     cloudSync:
       cloudMode && new FakeCloudSync({ files, accountId: 'account', deviceId, mode: cloudMode }),
     widgetHost: new FileWidgetHost(files, `widgets/${deviceId}.json`),
-    backupFiles: new FakeBackupFiles(),
+    fileTransfer: new FakeFileTransfer({ canSave: Platform.OS === 'android' }),
   };
 }
 

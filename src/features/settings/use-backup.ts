@@ -33,7 +33,7 @@ function waitForPaint(): Promise<number> {
 }
 
 export function useBackup(): BackupCommands {
-  const { store, device, backupFiles } = useRuntime();
+  const { store, device, fileTransfer } = useRuntime();
   const { showDialog } = useOverlays();
   const [runningCommand, setRunningCommand] = useState<CommandName | null>(null);
 
@@ -54,7 +54,7 @@ export function useBackup(): BackupCommands {
   async function shareBackup(): Promise<void> {
     const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
     const text = serializeBackup(selectRecordSet(store.getState()), displayContext.nowMs);
-    await backupFiles.shareFile(getBackupFileName(getToday(displayContext)), text);
+    await fileTransfer.shareFile({ name: getBackupFileName(getToday(displayContext)), text });
     if (new TextEncoder().encode(text).length > MAX_BACKUP_SIZE_BYTES) {
       showToast({
         title: 'This backup is too large to restore',
@@ -75,10 +75,10 @@ export function useBackup(): BackupCommands {
   }
 
   async function pickAndRestore(): Promise<void> {
-    const file = await backupFiles.pickFile();
-    if (!file) return;
-    if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return showRestoreError('too-large');
-    const backup = parseBackup(await file.readText());
+    const file = await fileTransfer.pickFile({ maxSizeBytes: MAX_BACKUP_SIZE_BYTES });
+    if (file.status === 'canceled') return;
+    if (file.status === 'too-large') return showRestoreError('too-large');
+    const backup = parseBackup(file.text);
     if (!backup.isValid) return showRestoreError(backup.error);
 
     const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
