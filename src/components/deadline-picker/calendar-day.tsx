@@ -1,6 +1,5 @@
-import { createContext, memo, type ReactElement, use } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 
 import type { Urgency } from '@/domain/time/countdown';
 import { formatLongDate } from '@/domain/time/date-format';
@@ -13,37 +12,16 @@ import { RADIUS } from '@/theme/metrics';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
-interface CalendarState {
-  readonly selectedDate: string;
-  /** In the task's zone. The calendar library would use the zone of `Date`. */
+interface CalendarDayProps {
+  readonly date: string;
+  /** The current date in the calendar's zone. */
   readonly today: string;
-  readonly marks: ReadonlyMap<string, Urgency>;
+  readonly isSelected: boolean;
+  readonly isDisabled: boolean;
+  /** The urgency of the first deadline on `date`, when there is one. */
+  readonly urgency: Urgency | undefined;
   readonly region: Region;
   readonly onSelect: (date: string) => void;
-}
-
-export const CalendarDayContext = createContext<CalendarState | null>(null);
-
-/** The `dayComponent` of the calendar. */
-export function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
-  const state = use(CalendarDayContext);
-  if (!state || !date) return null;
-  return (
-    <DayButton
-      date={date.dateString}
-      isSelected={date.dateString === state.selectedDate}
-      urgency={state.marks.get(date.dateString)}
-      today={state.today}
-      region={state.region}
-      onSelect={state.onSelect}
-    />
-  );
-}
-
-interface DayButtonProps extends Pick<CalendarState, 'today' | 'region' | 'onSelect'> {
-  readonly date: string;
-  readonly isSelected: boolean;
-  readonly urgency: Urgency | undefined;
 }
 
 function getDayColor(date: string, today: string): ForegroundName {
@@ -51,14 +29,15 @@ function getDayColor(date: string, today: string): ForegroundName {
   return date < today ? 'mutedText' : 'text';
 }
 
-const DayButton = memo(function DayButton({
+export function CalendarDay({
   date,
-  isSelected,
-  urgency,
   today,
+  isSelected,
+  isDisabled,
+  urgency,
   region,
   onSelect,
-}: DayButtonProps): ReactElement {
+}: CalendarDayProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const labelParts = [
@@ -72,8 +51,9 @@ const DayButton = memo(function DayButton({
       label={labelParts.filter(Boolean).join(', ')}
       role="radio"
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={() => onSelect(date)}
-      style={[styles.day, isSelected && styles.selectedDay]}
+      style={[styles.day, isSelected && styles.selectedDay, isDisabled && styles.disabledDay]}
     >
       <Text
         variant="input"
@@ -93,7 +73,7 @@ const DayButton = memo(function DayButton({
       )}
     </Touchable>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   day: {
@@ -105,5 +85,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.round,
   },
   selectedDay: { backgroundColor: colors.accent.solid },
+  disabledDay: { opacity: 0.35 },
   mark: { position: 'absolute', bottom: 3, width: 4, height: 4, borderRadius: RADIUS.round },
 }));

@@ -1,14 +1,14 @@
-import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { type FormatContext, getMonthName } from '@/domain/time/date-format';
+import { getZonedDate } from '@/domain/time/time-zone';
 import { getMonthIndex, getMonthStart, getYear } from '@/domain/time/wall-clock';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { DAY_GRID_HEIGHT, DayGrid } from './day-grid';
 import { useInitialFocus } from '../overlay/use-initial-focus';
 import { Chip } from '../ui/chip';
-import { DeferredContent } from '../ui/deferred-content';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
@@ -17,7 +17,9 @@ import { Touchable } from '../ui/touchable';
 const MONTHS_PER_YEAR = 12;
 
 interface DatePickerProps {
-  readonly date: string;
+  readonly date: string | null;
+  /** Earlier days cannot be selected. */
+  readonly minDate?: string;
   readonly onChange: (date: string) => void;
   /** The zone whose calendar is shown. */
   readonly timeZone: string;
@@ -25,13 +27,16 @@ interface DatePickerProps {
 }
 
 /** A month of days. Its title switches to a year of months, whose arrows jump by year. */
-export const DatePicker = memo(function DatePicker({
+export function DatePicker({
   date,
+  minDate,
   onChange,
   timeZone,
   displayContext,
 }: DatePickerProps): ReactElement {
-  const [monthStart, setMonthStart] = useState(getMonthStart(date));
+  const [monthStart, setMonthStart] = useState(
+    getMonthStart(date ?? minDate ?? getZonedDate(displayContext.nowMs, timeZone)),
+  );
   const [isYearShown, setIsYearShown] = useState(false);
   const title = isYearShown
     ? `${getYear(monthStart)}`
@@ -49,7 +54,7 @@ export const DatePicker = memo(function DatePicker({
   }
 
   return (
-    <>
+    <ScrollView alwaysBounceVertical={false} style={styles.picker}>
       <View style={styles.header}>
         <Touchable
           ref={titleRef}
@@ -81,20 +86,19 @@ export const DatePicker = memo(function DatePicker({
         {isYearShown ? (
           <MonthGrid selectedMonthStart={monthStart} onSelect={selectMonth} />
         ) : (
-          <DeferredContent>
-            <DayGrid
-              monthStart={monthStart}
-              selectedDate={date}
-              onSelect={onChange}
-              timeZone={timeZone}
-              displayContext={displayContext}
-            />
-          </DeferredContent>
+          <DayGrid
+            monthStart={monthStart}
+            selectedDate={date}
+            minDate={minDate}
+            onSelect={onChange}
+            timeZone={timeZone}
+            displayContext={displayContext}
+          />
         )}
       </View>
-    </>
+    </ScrollView>
   );
-});
+}
 
 interface MonthGridProps {
   readonly selectedMonthStart: string;
@@ -123,6 +127,8 @@ function MonthGrid({ selectedMonthStart, onSelect }: MonthGridProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  // The picker reaches into the gutters, so that seven 44 pt days fit a 320 pt screen.
+  picker: { flexGrow: 0, marginHorizontal: SPACING.xs - SCREEN_GUTTER },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

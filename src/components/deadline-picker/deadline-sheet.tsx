@@ -1,27 +1,39 @@
-import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { formatWallClock } from '@/domain/time/date-format';
+import { getDefaultTime } from '@/domain/tasks/day-shortcuts';
+import { formatDate, formatTime, formatWallClock } from '@/domain/time/date-format';
 import { getWallClock, resolveWallClock } from '@/domain/time/time-zone';
 import { getDatePart, getTimePart, joinWallClock } from '@/domain/time/wall-clock';
 import { getZoneName } from '@/domain/zones/zone-ids';
 import { useDisplayContext } from '@/hooks/use-display-context';
-import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 
 import { ClockChangeNotice } from './clock-change-notice';
 import { DatePicker } from './date-picker';
+import { PickerSheet } from './picker-sheet';
 import { TimePicker } from './time-picker';
 import type { SheetOptions } from '../overlay/overlay-context';
-import { useMaxSheetContentHeight, useSheetPadding } from '../overlay/sheet-content';
-import { Button } from '../ui/button';
+import { useMaxSheetContentHeight } from '../overlay/sheet-content';
+import { Chip, ChipGroup } from '../ui/chip';
 import { SectionHeader } from '../ui/section-header';
 
+/** In a shorter sheet, the calendar and the wheels are separate pages. */
+const MIN_SINGLE_PAGE_HEIGHT = 690;
+const PAGE_LABELS = { date: 'Date', time: 'Time' } as const;
+const PAGES = ['date', 'time'] as const;
+
+export type DeadlineSheetPage = (typeof PAGES)[number];
+
 interface DeadlineSheetProps {
-  readonly initialWallClock: string;
+  /** When null, no day is selected and the button waits for one. */
+  readonly initialWallClock: string | null;
   readonly timeZone: string;
-  /** Must close the sheet. */
-  readonly onSubmit: (wallClock: string) => void;
+  readonly submitLabel?: string;
+  /** The page that a short screen shows first. */
+  readonly initialPage?: DeadlineSheetPage;
+  /** This must close the sheet. `isTimeEdited` says whether the user changed the time. */
+  readonly onSubmit: (wallClock: string, isTimeEdited: boolean) => void;
 }
 
 export function createDeadlineSheet(props: DeadlineSheetProps): SheetOptions {
@@ -32,46 +44,83 @@ export function createDeadlineSheet(props: DeadlineSheetProps): SheetOptions {
   };
 }
 
-function DeadlineSheet({ initialWallClock, timeZone, onSubmit }: DeadlineSheetProps): ReactElement {
+function DeadlineSheet({
+  initialWallClock,
+  timeZone,
+  submitLabel = 'Set deadline',
+  initialPage = 'date',
+  onSubmit,
+}: DeadlineSheetProps): ReactElement {
   const displayContext = useDisplayContext();
-  const padding = useSheetPadding();
-  const maxHeight = useMaxSheetContentHeight();
-  const [date, setDate] = useState(getDatePart(initialWallClock));
-  const [time, setTime] = useState(getTimePart(initialWallClock));
+  const { nowMs, region } = displayContext;
+  const isPaged = useMaxSheetContentHeight() < MIN_SINGLE_PAGE_HEIGHT;
+  const [visiblePage, setVisiblePage] = useState(initialPage);
+  const [date, setDate] = useState(initialWallClock && getDatePart(initialWallClock));
+  const [editedTime, setEditedTime] = useState<string | null>(null);
 
-  const wallClock = joinWallClock(date, time);
-  const { deadlineUtc, adjustment } = resolveWallClock(wallClock, timeZone);
-  const deviceWallClock = getWallClock(deadlineUtc, displayContext.region.timeZone);
-  const isDeviceTime = deviceWallClock === getWallClock(deadlineUtc, timeZone);
+  const uneditedTime = initialWallClock
+    ? getTimePart(initialWallClock)
+    : getDefaultTime(date, timeZone, nowMs);
+  const time = editedTime ?? uneditedTime;
+  const wallClock = date && joinWallClock(date, time);
+  const deadline = wallClock
+    ? { wallClock, timeZone, ...resolveWallClock(wallClock, timeZone) }
+    : null;
+  const resolvedWallClock = deadline && getWallClock(deadline.deadlineUtc, timeZone);
+  const deviceWallClock = deadline && getWallClock(deadline.deadlineUtc, region.timeZone);
 
   return (
-    <BottomSheetView style={[padding, { maxHeight }]}>
-      {/* Only the calendar scrolls on a short screen, since a wheel cannot nest in a scroll view. */}
-      <ScrollView alwaysBounceVertical={false} style={styles.calendar}>
+    <PickerSheet
+      summary={
+        resolvedWallClock
+          ? `${formatDate(getDatePart(resolvedWallClock), displayContext)}, ${formatTime(getTimePart(resolvedWallClock), region)}`
+          : 'Choose a day'
+      }
+      summaryDetail={
+        deviceWallClock && deviceWallClock !== resolvedWallClock
+          ? `${formatWallClock(deviceWallClock, displayContext)} your time`
+          : undefined
+      }
+      submitLabel={submitLabel}
+      onSubmit={wallClock ? () => onSubmit(wallClock, editedTime !== null) : null}
+    >
+      {isPaged && (
+        <ChipGroup>
+          {PAGES.map((page) => (
+            <Chip
+              key={page}
+              label={PAGE_LABELS[page]}
+              role="radio"
+              state={page === visiblePage ? 'selected' : 'unselected'}
+              onPress={() => setVisiblePage(page)}
+              isStretched
+            />
+          ))}
+        </ChipGroup>
+      )}
+      {(!isPaged || visiblePage === 'date') && (
         <DatePicker
           date={date}
           onChange={setDate}
           timeZone={timeZone}
           displayContext={displayContext}
         />
-      </ScrollView>
-      <SectionHeader
-        title={`Time in ${getZoneName(timeZone)}`}
-        detail={
-          isDeviceTime ? undefined : `${formatWallClock(deviceWallClock, displayContext)} your time`
-        }
-        style={styles.timeHeader}
-      />
-      <TimePicker time={time} onChange={setTime} region={displayContext.region} />
-      <ClockChangeNotice deadline={{ wallClock, timeZone, deadlineUtc, adjustment }} />
-      <Button label="Set deadline" onPress={() => onSubmit(wallClock)} style={styles.button} />
-    </BottomSheetView>
+      )}
+      {(!isPaged || visiblePage === 'time') && (
+        <>
+          <SectionHeader title={`Time in ${getZoneName(timeZone)}`} style={styles.timeHeader} />
+          <TimePicker
+            time={time}
+            onChange={(updateTime) =>
+              setEditedTime((previousTime) => updateTime(previousTime ?? uneditedTime))
+            }
+            region={region}
+          />
+        </>
+      )}
+      {deadline && <ClockChangeNotice deadline={deadline} />}
+    </PickerSheet>
   );
 }
 
-const styles = StyleSheet.create({
-  // Reaches into the gutters, so that seven 44 pt days fit a 320 pt screen.
-  calendar: { flexGrow: 0, marginHorizontal: SPACING.xs - SCREEN_GUTTER },
-  timeHeader: { paddingTop: SPACING.sm, paddingBottom: 0 },
-  button: { marginTop: SPACING.md },
-});
+const styles = StyleSheet.create({ timeHeader: { paddingTop: SPACING.sm, paddingBottom: 0 } });

@@ -1,5 +1,5 @@
-import { type Dispatch, memo, type ReactElement, type SetStateAction, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { formatTwoDigits } from '@/domain/text/number-format';
 import { formatTime } from '@/domain/time/date-format';
@@ -18,51 +18,52 @@ import { Wheel, WHEEL_ITEM_HEIGHT } from './wheel';
 import { Chip, ChipGroup } from '../ui/chip';
 import { Text } from '../ui/text';
 
-/** In a shorter window, the calendar needs their space. */
-const MIN_WINDOW_HEIGHT_FOR_CHIPS = 620;
-const COMMON_TIMES = ['09:00', '12:00', DEFAULT_DEADLINE_TIME, END_OF_DAY_TIME];
+const COMMON_DEADLINE_TIMES = ['09:00', '12:00', DEFAULT_DEADLINE_TIME, END_OF_DAY_TIME];
 const HOUR_LABELS_24 = Array.from({ length: 24 }, (_, hour) => formatTwoDigits(hour));
 const HOUR_LABELS_12 = Array.from({ length: 12 }, (_, hour) => String(hour || 12));
 const MINUTE_LABELS = Array.from({ length: 60 }, (_, minute) => formatTwoDigits(minute));
 const PERIOD_LABELS = ['AM', 'PM'];
 
 interface TimePickerProps {
-  /** "17:00". */
   readonly time: string;
-  /** Takes an updater, because two wheels can be spinning at once. */
-  readonly onChange: Dispatch<SetStateAction<string>>;
+  /** This takes an updater, because two wheels can be spinning at once. */
+  readonly onChange: (updateTime: (time: string) => string) => void;
   readonly region: Region;
+  /** The times that are offered as chips. */
+  readonly commonTimes?: readonly string[];
 }
 
-export const TimePicker = memo(function TimePicker({
+/** Returns whichever of AM and PM is nearer to `hour`, so that the step after 11 AM is noon. */
+function getNearestHour(hour: number, twelveHourIndex: number): number {
+  const stepCount = ((twelveHourIndex - (hour % 12) + 18) % 12) - 6;
+  return (hour + stepCount + 24) % 24;
+}
+
+export function TimePicker({
   time,
   onChange,
   region,
+  commonTimes = COMMON_DEADLINE_TIMES,
 }: TimePickerProps): ReactElement {
   const styles = useStyles();
-  // The wheels are uncontrolled, so a chip remounts them.
-  const [wheelsKey, setWheelsKey] = useState(0);
-  const hasRoomForChips = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_CHIPS;
-  const hourLabels = region.uses24HourClock ? HOUR_LABELS_24 : HOUR_LABELS_12;
+  const { uses24HourClock } = region;
+  const hourLabels = uses24HourClock ? HOUR_LABELS_24 : HOUR_LABELS_12;
 
   function updateHour(getNextHour: (hour: number) => number): void {
     onChange((currentTime) => joinTime(getNextHour(getHour(currentTime)), getMinute(currentTime)));
   }
 
-  function selectCommonTime(commonTime: string): void {
-    onChange(commonTime);
-    setWheelsKey(wheelsKey + 1);
-  }
-
   return (
     <>
-      <View key={wheelsKey} style={styles.wheels}>
+      <View style={styles.wheels}>
         <View style={styles.selectionBand} />
         <Wheel
           label="Hour"
           itemLabels={hourLabels}
-          initialIndex={getHour(time) % hourLabels.length}
-          onChange={(index) => updateHour((hour) => hour - (hour % hourLabels.length) + index)}
+          index={getHour(time) % hourLabels.length}
+          onChange={(index) =>
+            updateHour((hour) => (uses24HourClock ? index : getNearestHour(hour, index)))
+          }
           isCyclic
         />
         <Text aria-hidden variant="sheetTitle" isCompact>
@@ -71,36 +72,34 @@ export const TimePicker = memo(function TimePicker({
         <Wheel
           label="Minute"
           itemLabels={MINUTE_LABELS}
-          initialIndex={getMinute(time)}
+          index={getMinute(time)}
           onChange={(minute) => onChange((currentTime) => joinTime(getHour(currentTime), minute))}
           isCyclic
         />
-        {!region.uses24HourClock && (
+        {!uses24HourClock && (
           <Wheel
             label="AM or PM"
             itemLabels={PERIOD_LABELS}
-            initialIndex={Math.floor(getHour(time) / 12)}
+            index={Math.floor(getHour(time) / 12)}
             onChange={(periodIndex) => updateHour((hour) => (hour % 12) + periodIndex * 12)}
           />
         )}
       </View>
-      {hasRoomForChips && (
-        <ChipGroup>
-          {COMMON_TIMES.map((commonTime) => (
-            <Chip
-              key={commonTime}
-              label={formatTime(commonTime, region)}
-              role="radio"
-              state={commonTime === time ? 'selected' : 'unselected'}
-              onPress={() => selectCommonTime(commonTime)}
-              isStretched
-            />
-          ))}
-        </ChipGroup>
-      )}
+      <ChipGroup>
+        {commonTimes.map((commonTime) => (
+          <Chip
+            key={commonTime}
+            label={formatTime(commonTime, region)}
+            role="radio"
+            state={commonTime === time ? 'selected' : 'unselected'}
+            onPress={() => onChange(() => commonTime)}
+            isStretched
+          />
+        ))}
+      </ChipGroup>
     </>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   wheels: {

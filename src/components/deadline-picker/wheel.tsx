@@ -2,10 +2,9 @@ import WheelPicker, {
   type RenderItemProps,
   withVirtualized,
 } from '@quidone/react-native-wheel-picker';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
-import { DeferredContent } from '../ui/deferred-content';
 import { playSelectionHaptic } from '../ui/haptics';
 import { Text } from '../ui/text';
 
@@ -27,8 +26,8 @@ interface WheelItem {
 interface WheelProps {
   readonly label: string;
   readonly itemLabels: readonly string[];
-  readonly initialIndex: number;
-  /** Called on every step, so the value is current even while the wheel is still spinning. */
+  readonly index: number;
+  /** This is called on every step, so the value is current even while the wheel is still spinning. */
   readonly onChange: (index: number) => void;
   readonly isCyclic?: boolean;
 }
@@ -43,29 +42,33 @@ function renderItem({ item }: RenderItemProps<WheelItem>): ReactElement {
   );
 }
 
-export function Wheel({
-  label,
-  itemLabels,
-  initialIndex,
-  onChange,
-  isCyclic,
-}: WheelProps): ReactElement {
+export function Wheel({ label, itemLabels, index, onChange, isCyclic }: WheelProps): ReactElement {
   const itemCount = itemLabels.length;
   const cycleCount = isCyclic ? CYCLE_COUNT : 1;
-  const items = useMemo(
-    () =>
-      Array.from({ length: cycleCount }, () => itemLabels)
-        .flat()
-        .map((itemLabel, position): WheelItem => ({ value: position, label: itemLabel })),
-    [cycleCount, itemLabels],
-  );
-  const [position, setPosition] = useState(Math.floor(cycleCount / 2) * itemCount + initialIndex);
+  const middleCycleStart = Math.floor(cycleCount / 2) * itemCount;
+  const items = Array.from({ length: cycleCount }, () => itemLabels)
+    .flat()
+    .map((itemLabel, position): WheelItem => ({ value: position, label: itemLabel }));
+
+  const [visibleIndex, setVisibleIndex] = useState(index);
+  const [restPosition, setRestPosition] = useState(middleCycleStart + index);
+  const [pickerKey, setPickerKey] = useState(0);
+  // A new `index` from outside remounts the picker, which would report every item it scrolled past.
+  if (index !== visibleIndex) {
+    setVisibleIndex(index);
+    setRestPosition(middleCycleStart + index);
+    setPickerKey(pickerKey + 1);
+  }
+
+  function handleScroll(position: number): void {
+    playSelectionHaptic();
+    setVisibleIndex(position % itemCount);
+    onChange(position % itemCount);
+  }
 
   function handleAdjustment({ nativeEvent }: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const nextPosition = (position + step + items.length) % items.length;
-    setPosition(nextPosition);
-    onChange(nextPosition % itemCount);
+    onChange((index + step + itemCount) % itemCount);
   }
 
   return (
@@ -75,37 +78,33 @@ export function Wheel({
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={itemCount - 1}
-      aria-valuenow={position % itemCount}
-      aria-valuetext={itemLabels[position % itemCount]}
+      aria-valuenow={index}
+      aria-valuetext={itemLabels[index]}
       accessibilityActions={ADJUSTMENT_ACTIONS}
       onAccessibilityAction={handleAdjustment}
     >
       <View aria-hidden style={styles.clip}>
-        <DeferredContent>
-          <VirtualizedWheelPicker
-            data={items}
-            value={position}
-            width={WHEEL_WIDTH}
-            itemHeight={WHEEL_ITEM_HEIGHT}
-            visibleItemCount={5}
-            windowSize={3}
-            enableScrollByTapOnItem
-            renderItem={renderItem}
-            renderOverlay={null}
-            onValueChanging={({ index }) => {
-              playSelectionHaptic();
-              onChange(index % itemCount);
-            }}
-            onValueChanged={({ index }) => setPosition(index)}
-          />
-        </DeferredContent>
+        <VirtualizedWheelPicker
+          key={pickerKey}
+          data={items}
+          value={restPosition}
+          width={WHEEL_WIDTH}
+          itemHeight={WHEEL_ITEM_HEIGHT}
+          visibleItemCount={5}
+          windowSize={3}
+          enableScrollByTapOnItem
+          renderItem={renderItem}
+          renderOverlay={null}
+          onValueChanging={(event) => handleScroll(event.index)}
+          onValueChanged={(event) => setRestPosition(event.index)}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Shows the middle three of five items, which are less foreshortened than a wheel of three.
+  // The clip shows the middle three of five items, which are less foreshortened than a wheel of three.
   clip: { width: WHEEL_WIDTH, height: 112, justifyContent: 'center', overflow: 'hidden' },
   item: { height: WHEEL_ITEM_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,7 +1,35 @@
 import { getRemainingMs, getUrgency, type Urgency } from '../time/countdown';
 import { getDayStartUtc } from '../time/time-zone';
-import { addDays, getMonthStart } from '../time/wall-clock';
+import { addDays, countDaysBetween, getMonthStart, getWeekdayIndex } from '../time/wall-clock';
 import type { Task } from '../types';
+
+const DAYS_PER_WEEK = 7;
+
+/** Returns the dates of each week that has a day in the month. `firstWeekday` is 0 for Sunday. */
+export function listCalendarWeeks(monthStart: string, firstWeekday: number): string[][] {
+  const leadingDayCount =
+    (getWeekdayIndex(monthStart) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const gridStart = addDays(monthStart, -leadingDayCount);
+  const dayCount = countDaysBetween(gridStart, getMonthStart(monthStart, 1));
+  return Array.from({ length: Math.ceil(dayCount / DAYS_PER_WEEK) }, (_week, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) =>
+      addDays(gridStart, weekIndex * DAYS_PER_WEEK + dayIndex),
+    ),
+  );
+}
+
+/** Returns the first task that is due at or after `startUtc`, by binary search. */
+function findFirstTaskFrom(tasksByDeadline: readonly Task[], startUtc: string): Task | undefined {
+  let lowIndex = 0;
+  let highIndex = tasksByDeadline.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const task = tasksByDeadline[middleIndex];
+    if (task && task.deadlineUtc < startUtc) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return tasksByDeadline[lowIndex];
+}
 
 /** Returns the urgency of the first deadline on each date of the month that has one. */
 export function getCalendarMarks(
@@ -13,8 +41,7 @@ export function getCalendarMarks(
   const marks = new Map<string, Urgency>();
   const nextMonthStart = getMonthStart(monthStart, 1);
   for (let date = monthStart; date < nextMonthStart; date = addDays(date, 1)) {
-    const startUtc = getDayStartUtc(date, timeZone);
-    const task = tasksByDeadline.find(({ deadlineUtc }) => deadlineUtc >= startUtc);
+    const task = findFirstTaskFrom(tasksByDeadline, getDayStartUtc(date, timeZone));
     if (task && task.deadlineUtc < getDayStartUtc(addDays(date, 1), timeZone)) {
       marks.set(date, getUrgency(getRemainingMs(task.deadlineUtc, nowMs)));
     }

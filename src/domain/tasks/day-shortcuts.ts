@@ -8,6 +8,7 @@ import {
   getWeekdayIndex,
   joinWallClock,
 } from '../time/wall-clock';
+import { ANYWHERE_ON_EARTH_ZONE } from '../zones/zone-ids';
 
 export interface DayShortcut {
   readonly label: string;
@@ -20,6 +21,14 @@ const FRIDAY_INDEX = 5;
 /** Returns tomorrow at the default time. */
 export function getDefaultWallClock(nowMs: number, timeZone: string): string {
   return joinWallClock(addDays(getZonedDate(nowMs, timeZone), 1), DEFAULT_DEADLINE_TIME);
+}
+
+/** Returns 17:00, or the end of the day in AoE and once 17:00 has passed today. */
+export function getDefaultTime(date: string | null, timeZone: string, nowMs: number): string {
+  if (timeZone === ANYWHERE_ON_EARTH_ZONE) return END_OF_DAY_TIME;
+  if (date !== getZonedDate(nowMs, timeZone)) return DEFAULT_DEADLINE_TIME;
+  const { deadlineUtc } = resolveWallClock(joinWallClock(date, DEFAULT_DEADLINE_TIME), timeZone);
+  return isPastDeadline(deadlineUtc, nowMs) ? END_OF_DAY_TIME : DEFAULT_DEADLINE_TIME;
 }
 
 function countDaysUntilWeekday(date: string, weekdayIndex: number): number {

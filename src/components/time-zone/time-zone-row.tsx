@@ -1,34 +1,36 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { ChoiceRow, ListRow } from '@/components/ui/list-row';
 import { type FormatContext, formatSecondaryTime } from '@/domain/time/date-format';
 import { formatInstant } from '@/domain/time/instant';
-import { getOffsetMinutes, getWallClock, isKnownZone } from '@/domain/time/time-zone';
-import { formatUtcOffset } from '@/domain/zones/zone-ids';
+import { getWallClock, isKnownZone } from '@/domain/time/time-zone';
 import type { TimeZoneOption } from '@/domain/zones/zone-search';
+
+import { formatOffsetAt } from './zone-format';
+import { ChoiceRow, ListRow } from '../ui/list-row';
 
 interface TimeZoneRowProps {
   readonly option: TimeZoneOption;
   readonly isSelected: boolean;
+  readonly wallClock: string | null;
   readonly displayContext: FormatContext;
   readonly onSelect: (timeZone: string) => void;
 }
 
-/** A zone with its current offset and time. */
-export const TimeZoneRow = memo(function TimeZoneRow({
+/** A zone with its offset at `wallClock`, and its current time. */
+export function TimeZoneRow({
   option,
   isSelected,
-  displayContext,
+  wallClock,
+  displayContext: { nowMs, region },
   onSelect,
 }: TimeZoneRowProps): ReactElement {
   const { id, name } = option;
-  const { nowMs, region } = displayContext;
   if (!isKnownZone(id))
     return <ListRow title={name} subtitle="Not available until this device is updated" />;
 
   const nowUtc = formatInstant(nowMs);
   const description = id === region.timeZone ? 'This device' : option.description;
-  const offset = formatUtcOffset(getOffsetMinutes(nowMs, id));
+  const offset = formatOffsetAt(id, wallClock, nowMs);
   return (
     <ChoiceRow
       title={name}
@@ -42,4 +44,4 @@ export const TimeZoneRow = memo(function TimeZoneRow({
       onPress={() => onSelect(id)}
     />
   );
-});
+}
