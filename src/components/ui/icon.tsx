@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
@@ -75,6 +76,7 @@ const ICONS = {
   cloudOff: CloudOff,
   collapse: ChevronUp,
   conflict: GitCompareArrows,
+  copy: Copy,
   delete: Trash2,
   discard: PencilOff,
   done: CircleCheck,
@@ -88,6 +90,7 @@ const ICONS = {
   list: List,
   notes: TextAlignStart,
   open: Circle,
+  openLink: ArrowUpRight,
   past: History,
   postpone: ChevronsRight,
   reminder: Bell,

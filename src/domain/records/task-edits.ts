@@ -23,8 +23,8 @@ export interface TaskContent extends Pick<
 
 export type TaskChanges = Partial<TaskContent & Pick<Task, 'status' | 'completedAt'>>;
 
-/** The notes and details that the user was shown before making an edit. */
-export type SeenText = Pick<Task, 'notes' | 'details'>;
+/** The notes and details that the user was shown before an edit. Each defaults to the task's. */
+export type SeenText = Partial<Pick<Task, 'notes' | 'details'>>;
 
 export function createTaskStamps(stamp: number): Task['stamps'] {
   return {
@@ -89,13 +89,13 @@ export function createTaskRecord(
 
 /**
  * Applies a user's edit, and returns `task` itself when `changes` alters nothing. Replaced text
- * that `seenText` does not contain is kept as a conflict.
+ * that the user has not seen is kept as a conflict.
  */
 export function editTask(
   task: Task,
   changes: TaskChanges,
   { writerId, nowMs }: EditContext,
-  seenText: SeenText = task,
+  { notes: seenNotes = task.notes, details: seenDetails = task.details }: SeenText = {},
 ): Task {
   const values = {
     ...changes,
@@ -110,7 +110,7 @@ export function editTask(
     const notesHistory = recordWrite(
       getNotesRegister(task),
       writerId,
-      (notes) => findMissingNotes(seenText.notes, notes) === '',
+      (notes) => findMissingNotes(seenNotes, notes) === '',
     );
     editedTask = { ...editedTask, notesHistory };
   }
@@ -118,7 +118,7 @@ export function editTask(
     const detailsHistory = recordWrite(
       getDetailsRegister(task),
       writerId,
-      (details) => findMissingDetails(seenText.details, details).length === 0,
+      (details) => findMissingDetails(seenDetails, details).length === 0,
     );
     editedTask = { ...editedTask, detailsHistory };
   }

@@ -49,3 +49,26 @@ export function getStepProgress(notes: string): StepProgress {
   });
   return { doneCount: steps.filter(({ isDone }) => isDone).length, stepCount: steps.length };
 }
+
+export interface NoteBlock {
+  /** The index of the block's first line in the notes. */
+  readonly lineIndex: number;
+  readonly text: string;
+  /** When null, the block is a paragraph and not a step. */
+  readonly isDone: boolean | null;
+}
+
+/** Splits `notes` into steps and the paragraphs between them. Blocks without text are left out. */
+export function splitNoteBlocks(notes: string): NoteBlock[] {
+  const blocks: NoteBlock[] = [];
+  notes.split('\n').forEach((line, lineIndex) => {
+    const step = parseStep(line);
+    const previous = blocks.at(-1);
+    if (!step && previous?.isDone === null)
+      blocks[blocks.length - 1] = { ...previous, text: `${previous.text}\n${line}` };
+    else blocks.push({ lineIndex, text: step?.text ?? line, isDone: step?.isDone ?? null });
+  });
+  return blocks
+    .map((block) => ({ ...block, text: block.text.trim() }))
+    .filter(({ text }) => text !== '');
+}

@@ -11,27 +11,21 @@ import type { Urgency } from '@/domain/time/countdown';
 import { useTheme } from '@/hooks/use-theme';
 import { GROWTH_DURATION_MS } from '@/theme/metrics';
 
-const STROKE_WIDTH = 13;
-const TICK_COUNT = 60;
-const TICK_WIDTH = 1.5;
-const TICK_LENGTH = 5;
-const TICK_INSET = 17;
+const STROKE_WIDTH = 12;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-interface ProgressRingProps {
+interface ElapsedTimeRingProps {
   readonly size: number;
   /** The filled share in [0, 1], clockwise from the top. */
   readonly fraction: number;
   readonly urgency: Urgency;
 }
 
-export function ElapsedTimeRing({ size, fraction, urgency }: ProgressRingProps): ReactElement {
+export function ElapsedTimeRing({ size, fraction, urgency }: ElapsedTimeRingProps): ReactElement {
   const { colors } = useTheme();
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
-  const tickRadius = radius - TICK_INSET;
-  const tickGap = (2 * Math.PI * tickRadius) / TICK_COUNT - TICK_WIDTH;
 
   const growth = useSharedValue(0);
   useEffect(() => {
@@ -49,12 +43,6 @@ export function ElapsedTimeRing({ size, fraction, urgency }: ProgressRingProps):
           fill={colors.surface}
           stroke={colors[urgency].tint}
           strokeWidth={STROKE_WIDTH}
-        />
-        <Circle
-          r={tickRadius}
-          stroke={colors.border}
-          strokeWidth={TICK_LENGTH}
-          strokeDasharray={[TICK_WIDTH, tickGap]}
         />
         <AnimatedCircle
           r={radius}

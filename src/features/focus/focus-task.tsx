@@ -1,21 +1,28 @@
-import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text, UserText } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
 import { type DisplayContext, formatDeadline } from '@/domain/tasks/deadline-format';
+import { splitNoteBlocks } from '@/domain/tasks/note-steps';
 import type { Task } from '@/domain/types';
 import { openEditor } from '@/hooks/navigation';
+import { useActions } from '@/hooks/use-runtime';
 import { useTheme } from '@/hooks/use-theme';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { CountdownDial } from './countdown-dial';
+import { DetailsCard } from './details-card';
 import { FocusButtons } from './focus-buttons';
-import { TaskNotesCard } from './task-notes-card';
+import { NotesCard } from './notes-card';
+import { PINNED_COUNTDOWN_HEIGHT, PinnedCountdown } from './pinned-countdown';
 
-const MIN_DIAL_SIZE = 204;
+const MIN_DIAL_SIZE = 172;
 const MAX_DIAL_SIZE = 320;
-const DIAL_SHARE_OF_WINDOW_HEIGHT = 0.31;
+/** The dial's share of the window's height, alone and above text to read. */
+const FULL_DIAL_SHARE = 0.33;
+const REDUCED_DIAL_SHARE = 0.23;
 const SHORT_WINDOW_HEIGHT = 700;
 
 interface FocusTaskProps {
@@ -25,22 +32,30 @@ interface FocusTaskProps {
   readonly displayContext: DisplayContext;
 }
 
-export const FocusTask = memo(function FocusTask({
-  task,
-  isSuggestedTask,
-  displayContext,
-}: FocusTaskProps): ReactElement {
-  const deadline = formatDeadline(task, displayContext);
+export function FocusTask({ task, isSuggestedTask, displayContext }: FocusTaskProps): ReactElement {
+  const actions = useActions();
   const { height } = useWindowDimensions();
-  // A shorter title and a smaller dial keep the countdown in view without scrolling.
-  const isSpaceLimited = useTheme().isLargeText || height < SHORT_WINDOW_HEIGHT;
-  const dialSize = isSpaceLimited
-    ? MIN_DIAL_SIZE
-    : Math.min(Math.round(height * DIAL_SHARE_OF_WINDOW_HEIGHT), MAX_DIAL_SIZE);
+  const { isLargeText } = useTheme();
+  const [dialTop, setDialTop] = useState(Infinity);
+  const [isCountdownPinned, setIsCountdownPinned] = useState(false);
+
+  const deadline = formatDeadline(task, displayContext);
+  const hasNotes = splitNoteBlocks(task.notes).length > 0;
+  const hasText = hasNotes || task.details.length > 0;
+  const isSpaceLimited = isLargeText || height < SHORT_WINDOW_HEIGHT;
+  const dialShare = hasText || isLargeText ? REDUCED_DIAL_SHARE : FULL_DIAL_SHARE;
+  const dialSize = Math.min(Math.max(Math.round(height * dialShare), MIN_DIAL_SIZE), MAX_DIAL_SIZE);
+  // The pinned countdown appears as the dial's own digits reach it.
+  const pinOffset = dialTop + dialSize / 2 - PINNED_COUNTDOWN_HEIGHT;
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        onScroll={({ nativeEvent }) => setIsCountdownPinned(nativeEvent.contentOffset.y > pinOffset)}
+        scrollEventThrottle={32}
+        contentContainerStyle={[styles.content, !hasText && styles.centered]}
+      >
         <Text role="heading" variant="overline" color="mutedText" isCentered>
           {isSuggestedTask ? 'Nearest deadline' : 'In focus'}
         </Text>
@@ -56,20 +71,31 @@ export const FocusTask = memo(function FocusTask({
             {deadline}
           </Text>
         </Touchable>
-        <CountdownDial task={task} currentMinuteMs={displayContext.nowMs} size={dialSize} />
-        <TaskNotesCard task={task} />
+        <View
+          onLayout={({ nativeEvent }) => setDialTop(nativeEvent.layout.y)}
+          style={hasText ? styles.dialAboveText : styles.dialAlone}
+        >
+          <CountdownDial task={task} currentMinuteMs={displayContext.nowMs} size={dialSize} />
+          {isSuggestedTask && (
+            <TextButton label="Focus on this" onPress={() => actions.focusTask(task.id)} />
+          )}
+        </View>
+        <View style={styles.cards}>
+          {task.details.length > 0 && <DetailsCard details={task.details} />}
+          {hasNotes && <NotesCard taskId={task.id} notes={task.notes} />}
+        </View>
       </ScrollView>
-      <FocusButtons task={task} isSuggestedTask={isSuggestedTask} />
+      {isCountdownPinned && <PinnedCountdown task={task} currentMinuteMs={displayContext.nowMs} />}
+      <FocusButtons task={task} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: SCREEN_GUTTER,
-    paddingVertical: SPACING.md,
-  },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },
+  centered: { justifyContent: 'center' },
   heading: { gap: 2, paddingVertical: SPACING.xs, borderRadius: RADIUS.control },
+  dialAlone: { alignItems: 'center', marginTop: SPACING.lg },
+  dialAboveText: { alignItems: 'center', marginTop: SPACING.xs, marginBottom: SPACING.md },
+  cards: { gap: SPACING.sm },
 });

@@ -9,8 +9,8 @@ import { ChoiceRow } from '@/components/ui/list-row';
 import { formatDeadline } from '@/domain/tasks/deadline-format';
 import { orderByNearest } from '@/domain/tasks/task-order';
 import {
-  formatSpokenCountdown,
   formatCountdown,
+  formatSpokenCountdown,
   getRemainingMs,
   getUrgency,
 } from '@/domain/time/countdown';
