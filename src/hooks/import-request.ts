@@ -1,11 +1,11 @@
 /** Hands text or a file to the review screen, because neither fits in a route's query. */
 import { router } from 'expo-router';
 
-import type { PickedFile } from '@/services/backup-files';
+import type { PickResult } from '@/services/file-transfer';
 
 export type ImportSource =
   | { readonly kind: 'list'; readonly text: string }
-  | { readonly kind: 'calendar'; readonly file: PickedFile };
+  | { readonly kind: 'calendar'; readonly file: Exclude<PickResult, { status: 'canceled' }> };
 
 export interface ImportRequest {
   readonly source: ImportSource;

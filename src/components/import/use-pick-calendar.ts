@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 
+import { MAX_CALENDAR_SIZE_BYTES } from '@/domain/import/import-result';
 import { type ImportSource, openReview } from '@/hooks/import-request';
 import { useRuntime } from '@/hooks/use-runtime';
 
@@ -7,15 +8,15 @@ import { showToast } from '../overlay/show-toast';
 
 /** Returns a function that opens the file picker, and calls `onPicked` unless the user cancels. */
 export function usePickCalendar(onPicked: (source: ImportSource) => void): () => void {
-  const { backupFiles, logger } = useRuntime();
-  // The system rejects a second picker, which a double tap would request.
+  const { fileTransfer, logger } = useRuntime();
+  // The system rejects a second picker while the first is opening or its file is being read.
   const isPickingRef = useRef(false);
 
   function reportFailure(cause: unknown): null {
-    logger.logError('The file picker failed for a calendar import.', cause);
+    logger.logError('Failed to read the picked calendar file', cause);
     showToast({
       title: 'Couldn’t open the file',
-      message: 'Check that it is on this device, then try again.',
+      message: 'Check that it has downloaded to this device, then try again.',
       isError: true,
     });
     return null;
@@ -24,9 +25,11 @@ export function usePickCalendar(onPicked: (source: ImportSource) => void): () =>
   return async function pickCalendar() {
     if (isPickingRef.current) return;
     isPickingRef.current = true;
-    const file = await backupFiles.pickFile().catch(reportFailure);
+    const file = await fileTransfer
+      .pickFile({ maxSizeBytes: MAX_CALENDAR_SIZE_BYTES })
+      .catch(reportFailure);
     isPickingRef.current = false;
-    if (file) onPicked({ kind: 'calendar', file });
+    if (file && file.status !== 'canceled') onPicked({ kind: 'calendar', file });
   };
 }
 
