@@ -1,24 +1,60 @@
-import { type Href, router } from 'expo-router';
+import { router, useGlobalSearchParams, useLocalSearchParams } from 'expo-router';
 
-/** With neither parameter, the editor starts a new task. */
-export type EditorParams = {
-  readonly taskId?: string;
-  /** The task of which to open an unsaved copy. */
-  readonly sourceTaskId?: string;
-};
+import {
+  formatRoutePath,
+  getUrlPath,
+  parseRouteParams,
+  ROUTE_TABLE,
+  type RouteName,
+  type RouteParams,
+} from '@/domain/links';
+import type { Unsubscribe } from '@/services/device';
 
-export function openEditor(params: EditorParams = {}): void {
-  router.navigate({ pathname: '/editor', params });
+export type EditorParams = RouteParams<'editor'>;
+
+const TAB_ROUTE_NAMES: readonly RouteName[] = ['timeline', 'focus', 'settings'];
+
+const linkListeners = new Set<() => void>();
+
+/** Calls `listener` just before a link is followed or a tab is opened, even the current tab. */
+export function subscribeToLinks(listener: () => void): Unsubscribe {
+  linkListeners.add(listener);
+  return () => linkListeners.delete(listener);
 }
 
-/** Closes any modal on the way, which lets a form ask before it discards changes. */
-function openTab(href: Href): void {
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
+function notifyLinkListeners(): void {
+  linkListeners.forEach((listener) => listener());
+}
+
+/** Closes any modal on the way to `path`, which lets a form ask before it discards changes. */
+function dismissToPath(path: string): void {
+  notifyLinkListeners();
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
+
+export function openRoute<Name extends RouteName>(name: Name, params?: RouteParams<Name>): void {
+  const path = formatRoutePath(name, params);
+  if (TAB_ROUTE_NAMES.includes(name)) dismissToPath(path);
+  else router.navigate(path);
+}
+
+export function openEditor(params?: EditorParams): void {
+  openRoute('editor', params);
 }
 
 export function openFocus(taskId: string): void {
-  openTab({ pathname: '/focus', params: { taskId } });
+  openRoute('focus', { taskId });
+}
+
+/** Returns the parameters of the screen that calls it. */
+export function useRouteParams<Name extends RouteName>(name: Name): RouteParams<Name> {
+  return parseRouteParams(name, useLocalSearchParams());
+}
+
+/** Returns the current screen's parameters to a layout, which does not receive them at launch. */
+export function useGlobalRouteParams<Name extends RouteName>(name: Name): RouteParams<Name> {
+  return parseRouteParams(name, useGlobalSearchParams());
 }
 
 /**
@@ -26,9 +62,12 @@ export function openFocus(taskId: string): void {
  * its form, so in that case the link is followed here and null is returned.
  */
 export function redirectSystemPath(link: { path: string; initial: boolean }): string | null {
-  if (link.initial || !router.canDismiss()) return link.path;
-  const href = link.path.replace(/^dueline:\/*/, '/');
-  if (href.startsWith('/editor')) return link.path;
-  openTab(href);
-  return null;
+  if (link.initial) return link.path;
+  const path = getUrlPath(link.path);
+  if (router.canDismiss() && !path.startsWith(ROUTE_TABLE.editor.pathname)) {
+    dismissToPath(path);
+    return null;
+  }
+  notifyLinkListeners();
+  return link.path;
 }

@@ -27,7 +27,8 @@ export function DiscardGuard({ hasChanges, isFinished }: FormStatus): null {
       cancelLabel: 'Keep editing',
       confirmLabel: 'Discard',
     });
-    if (result === 'confirm') navigation.dispatch(data.action);
+    // By default this screen becomes the action's source, which an outer navigator would reject.
+    if (result === 'confirm') navigation.dispatch({ source: undefined, ...data.action });
   });
 
   useEffect(() => {
