@@ -23,6 +23,11 @@ body,
   visibility: hidden;
 }
 
+/* Gesture Handler turns scrolling off under each gesture. On a phone, a row that swipes still scrolls. */
+[style*='touch-action: none']:not([role='dialog'] *, [role='status']) {
+  touch-action: pan-y !important;
+}
+
 input,
 textarea {
   outline: none;
@@ -50,7 +55,7 @@ select {
 }
 
 /* A switch, at the size that iOS draws it. */
-[data-testid='switch'] {
+[style*='width: 40px']:has(> [role='switch']) {
   width: 51px !important;
   height: 31px !important;
 

@@ -22,6 +22,8 @@ interface ButtonProps {
   readonly icon?: IconName;
   readonly variant?: keyof typeof VARIANTS;
   readonly isDisabled?: boolean;
+  /** Set on a control that is meant to be pressed several times in a row. */
+  readonly isRepeatable?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +33,7 @@ export function Button({
   icon,
   variant = 'primary',
   isDisabled,
+  isRepeatable,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -38,8 +41,9 @@ export function Button({
   return (
     <Touchable
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       targetStyle={style}
       style={[styles.button, styles[surface], isDisabled && styles.disabled]}
     >

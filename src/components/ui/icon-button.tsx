@@ -14,6 +14,8 @@ interface IconButtonProps {
   readonly iconSize?: number;
   readonly color?: ForegroundName;
   readonly isOutlined?: boolean;
+  /** Set on a control that is meant to be pressed several times in a row. */
+  readonly isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -23,12 +25,14 @@ export function IconButton({
   iconSize = 20,
   color,
   isOutlined,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
+      isRepeatable={isRepeatable}
       style={[styles.button, isOutlined && styles.outlined]}
     >
       <Icon name={icon} size={iconSize} color={color} />

@@ -52,7 +52,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useTheme } from '@/hooks/use-theme';
 import { type ForegroundName, getForegroundColor } from '@/theme/colors';
@@ -125,7 +125,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export const Icon = memo(function Icon({
+export function Icon({
   name,
   size = 18,
   color = 'text',
@@ -141,4 +141,4 @@ export const Icon = memo(function Icon({
       strokeWidth={strokeWidth}
     />
   );
-});
+}

@@ -1,11 +1,12 @@
 /** The rows of a card. */
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import type { ForegroundName } from '@/theme/colors';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
 
+import { GuardedPressable } from './guarded-pressable';
 import { Icon, type IconName } from './icon';
 import { Text, UserText } from './text';
 import { ROW_PRESS_DELAY_MS, Touchable, type TouchableProps } from './touchable';
@@ -80,7 +81,7 @@ export function ActionRow({
     <Touchable
       unstable_pressDelay={ROW_PRESS_DELAY_MS}
       label={describeRow(content)}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <ListRow {...content} />
     </Touchable>
@@ -102,7 +103,7 @@ export function NavigationRow({
     <Touchable
       unstable_pressDelay={ROW_PRESS_DELAY_MS}
       label={describeRow(content)}
-      onPress={() => onPress()}
+      onPress={onPress}
       accessibilityActions={accessibilityActions}
       onAccessibilityAction={onAccessibilityAction}
     >
@@ -138,7 +139,7 @@ export function ChoiceRow({
       label={label ?? describeRow(content)}
       role={role}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <ListRow {...content}>
         <View style={styles.checkSlot}>
@@ -158,11 +159,10 @@ interface SwitchRowProps extends RowContent {
 export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)}>
+    <GuardedPressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)}>
       <ListRow {...content}>
         <View>
           <Switch
-            testID="switch"
             accessibilityLabel={content.title}
             value={isOn}
             onValueChange={onChange}
@@ -171,7 +171,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
           />
         </View>
       </ListRow>
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -46,7 +46,7 @@ export function SubmitButton({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Touchable label={label} onPress={() => onPress()} style={useStyles().submitButton}>
+    <Touchable label={label} onPress={onPress} style={useStyles().submitButton}>
       <Text weight="semibold" color="onAccent" isCompact>
         {label}
       </Text>

@@ -14,7 +14,7 @@ interface TextButtonProps extends Pick<TextProps, 'variant' | 'weight' | 'color'
 
 export function TextButton({ label, onPress, style, ...textProps }: TextButtonProps): ReactElement {
   return (
-    <Touchable label={label} onPress={() => onPress()} targetStyle={style} style={styles.surface}>
+    <Touchable label={label} onPress={onPress} targetStyle={style} style={styles.surface}>
       <Text weight="semibold" color="accent" isCentered {...textProps}>
         {label}
       </Text>

@@ -6,7 +6,6 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { memoizeByKey } from '@/domain/memoize';
 import { isRightToLeft } from '@/domain/text/text-direction';
 import { useTheme } from '@/hooks/use-theme';
 import { type ForegroundName, getForegroundColor } from '@/theme/colors';
@@ -47,9 +46,9 @@ export function Text({
       maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[
-        variantStyles[variant],
-        getColorStyle(getForegroundColor(colors, color)),
-        weight && styles[weight],
+        TYPOGRAPHY[variant],
+        { color: getForegroundColor(colors, color) },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
         isTabular && styles.tabular,
         style,
         isCentered && styles.centered,
@@ -67,15 +66,7 @@ export function UserText({ style, ...textProps }: TextProps & { children: string
   return <Text {...textProps} style={[getDirectionStyle(textProps.children), style]} />;
 }
 
-const variantStyles = StyleSheet.create(TYPOGRAPHY);
-
-const getColorStyle = memoizeByKey((color: string) => StyleSheet.create({ text: { color } }).text);
-
 const styles = StyleSheet.create({
-  regular: { fontFamily: FONT_FAMILIES.regular },
-  medium: { fontFamily: FONT_FAMILIES.medium },
-  semibold: { fontFamily: FONT_FAMILIES.semibold },
-  bold: { fontFamily: FONT_FAMILIES.bold },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },

@@ -1,18 +1,13 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { createStylesHook } from '@/hooks/use-theme';
 import { MIN_TOUCH_TARGET, PRESS_DURATION_MS, PRESS_SCALE_FACTOR } from '@/theme/metrics';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+import { GuardedPressable, type GuardedPressableProps } from './guarded-pressable';
+
+export interface TouchableProps extends Omit<GuardedPressableProps, 'style' | 'children'> {
   /** What a screen reader says. */
   readonly label: string;
   /** The visible surface, which may be smaller than the touch target. */
@@ -20,11 +15,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   /** The touch target, for its layout among siblings. */
   readonly targetStyle?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
-  readonly ref?: Ref<View>;
 }
 
 /** For `unstable_pressDelay`. Keeps a row from showing as pressed when a scroll or a swipe starts. */
 export const ROW_PRESS_DELAY_MS = 45;
+
+const PRESS_TRANSITION = {
+  transitionProperty: 'transform',
+  transitionDuration: PRESS_DURATION_MS,
+  transitionTimingFunction: 'ease-out',
+} as const;
 
 /** The base of every control: a role, a label, a 44 pt target and feedback while pressed. */
 export function Touchable({
@@ -37,7 +37,7 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <GuardedPressable
       role={role}
       aria-label={label}
       style={[styles.target, targetStyle]}
@@ -49,7 +49,7 @@ export function Touchable({
           {children}
         </Surface>
       )}
-    </Pressable>
+    </GuardedPressable>
   );
 }
 
@@ -60,27 +60,20 @@ function Surface({
 }: Pick<TouchableProps, 'style' | 'children'> & { isPressed: boolean }): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  // An animated view is costly to mount, so the overlay waits for the first press.
-  const [hasBeenPressed, setHasBeenPressed] = useState(false);
-  if (isPressed && !hasBeenPressed) setHasBeenPressed(true);
-
   return (
-    <View collapsable={false} style={[style, isPressed && !isMotionReduced && styles.pressed]}>
+    <Animated.View
+      style={[style, PRESS_TRANSITION, isPressed && !isMotionReduced && styles.pressed]}
+    >
       {children}
-      {hasBeenPressed && (
-        <Animated.View
+      {isPressed && (
+        <View
           style={[
             styles.pressedOverlay,
-            {
-              borderRadius: StyleSheet.flatten([style]).borderRadius,
-              opacity: isPressed ? 1 : 0,
-              transitionProperty: 'opacity',
-              transitionDuration: isPressed ? 0 : PRESS_DURATION_MS,
-            },
+            { borderRadius: StyleSheet.flatten([style]).borderRadius },
           ]}
         />
       )}
-    </View>
+    </Animated.View>
   );
 }
 
