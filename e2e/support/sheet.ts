@@ -4,8 +4,8 @@ import { getButton } from './locators';
 
 /** Resolves once a sheet has finished sliding in. A tap before that can miss its moving target. */
 export async function waitForSheet(page: Page): Promise<void> {
-  const backdrop = getButton(page, 'Close').locator('..');
-  await expect(backdrop).toHaveCSS('opacity', '1');
+  const scrim = getButton(page, 'Close').locator('div');
+  await expect(scrim).toHaveCSS('opacity', '1');
 }
 
 export async function tapInSheet(locator: Locator): Promise<void> {

@@ -1,10 +1,9 @@
 import { useNavigation } from 'expo-router';
-import { useCallback } from 'react';
 
-/** Returns a function that goes back once: a double tap does not close the screen below as well. */
+/** Returns a function that closes the calling screen, and does nothing once that screen has closed. */
 export function useCloseScreen(): () => void {
   const navigation = useNavigation();
-  return useCallback(() => {
+  return () => {
     if (navigation.isFocused()) navigation.goBack();
-  }, [navigation]);
+  };
 }

@@ -18,7 +18,7 @@ export function useCurrentTime(intervalMs: number): number {
   const navigation = useNavigation();
   const [timeMs, setTimeMs] = useState(() => truncateToInterval(device.getNowMs(), intervalMs));
 
-  // Not useFocusEffect, which renders its component a second time on mount.
+  // useFocusEffect would render its component a second time on mount.
   useEffect(() => {
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
     function updateTime(): void {

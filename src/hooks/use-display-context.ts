@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import type { DisplayContext } from '@/domain/tasks/deadline-format';
 
 import { useCurrentMinute } from './use-current-time';
@@ -10,5 +8,5 @@ export function useDisplayContext(): DisplayContext {
   const nowMs = useCurrentMinute();
   const region = useAppState((state) => state.region);
   const zoneDisplay = useAppState((state) => state.settings.zoneDisplay);
-  return useMemo(() => ({ nowMs, region, zoneDisplay }), [nowMs, region, zoneDisplay]);
+  return { nowMs, region, zoneDisplay };
 }

@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { memoizeByKey } from '@/domain/memoize';
@@ -21,10 +21,7 @@ const ThemeContext = createContext<Theme>({
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const isDark = useColorScheme() === 'dark';
   const isLargeText = useWindowDimensions().fontScale >= STACKED_LAYOUT_FONT_SCALE;
-  const theme = useMemo(
-    () => ({ colors: isDark ? PALETTES.dark : PALETTES.light, isDark, isLargeText }),
-    [isDark, isLargeText],
-  );
+  const theme = { colors: isDark ? PALETTES.dark : PALETTES.light, isDark, isLargeText };
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

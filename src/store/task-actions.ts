@@ -14,7 +14,7 @@ import { getEditedRepeat } from '@/domain/repeat/repeat-edits';
 import { createRepeatRule } from '@/domain/repeat/repeat-rule';
 import { withdrawSuccessors } from '@/domain/repeat/series-updates';
 import { formatInstant } from '@/domain/time/instant';
-import type { Task, TaskFields } from '@/domain/types';
+import type { FocusState, Task, TaskFields } from '@/domain/types';
 
 import type { ActionContext } from './app-state';
 import { commitTask } from './commit-tasks';
@@ -40,6 +40,8 @@ export interface TaskActions {
   /** Permanently removes the text of a deleted task. */
   purgeTask(taskId: string): void;
   focusTask(taskId: string): void;
+  /** Puts back an earlier `focus` with its start time, if its task is open. */
+  restoreFocus(focus: FocusState): void;
   clearFocus(): void;
 }
 
@@ -116,6 +118,10 @@ export function createTaskActions(actionContext: ActionContext): TaskActions {
     focusTask(taskId) {
       if (getState().focus.taskId === taskId || !selectOpenTask(getState(), taskId)) return;
       setState({ focus: { taskId, startedAt: formatInstant(getNowMs()) } });
+    },
+
+    restoreFocus(focus) {
+      if (selectOpenTask(getState(), focus.taskId)) setState({ focus });
     },
 
     clearFocus() {

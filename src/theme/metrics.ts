@@ -23,7 +23,5 @@ export const LAYOUT_DURATION_MS = 240;
 export const TAP_BATCH_TIMEOUT_MS = 650;
 export const GROWTH_DURATION_MS = 600;
 
-/** Without the bottom inset. */
-export const TAB_BAR_HEIGHT = 52;
 export const BUTTON_HEIGHT = 50;
 export const ADD_BUTTON_SIZE = 56;

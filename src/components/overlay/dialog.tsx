@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { PRESS_DURATION_MS, RADIUS, SPACING } from '@/theme/metrics';
 
 import type { DialogOptions, DialogResult } from './overlay-context';
+import { TopToastLayer } from './toast-layer';
 import { useDismissTriggers } from './use-dismiss-triggers';
 import { useInitialFocus } from './use-initial-focus';
+import { useOverlayTopInset } from './use-overlay-top-inset';
 import { Button, ButtonPair } from '../ui/button';
+import { GuardedPressable } from '../ui/guarded-pressable';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
@@ -31,6 +34,7 @@ export function Dialog({
 
   useDismissTriggers(dismissDialog);
   const headingRef = useInitialFocus();
+  const paddingVertical = Math.max(useOverlayTopInset(), SPACING.huge);
 
   const confirmButton = (
     <Button
@@ -50,8 +54,11 @@ export function Dialog({
       entering={FadeIn.duration(PRESS_DURATION_MS)}
       style={styles.scrim}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <Pressable
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingVertical }]}
+      >
+        <GuardedPressable
           accessible={false}
           tabIndex={-1}
           onPress={dismissDialog}
@@ -79,6 +86,7 @@ export function Dialog({
           )}
         </View>
       </ScrollView>
+      <TopToastLayer />
     </Animated.View>
   );
 }
@@ -90,7 +98,6 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.huge,
   },
   card: {
     width: '100%',

@@ -2,14 +2,12 @@ import { Stack } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { OverlayHost } from './overlay-host';
-import { ToastHost } from './toast-host';
 
-/** The navigator of a modal route, with its own hosts. `children` render inside those hosts. */
+/** The navigator of a modal route, with its own `OverlayHost`, inside which `children` render. */
 export function ModalStack({ children }: PropsWithChildren): ReactElement {
   return (
     <OverlayHost>
       <Stack screenOptions={{ headerShown: false }} />
-      <ToastHost />
       {children}
     </OverlayHost>
   );

@@ -27,7 +27,7 @@ export type DialogResult = 'confirm' | 'cancel' | 'dismiss';
 
 export interface Overlays {
   openSheet(options: SheetOptions): void;
-  /** Closes the open sheet. Navigate, or open the next overlay, in `onClosed`. */
+  /** Closes the sheet, unless it is already closing. Navigate, or open the next overlay, in `onClosed`. */
   closeSheet(onClosed?: () => void): void;
   showDialog(options: DialogOptions): Promise<DialogResult>;
 }

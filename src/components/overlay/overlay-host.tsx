@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useMemo, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -11,6 +11,7 @@ import {
   type SheetOptions,
 } from './overlay-context';
 import { Sheet, type SheetRef } from './sheet';
+import { BottomToastLayer } from './toast-layer';
 
 interface DialogRequest {
   readonly options: DialogOptions;
@@ -18,7 +19,7 @@ interface DialogRequest {
 }
 
 /**
- * Shows one sheet and one dialog above `children`. The tabs and each modal stack have their own
+ * Shows one sheet, one dialog and the toasts above `children`. The tabs and each modal stack have their own
  * host, because on iOS a native modal covers everything hosted outside it.
  */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
@@ -27,37 +28,42 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [dialog, setDialog] = useState<DialogRequest | null>(null);
   const sheetRef = useRef<SheetRef>(null);
 
-  const overlays = useMemo<Overlays>(
-    () => ({
-      openSheet(options) {
-        Keyboard.dismiss();
-        setSheetKey((key) => key + 1);
-        setSheet(options);
-      },
-      closeSheet(onClosed) {
-        sheetRef.current?.close(onClosed);
-      },
-      showDialog(options) {
-        Keyboard.dismiss();
-        return new Promise((resolve) => setDialog({ options, resolve }));
-      },
-    }),
-    [],
-  );
+  const hasOverlay = sheet !== null || dialog !== null;
+
+  const overlays: Overlays = {
+    openSheet(options) {
+      Keyboard.dismiss();
+      setSheetKey((key) => key + 1);
+      setSheet(options);
+    },
+    closeSheet(onClosed) {
+      sheetRef.current?.close(onClosed);
+    },
+    showDialog(options) {
+      Keyboard.dismiss();
+      return new Promise((resolve) => setDialog({ options, resolve }));
+    },
+  };
+
+  // The caller of a dialog that is replaced or unmounted must not wait forever.
+  useEffect(() => () => dialog?.resolve('dismiss'), [dialog]);
 
   return (
     <OverlayContext value={overlays}>
       <GestureHandlerRootView>
         {/* Without collapsable={false}, toggling aria-hidden would re-parent the native views. */}
-        <View
-          collapsable={false}
-          aria-hidden={sheet !== null || dialog !== null}
-          style={styles.content}
-        >
+        <View collapsable={false} aria-hidden={hasOverlay} style={styles.content}>
           {children}
         </View>
+        {!hasOverlay && <BottomToastLayer />}
         {sheet && (
-          <Sheet key={sheetKey} ref={sheetRef} {...sheet} onClosed={() => setSheet(null)} />
+          <Sheet
+            key={sheetKey}
+            ref={sheetRef}
+            {...sheet}
+            isCovered={dialog !== null}
+            onClosed={() => setSheet(null)}
+          />
         )}
         {dialog && (
           <Dialog

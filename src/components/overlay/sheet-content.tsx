@@ -1,8 +1,7 @@
 /** Layout for what goes inside a sheet. */
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/hooks/use-screen-metrics';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
@@ -10,15 +9,13 @@ import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 import { useInitialFocus } from './use-initial-focus';
 import { Text } from '../ui/text';
 
-export const GRABBER_AREA_HEIGHT = 20;
+export const DRAG_INDICATOR_AREA_HEIGHT = 20;
 
-/** Returns the distance from the top of the window to the top of the tallest sheet. */
-export function useSheetTopInset(): number {
-  return useSafeAreaInsets().top + SPACING.sm;
-}
+/** The distance from the top of the window to the top of the open sheet at its tallest. */
+export const SheetTopInsetContext = createContext(0);
 
 export function useMaxSheetContentHeight(): number {
-  return useWindowDimensions().height - useSheetTopInset() - GRABBER_AREA_HEIGHT;
+  return useWindowDimensions().height - use(SheetTopInsetContext) - DRAG_INDICATOR_AREA_HEIGHT;
 }
 
 /** Returns the padding that keeps sheet content clear of the edges and the home indicator. */

@@ -1,7 +1,4 @@
-import BottomSheet, {
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import {
   type ReactElement,
   type Ref,
@@ -11,16 +8,19 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Easing, useSharedValue } from 'react-native-reanimated';
 
 import { useContentWidth } from '@/hooks/use-screen-metrics';
 import { createStylesHook } from '@/hooks/use-theme';
 import { LAYOUT_DURATION_MS, RADIUS } from '@/theme/metrics';
 
-import { type SheetOptions, useOverlays } from './overlay-context';
-import { GRABBER_AREA_HEIGHT, useSheetTopInset } from './sheet-content';
+import type { SheetOptions } from './overlay-context';
+import { SheetBackdrop } from './sheet-backdrop';
+import { DRAG_INDICATOR_AREA_HEIGHT, SheetTopInsetContext } from './sheet-content';
+import { TopToastLayer } from './toast-layer';
 import { useDismissTriggers } from './use-dismiss-triggers';
+import { useOverlayTopInset } from './use-overlay-top-inset';
 
 export interface SheetRef {
   close(onClosed?: () => void): void;
@@ -28,9 +28,14 @@ export interface SheetRef {
 
 interface SheetProps extends SheetOptions {
   readonly ref: Ref<SheetRef>;
+  /** Whether a dialog is open above the sheet. */
+  readonly isCovered: boolean;
   readonly onClosed: () => void;
 }
 
+const CLOSED_INDEX = -1;
+const OPEN_INDEX = 0;
+const OPEN_TIMEOUT_MS = 1000;
 const CLOSE_TIMEOUT_MS = LAYOUT_DURATION_MS + 100;
 const ANIMATION = { duration: LAYOUT_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
@@ -40,29 +45,40 @@ export function Sheet({
   label,
   content,
   isContentPanDisabled,
+  isCovered,
   onClosed,
 }: SheetProps): ReactElement {
-  const styles = useStyles();
-  const topInset = useSheetTopInset();
+  const topInset = useOverlayTopInset();
   const sideMargin = (useWindowDimensions().width - useContentWidth()) / 2;
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
   const bottomSheetRef = useRef<BottomSheet>(null);
-  const closeCallbackRef = useRef<(() => void) | undefined>(undefined);
-  // A closing sheet ignores touches, so a double tap runs its action once.
+  const closeRequestRef = useRef<{ callback?: () => void }>(null);
   const [isClosing, setIsClosing] = useState(false);
 
   function closeSheet(callback?: () => void): void {
-    closeCallbackRef.current ??= callback;
+    if (closeRequestRef.current) return;
+    closeRequestRef.current = { callback };
     setIsClosing(true);
     bottomSheetRef.current?.forceClose();
   }
 
   function handleClosed(): void {
+    const callback = closeRequestRef.current?.callback;
+    closeRequestRef.current = {};
     onClosed();
-    closeCallbackRef.current?.();
-    closeCallbackRef.current = undefined;
+    callback?.();
   }
 
-  // The library drops a close that comes before its first layout, or that a drag interrupts.
+  // The library can drop its opening animation when it mounts while JavaScript is busy.
+  useEffect(() => {
+    if (isClosing) return;
+    const timeoutId = setTimeout(() => {
+      if (animatedIndex.get() <= CLOSED_INDEX) bottomSheetRef.current?.snapToIndex(OPEN_INDEX);
+    }, OPEN_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isClosing, animatedIndex]);
+
+  // It also drops a close that comes before its first layout, or that a drag interrupts.
   const finishClosing = useEffectEvent(handleClosed);
   useEffect(() => {
     if (!isClosing) return;
@@ -82,6 +98,7 @@ export function Sheet({
       onAccessibilityEscape={() => closeSheet()}
       style={StyleSheet.absoluteFill}
     >
+      <SheetBackdrop animatedIndex={animatedIndex} onPress={closeSheet} />
       <BottomSheet
         ref={bottomSheetRef}
         // By default the whole sheet is one accessibility element, which hides its controls.
@@ -90,66 +107,53 @@ export function Sheet({
         accessibilityLabel={null}
         enablePanDownToClose
         enableContentPanningGesture={!isContentPanDisabled}
+        animatedIndex={animatedIndex}
         animationConfigs={ANIMATION}
         topInset={topInset}
         style={{ marginHorizontal: sideMargin }}
-        backdropComponent={Backdrop}
-        backgroundComponent={Background}
+        backgroundComponent={SheetBackground}
         handleComponent={SheetDragIndicator}
         onClose={handleClosed}
       >
-        {content}
+        <SheetTopInsetContext value={topInset}>{content}</SheetTopInsetContext>
       </BottomSheet>
-      {isClosing && <View collapsable={false} style={styles.touchBlocker} />}
+      {/* This view keeps touches from the controls of a sheet that is sliding away. */}
+      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {!isClosing && !isCovered && <TopToastLayer />}
     </View>
   );
 }
 
-function Backdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactElement {
-  const styles = useStyles();
-  const { closeSheet } = useOverlays();
-  // The index runs from -1 (closed) to 0 (open).
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
-  return (
-    <Animated.View style={[style, fadeStyle]}>
-      <Pressable
-        role="button"
-        aria-label="Close"
-        onPress={() => closeSheet()}
-        style={styles.scrim}
-      />
-    </Animated.View>
-  );
-}
-
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, useStyles().background]} />;
 }
 
 function SheetDragIndicator(): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.grabberArea}>
-      <View style={styles.grabber} />
+    <View style={styles.dragIndicatorArea}>
+      <View style={styles.dragIndicator} />
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     pointerEvents: 'none',
   },
-  grabberArea: { height: GRABBER_AREA_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  grabber: {
+  dragIndicatorArea: {
+    height: DRAG_INDICATOR_AREA_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dragIndicator: {
     width: 36,
     height: 4,
     borderRadius: RADIUS.round,
     backgroundColor: colors.decorativeIcon,
     opacity: 0.6,
   },
-  touchBlocker: { position: 'absolute', inset: 0 },
 }));

@@ -2,7 +2,9 @@ import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Dismisses a mounted overlay on Android's Back button, and when a link opens another screen. */
+import { subscribeToLinks } from '@/hooks/navigation';
+
+/** Dismisses a mounted overlay on Android's Back button, on any link, and when its screen is left. */
 export function useDismissTriggers(onDismiss: () => void): void {
   const dismissOverlay = useEffectEvent(onDismiss);
 
@@ -14,6 +16,8 @@ export function useDismissTriggers(onDismiss: () => void): void {
     });
     return () => subscription.remove();
   }, []);
+
+  useEffect(() => subscribeToLinks(() => dismissOverlay()), []);
 
   const pathname = usePathname();
   const [initialPathname] = useState(pathname);

@@ -1,33 +1,60 @@
-import { useMemo } from 'react';
-
-import { formatCount } from '@/domain/text/number-format';
 import { formatWallClock } from '@/domain/time/date-format';
 import { getWallClock } from '@/domain/time/time-zone';
 import type { Task } from '@/domain/types';
 import { type Runtime, useRuntime } from '@/hooks/use-runtime';
-import { selectDisplayContext, selectTask } from '@/store/selectors';
+import {
+  selectDeletedTask,
+  selectDisplayContext,
+  selectOpenTask,
+  selectTask,
+} from '@/store/selectors';
 
+import { createStatusCommands, type StatusCommands } from './status-commands';
+import { showTaskStateNotice } from './task-notices';
 import { showToast } from '../overlay/show-toast';
 
-/** Task actions with the toast that reports each one and offers Undo. */
-export interface TaskCommands {
+/**
+ * Task actions with the toast that reports each one and offers Undo. A command and its Undo both
+ * read the current record, and show a notice when the task is gone.
+ */
+export interface TaskCommands extends StatusCommands {
+  deleteTask(taskId: string | Task): void;
+  /** Deletes one occurrence of a repeating task, after which the next one appears. */
+  skipOccurrence(taskId: string): void;
+  /** Deletes an occurrence and ends its series there. */
+  stopRepeating(taskId: string): void;
+  undeleteTask(taskId: string): void;
+  moveDeadline(taskId: string | Task, deadlineUtc: string, toastTitle: string): void;
+  /** Focuses the task that a link or a notification names. Any other focus stays if it cannot. */
+  focusLinkedTask(taskId: string): void;
+  showAddedToast(taskId: string | Task): void;
+  /** @deprecated Call `completeTask`. */
   completeTasks(tasks: readonly Task[]): void;
+  /** @deprecated Call `reopenTask`. */
   reopenTasks(tasks: readonly Task[]): void;
-  deleteTask(task: Task): void;
-  moveDeadline(task: Task, deadlineUtc: string, toastTitle: string): void;
-  /** The `show` functions report a change that has already been made. */
-  showAddedToast(task: Task): void;
+  /** @deprecated Call `completeTask`. */
   showCompletedToast(tasks: readonly Task[]): void;
+  /** @deprecated Call `moveDeadline`. */
   showMovedToast(task: Task, previousDeadlineUtc: string, toastTitle: string): void;
 }
 
-/** Returns the title of one task, or the count of several. */
-function describeTasks(tasks: readonly Task[]): string | undefined {
-  return tasks.length === 1 ? tasks[0]?.title : formatCount(tasks.length, 'task');
-}
+const getTaskId = (task: string | Task): string => (typeof task === 'string' ? task : task.id);
 
-function createTaskCommands({ store, device }: Runtime): TaskCommands {
+export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): TaskCommands {
+  const { store, device } = runtime;
   const { actions } = store;
+  const statusCommands = createStatusCommands(runtime);
+
+  /** Returns what `selectRecord` finds, and shows a notice when it finds nothing. */
+  function findTask(taskId: string, selectRecord = selectTask): Task | undefined {
+    const task = selectRecord(store.getState(), taskId);
+    if (!task) showTaskStateNotice(store.getState(), taskId);
+    return task;
+  }
+
+  function findDeletedTask(taskId: string): Task | undefined {
+    return findTask(taskId, (state) => selectDeletedTask(state, taskId));
+  }
 
   function formatDeviceTime(instantUtc: string): string {
     const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
@@ -37,62 +64,102 @@ function createTaskCommands({ store, device }: Runtime): TaskCommands {
     );
   }
 
-  function showCompletedToast(tasks: readonly Task[]): void {
+  /** Runs `deleteRecord`, with an Undo that runs `restoreRecord` and then restores the focus. */
+  function deleteWithUndo(
+    taskId: string,
+    toastTitle: string,
+    deleteRecord = actions.deleteTask,
+    restoreRecord = (task: Task): void => actions.undeleteTask(task.id),
+  ): void {
+    const task = findTask(taskId);
+    if (!task) return;
+    const { focus } = store.getState();
+    deleteRecord(taskId);
     showToast({
-      title: 'Marked done',
-      message: describeTasks(tasks),
-      onUndo: () => tasks.forEach(({ id }) => actions.reopenTask(id)),
+      title: toastTitle,
+      taskTitle: task.title,
+      onUndo() {
+        if (!findDeletedTask(taskId)) return;
+        restoreRecord(task);
+        if (focus.taskId === taskId) actions.restoreFocus(focus);
+      },
+    });
+  }
+
+  function undoMove(taskId: string, deadlineUtc: string, previousDeadlineUtc: string): void {
+    const task = findTask(taskId);
+    if (!task) return;
+    if (task.deadlineUtc === deadlineUtc) return actions.moveDeadline(taskId, previousDeadlineUtc);
+    showToast({
+      title: 'That deadline has changed again',
+      taskTitle: task.title,
+      message: `Still due ${formatDeviceTime(task.deadlineUtc)}`,
     });
   }
 
   function showMovedToast(task: Task, previousDeadlineUtc: string, toastTitle: string): void {
     showToast({
       title: toastTitle,
+      taskTitle: task.title,
       message: `Now due ${formatDeviceTime(task.deadlineUtc)}`,
-      onUndo: () => actions.moveDeadline(task.id, previousDeadlineUtc),
+      onUndo: () => undoMove(task.id, task.deadlineUtc, previousDeadlineUtc),
     });
   }
 
   return {
-    completeTasks(tasks) {
-      tasks.forEach(({ id }) => actions.completeTask(id));
-      showCompletedToast(tasks);
-    },
-    reopenTasks(tasks) {
-      tasks.forEach(({ id }) => actions.reopenTask(id));
+    ...statusCommands,
+    deleteTask: (taskId) => deleteWithUndo(getTaskId(taskId), 'Deleted'),
+    skipOccurrence: (taskId) => deleteWithUndo(taskId, 'Skipped this one'),
+    stopRepeating: (taskId) =>
+      deleteWithUndo(taskId, 'Stopped repeating', actions.stopRepeating, (task) =>
+        actions.resumeRepeating(task.id, task.repeat),
+      ),
+
+    undeleteTask(taskId) {
+      const task = findDeletedTask(taskId);
+      if (!task) return;
+      actions.undeleteTask(taskId);
       showToast({
-        title: 'Reopened',
-        message: describeTasks(tasks),
-        onUndo: () =>
-          tasks.forEach(({ id, completedAt }) =>
-            actions.completeTask(id, completedAt ?? undefined),
-          ),
+        title: 'Restored',
+        taskTitle: task.title,
+        onUndo: () => actions.deleteTask(taskId),
       });
     },
-    deleteTask(task) {
-      actions.deleteTask(task.id);
-      showToast({
-        title: 'Deleted',
-        message: task.title,
-        onUndo: () => actions.undeleteTask(task.id),
-      });
-    },
-    moveDeadline(task, deadlineUtc, toastTitle) {
-      // A sync may have changed the task since its sheet opened.
-      const currentTask = selectTask(store.getState(), task.id);
-      if (!currentTask) return;
+
+    moveDeadline(taskId, deadlineUtc, toastTitle) {
+      const task = findTask(getTaskId(taskId));
+      if (!task) return;
       actions.moveDeadline(task.id, deadlineUtc);
-      showMovedToast({ ...currentTask, deadlineUtc }, currentTask.deadlineUtc, toastTitle);
+      showMovedToast({ ...task, deadlineUtc }, task.deadlineUtc, toastTitle);
     },
-    showAddedToast(task) {
-      showToast({ title: 'Deadline added', message: `Due ${formatDeviceTime(task.deadlineUtc)}` });
+
+    focusLinkedTask(taskId) {
+      actions.ensureOccurrence(taskId);
+      if (findTask(taskId, selectOpenTask)) actions.focusTask(taskId);
     },
-    showCompletedToast,
+
+    showAddedToast(taskId) {
+      const task = findTask(getTaskId(taskId));
+      if (!task) return;
+      showToast({
+        title: 'Deadline added',
+        taskTitle: task.title,
+        message: `Due ${formatDeviceTime(task.deadlineUtc)}`,
+      });
+    },
+
+    completeTasks: (tasks) => tasks.forEach(({ id }) => statusCommands.completeTask(id)),
+    reopenTasks: (tasks) => tasks.forEach(({ id }) => statusCommands.reopenTask(id)),
+    showCompletedToast: (tasks) =>
+      showToast({
+        title: 'Marked done',
+        taskTitle: tasks[0]?.title,
+        onUndo: () => tasks.forEach(({ id }) => actions.reopenTask(id)),
+      }),
     showMovedToast,
   };
 }
 
 export function useTaskCommands(): TaskCommands {
-  const runtime = useRuntime();
-  return useMemo(() => createTaskCommands(runtime), [runtime]);
+  return createTaskCommands(useRuntime());
 }

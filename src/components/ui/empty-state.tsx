@@ -1,14 +1,15 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useKeyboardHeight } from '@/hooks/use-screen-metrics';
 import { useTheme } from '@/hooks/use-theme';
 import type { ToneName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { BrandMark } from './brand-mark';
 import { Icon, type IconName } from './icon';
-import { KeyboardSpacer } from './keyboard-spacer';
 import { Text } from './text';
+import { useToastClearance } from '../overlay/toast-layout';
 
 interface EmptyStateProps extends PropsWithChildren {
   readonly title: string;
@@ -28,9 +29,16 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const circleSize = Math.min(icon ? 112 : 168, useWindowDimensions().height / 5);
+  const keyboardHeight = useKeyboardHeight();
+  // The two spacers centre the content, which moves only when a toast would otherwise cover it.
+  const bottomSpacerHeight = Math.max(useToastClearance(), SPACING.xxl);
 
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={[styles.content, { paddingBottom: keyboardHeight }]}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View style={styles.spacer} />
       <View
         style={[
           styles.circle,
@@ -50,7 +58,7 @@ export function EmptyState({
         {message}
       </Text>
       <View style={styles.actions}>{children}</View>
-      <KeyboardSpacer minHeight={SPACING.xxl} />
+      <View style={[styles.spacer, { minHeight: bottomSpacerHeight }]} />
     </ScrollView>
   );
 }
@@ -59,10 +67,9 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: SPACING.xxl,
-    paddingTop: SPACING.lg,
   },
+  spacer: { flex: 1, minHeight: SPACING.lg },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,6 +8,8 @@ import {
 import { useBottomInset } from '@/hooks/use-screen-metrics';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
+import { useToastClearance } from '../overlay/toast-layout';
+
 interface FormScrollViewProps extends PropsWithChildren {
   readonly ref?: Ref<KeyboardAwareScrollViewRef>;
 }
@@ -15,6 +17,7 @@ interface FormScrollViewProps extends PropsWithChildren {
 /** Keeps the focused field, and the message under it, above the keyboard. */
 export function FormScrollView({ ref, children }: FormScrollViewProps): ReactElement {
   const bottomInset = useBottomInset();
+  const toastClearance = useToastClearance();
   return (
     <KeyboardAwareScrollView
       ref={ref}
@@ -23,7 +26,7 @@ export function FormScrollView({ ref, children }: FormScrollViewProps): ReactEle
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'on-drag'}
       contentContainerStyle={{
         paddingHorizontal: SCREEN_GUTTER,
-        paddingBottom: bottomInset + SPACING.md,
+        paddingBottom: bottomInset + toastClearance + SPACING.md,
       }}
     >
       {children}

@@ -37,7 +37,7 @@ export function FocusScreen(): ReactElement {
           title="Nothing to focus on"
           message="Add a deadline, then come here to work on it and nothing else."
         >
-          <Button label="Add deadline" icon="add" onPress={openEditor} />
+          <Button label="Add a deadline" icon="add" onPress={openEditor} />
         </EmptyState>
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { removeAllToasts } from '@/components/overlay/toast-store';
 import { type Runtime, RuntimeContext } from '@/hooks/use-runtime';
 import { ThemeProvider } from '@/hooks/use-theme';
 
@@ -11,6 +12,8 @@ export function AppProviders({
 }: PropsWithChildren<{ runtime: Runtime }>): ReactElement {
   useEffect(() => {
     void runtime.start();
+    // An Undo acts on this runtime's store, so it must not outlive it.
+    return removeAllToasts;
   }, [runtime]);
 
   return (

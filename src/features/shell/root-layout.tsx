@@ -6,7 +6,7 @@ import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { useAppState } from '@/hooks/use-runtime';
 import { useTheme } from '@/hooks/use-theme';
@@ -28,10 +28,11 @@ export function RootLayout(): ReactElement | null {
     if (hasLaunched) SplashScreen.hide();
   }, [hasLaunched]);
 
-  const navigationTheme = useMemo(() => {
-    const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
-  }, [colors, isDark]);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background },
+  };
 
   if (!hasLaunched) return null;
   return (

@@ -1,14 +1,23 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { PinnedFooter } from '@/components/overlay/pinned-footer';
 import { Icon } from '@/components/ui/icon';
 import { TabList } from '@/components/ui/tab-list';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { openEditor } from '@/hooks/navigation';
 import { useBottomInset } from '@/hooks/use-screen-metrics';
-import { createStylesHook } from '@/hooks/use-theme';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { createStylesHook, useTheme } from '@/hooks/use-theme';
+import {
+  ADD_BUTTON_SIZE,
+  MAX_CONTENT_WIDTH,
+  RADIUS,
+  SCREEN_GUTTER,
+  SPACING,
+} from '@/theme/metrics';
 
 const TABS = [
   { routeName: 'index', label: 'Timeline', icon: 'timeline' },
@@ -16,6 +25,11 @@ const TABS = [
   { routeName: 'settings', label: 'Settings', icon: 'settings' },
 ] as const;
 
+const FADE_HEIGHT = SPACING.lg;
+/** The capsule's border and padding, on each side of a tab. */
+const CAPSULE_INSET = 4;
+
+/** The capsule of tabs and the add button. They take their own space, so they cover no content. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const bottomInset = useBottomInset();
@@ -28,52 +42,102 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
-      <TabList style={styles.tabs}>
-        {TABS.map(({ routeName, label, icon }) => {
-          const isSelected = state.routes[state.index]?.name === routeName;
-          const color = isSelected ? 'accent' : 'mutedText';
-          return (
-            <Touchable
-              key={routeName}
-              label={label}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => selectTab(routeName)}
-              targetStyle={styles.tabTarget}
-              style={styles.tab}
-            >
-              <Icon name={icon} size={24} color={color} />
-              <Text variant="footnote" color={color} isCompact>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </TabList>
+    <PinnedFooter style={[styles.bar, { paddingBottom: bottomInset }]}>
+      <ContentFade />
+      <View style={styles.controls}>
+        <TabList style={styles.capsule}>
+          {TABS.map(({ routeName, label, icon }) => {
+            const isSelected = state.routes[state.index]?.name === routeName;
+            const color = isSelected ? 'accent' : 'mutedText';
+            return (
+              <Touchable
+                key={routeName}
+                label={label}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => selectTab(routeName)}
+                targetStyle={styles.tabTarget}
+                style={[styles.tab, isSelected && styles.selectedTab]}
+              >
+                <Icon name={icon} size={22} color={color} />
+                <Text variant="footnote" color={color} isCompact numberOfLines={1}>
+                  {label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </TabList>
+        <Touchable label="Add deadline" onPress={openEditor} style={styles.addButton}>
+          <Icon name="add" size={26} color="onAccent" />
+        </Touchable>
+      </View>
+    </PinnedFooter>
+  );
+}
+
+/** Fades scrolling content into the background just above the bar. */
+function ContentFade(): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="tab-bar-fade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
+            <Stop offset={1} stopColor={colors.background} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#tab-bar-fade)" />
+      </Svg>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  bar: {
-    alignItems: 'center',
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
+  bar: { alignItems: 'center', paddingTop: SPACING.xs, backgroundColor: colors.background },
+  fade: {
+    position: 'absolute',
+    top: -FADE_HEIGHT,
+    left: 0,
+    right: 0,
+    height: FADE_HEIGHT,
+    pointerEvents: 'none',
   },
-  tabs: {
+  controls: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    minHeight: TAB_BAR_HEIGHT - 1,
     flexDirection: 'row',
-  },
-  tabTarget: { flex: 1, alignItems: 'center', paddingTop: SPACING.xs },
-  tab: {
     alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    borderRadius: RADIUS.control,
+    gap: 10,
+    paddingHorizontal: SCREEN_GUTTER,
+  },
+  capsule: {
+    flex: 1,
+    flexDirection: 'row',
+    padding: CAPSULE_INSET - 1,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: `0 6px 20px -6px ${colors.shadow}`,
+  },
+  tabTarget: { flex: 1 },
+  tab: {
+    minHeight: ADD_BUTTON_SIZE - 2 * CAPSULE_INSET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
+  },
+  selectedTab: { backgroundColor: colors.accent.tint },
+  addButton: {
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accent.solid,
+    boxShadow: `0 6px 16px -4px ${colors.shadow}`,
   },
 }));

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { OverlayHost } from '@/components/overlay/overlay-host';
 
 import { TabBar } from './tab-bar';
-import { TabsToastHost } from './tabs-toast-host';
 import { useNotificationResponses } from './use-notification-responses';
 import { useStorageToasts } from './use-storage-toasts';
 
@@ -19,7 +18,6 @@ export function TabsLayout(): ReactElement {
   return (
     <OverlayHost>
       <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }} />
-      <TabsToastHost />
     </OverlayHost>
   );
 }

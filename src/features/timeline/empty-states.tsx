@@ -11,7 +11,7 @@ export function NoTasksState({ onAdd }: { onAdd: () => void }): ReactElement {
       title="No deadlines yet"
       message="Add what’s due and see at a glance how long you have."
     >
-      <Button label="Add deadline" icon="add" onPress={onAdd} />
+      <Button label="Add a deadline" icon="add" onPress={onAdd} />
     </EmptyState>
   );
 }

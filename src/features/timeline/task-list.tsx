@@ -4,8 +4,8 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
 import { getItemKey, type GroupedItem, isGroupLabel } from '@/domain/tasks/task-groups';
+import { SPACING } from '@/theme/metrics';
 
-import { ADD_BUTTON_CLEARANCE } from './add-button';
 import { AnimatedCell, CellAnimationProvider } from './animated-cell';
 
 /** FlashList would otherwise keep the visible rows in place, and hide one that sorts to the top. */
@@ -50,7 +50,7 @@ export function TaskList({ items, renderItem, query, footer }: TaskListProps): R
         ListFooterComponent={
           <>
             {footer}
-            <KeyboardSpacer minHeight={ADD_BUTTON_CLEARANCE} />
+            <KeyboardSpacer minHeight={SPACING.xxl} />
           </>
         }
       />

@@ -9,7 +9,6 @@ import { useDisplayContext } from '@/hooks/use-display-context';
 import { useAppState } from '@/hooks/use-runtime';
 import { selectDoneTasks, selectOpenTasks } from '@/store/selectors';
 
-import { AddButton } from './add-button';
 import { DoneList } from './done-list';
 import { AllDoneState, NoDoneTasksState, NoMatchesState, NoTasksState } from './empty-states';
 import { OpenList } from './open-list';
@@ -84,7 +83,6 @@ export function TimelineScreen(): ReactElement {
         <SegmentPane isActive={segment === 'open'}>{renderOpenSegment()}</SegmentPane>
         <SegmentPane isActive={segment === 'done'}>{renderDoneSegment()}</SegmentPane>
       </View>
-      {hasTasks && <AddButton onPress={addTask} />}
     </Screen>
   );
 }
