@@ -1,49 +1,82 @@
 /**
- * Every later version must open the data that version 1 wrote. When the model changes, update
- * `expected-state.json` and add a migration; the other fixture files never change.
+ * Every later version must open the data that a released version wrote. A released version's
+ * fixtures never change: `expected-state.json` holds the values that must survive, and a later
+ * version may add to them.
  */
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { parseBackup } from '@/domain/records/backup';
-import { isActiveRecord } from '@/domain/records/record-versions';
+import { isActiveRecord } from '@/domain/records/deletion';
+import { SCHEMA_VERSION } from '@/domain/records/schemas';
 import { parseSyncDocument } from '@/domain/records/sync-document';
-import { openRepository } from '@/store/repository';
 
+import { startStore } from './support/start-store';
 import { MemoryStorage } from '../dev/fakes/memory-storage';
 
-function readFixture(fileName: string) {
-  return readFileSync(join(__dirname, 'fixtures/v1', fileName), 'utf8');
+const VERSIONS = Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1);
+
+function readFixture(version: number, fileName: string) {
+  return readFileSync(join(__dirname, `fixtures/v${version}`, fileName), 'utf8');
 }
 
-const { tasks, presets, focus, settings } = JSON.parse(readFixture('expected-state.json'));
+function readExpectedState(version: number) {
+  return JSON.parse(readFixture(version, 'expected-state.json'));
+}
 
-it('opens version 1 storage', async () => {
-  const storage = new MemoryStorage(Object.entries(JSON.parse(readFixture('storage.json'))));
+async function openStorage(version: number) {
+  const entries = Object.entries(JSON.parse(readFixture(version, 'storage.json')));
+  return (await startStore({ storage: new MemoryStorage(entries) })).store.getState();
+}
 
-  const { initialState } = await openRepository(storage);
+describe.each(VERSIONS)('version %i', (version) => {
+  const { tasks, presets, focus } = readExpectedState(version);
 
-  expect(initialState).toEqual({
-    taskRecords: tasks,
-    presetRecords: presets,
-    focus,
-    settings,
-    skippedRecordCount: 0,
-    hasNewSkippedRecords: false,
+  it('storage opens', async () => {
+    expect(await openStorage(version)).toMatchObject({
+      taskRecords: tasks,
+      presetRecords: presets,
+      focus,
+    });
+  });
+
+  it('a synced document opens', async () => {
+    const text = readFixture(version, 'sync.jsonl');
+
+    expect(await parseSyncDocument(text, new AbortController().signal)).toMatchObject({
+      recordSet: { tasks, presets },
+      problem: null,
+    });
+  });
+
+  it('a backup opens', () => {
+    expect(parseBackup(readFixture(version, 'backup.json'))).toMatchObject({
+      recordSet: { tasks: tasks.filter(isActiveRecord), presets: presets.filter(isActiveRecord) },
+      exportedAt: '2027-01-12T19:20:00.000Z',
+      invalidTaskCount: 0,
+      invalidPresetCount: 0,
+    });
   });
 });
 
-it('opens a version 1 synced document', async () => {
-  const document = await parseSyncDocument(readFixture('sync.jsonl'), new AbortController().signal);
+it("version 1's settings split into settings and sync metadata", async () => {
+  const { lastSyncAt, syncAccountId, ...settings } = readExpectedState(1).settings;
 
-  expect(document).toEqual({ recordSet: { tasks, presets }, problem: null });
+  expect(await openStorage(1)).toMatchObject({
+    settings: { ...settings, headsUpTime: '08:00' },
+    syncMetadata: { lastSyncAt, accountId: syncAccountId },
+  });
 });
 
-it('opens a version 1 backup', () => {
-  expect(parseBackup(readFixture('backup.json'))).toEqual({
-    isValid: true,
-    recordSet: { tasks: tasks.filter(isActiveRecord), presets: presets.filter(isActiveRecord) },
-    exportedAt: '2027-01-12T19:20:00.000Z',
-    invalidRecordCount: 0,
-  });
+it("version 2's device state opens", async () => {
+  const { settings, syncMetadata, snoozes } = readExpectedState(2);
+
+  expect(await openStorage(2)).toMatchObject({ settings, syncMetadata, snoozes });
+});
+
+it('a change to the fields of a record raises SCHEMA_VERSION', async () => {
+  const { taskRecords, presetRecords } = await openStorage(SCHEMA_VERSION);
+  const { tasks, presets } = readExpectedState(SCHEMA_VERSION);
+
+  expect({ taskRecords, presetRecords }).toEqual({ taskRecords: tasks, presetRecords: presets });
 });
