@@ -1,3 +1,4 @@
+import { MAX_DETAIL_COUNT } from '@/domain/limits';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/instant';
 
 import { DEMO_DATA, LONGEST_TITLE, type ScreenState } from './screen-state';
@@ -15,10 +16,19 @@ function createSingleTaskLaunch(fields: SampleTaskFields): AppLaunch {
   return { ...createDemoLaunch(task.id), tasks: [...DEMO_DATA.tasks, task] };
 }
 
+const LONG_TEXT_LAUNCH = createSingleTaskLaunch({
+  title: LONGEST_TITLE,
+  notes: 'Check every figure against its sources. '.repeat(125),
+  details: Array.from({ length: MAX_DETAIL_COUNT }, (_, index) => ({
+    label: `Sample ${index + 1}`,
+    value: `B-${2041 + index}`,
+  })),
+});
+
 export const FOCUS_STATES: readonly ScreenState[] = [
   {
     name: 'focus',
-    ...createDemoLaunch('deck'),
+    ...createDemoLaunch('lab'),
     expectedText: 'In focus',
     isCapturedAtEverySize: true,
   },
@@ -49,14 +59,27 @@ export const FOCUS_STATES: readonly ScreenState[] = [
     }),
     expectedText: '100% of time used',
   },
+  {
+    name: 'focus-steps-done',
+    ...createSingleTaskLaunch({
+      title: 'Poster',
+      notes: '- [x] Draw the figures\n- [x] Order the print at example.org/print',
+    }),
+    expectedText: 'Every step is done.',
+  },
   { name: 'focus-no-notes', ...createDemoLaunch('report'), expectedText: 'Quarterly report' },
   {
     name: 'focus-long-notes',
-    ...createSingleTaskLaunch({
-      title: LONGEST_TITLE,
-      notes: 'Check every figure against its sources. '.repeat(125),
-    }),
+    ...LONG_TEXT_LAUNCH,
     expectedText: LONGEST_TITLE,
+    isCapturedAtEverySize: true,
+  },
+  {
+    name: 'focus-long-notes-scrolled',
+    ...LONG_TEXT_LAUNCH,
+    runSteps: (page) => getButton(page, 'Sample 20 B-2060').scrollIntoViewIfNeeded(),
+    expectedText: 'Sample 20',
+    isCapturedAtEverySize: true,
   },
   {
     name: 'focus-task-picker',

@@ -23,7 +23,10 @@ interface CountdownDialProps {
 
 /** The live countdown inside the ring of time used. */
 export function CountdownDial({ task, currentMinuteMs, size }: CountdownDialProps): ReactElement {
-  const { heading, digits, remainingMs, urgency, usedFraction } = useLiveCountdown(task, currentMinuteMs);
+  const { heading, digits, remainingMs, urgency, usedFraction } = useLiveCountdown(
+    task,
+    currentMinuteMs,
+  );
   const usage = `${Math.floor(usedFraction * 100)}% of time used`;
   const fittingFontSize = (size * DIGITS_SHARE_OF_DIAL) / (digits.length * CHARACTER_WIDTH_EM);
   const fontSize = Math.min(Math.floor(fittingFontSize), TYPOGRAPHY.focusDigits.fontSize);

@@ -1,68 +1,68 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useOverlays } from '@/components/overlay/overlay-context';
+import { PinnedFooter } from '@/components/overlay/pinned-footer';
 import { createShiftSheet } from '@/components/task/shift-sheet';
 import { useTaskCommands } from '@/components/task/use-task-commands';
-import { Button, ButtonPair } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import type { Task } from '@/domain/types';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useAppState } from '@/hooks/use-runtime';
+import { useContentWidth } from '@/hooks/use-screen-metrics';
 import { selectOpenTasks } from '@/store/selectors';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { createTaskPickerSheet } from './task-picker-sheet';
 
-export function FocusButtons({
-  task,
-  isSuggestedTask,
-}: {
-  task: Task;
-  isSuggestedTask: boolean;
-}): ReactElement {
-  const actions = useActions();
+/** Below this width, the three buttons share a row only without Done's icon. */
+const MIN_WIDTH_FOR_ICON = 360;
+
+export function FocusButtons({ task }: { task: Task }): ReactElement {
   const commands = useTaskCommands();
   const { openSheet } = useOverlays();
+  const hasRoomForIcon = useContentWidth() >= MIN_WIDTH_FOR_ICON;
   const hasOtherTasks = useAppState((state) => selectOpenTasks(state).length > 1);
-  const openTaskPicker = (): void => openSheet(createTaskPickerSheet());
 
   function completeTask(): void {
     playSuccessHaptic();
-    commands.completeTasks([task]);
+    commands.completeTask(task.id);
   }
 
-  if (isSuggestedTask) {
-    return (
-      <View style={styles.buttons}>
-        <Button label="Focus on this" icon="focus" onPress={() => actions.focusTask(task.id)} />
-        {hasOtherTasks && (
-          <Button label="Choose another task" variant="secondary" onPress={openTaskPicker} />
-        )}
-      </View>
-    );
-  }
   return (
-    <View style={styles.buttons}>
-      <Button label="Done" icon="check" onPress={completeTask} />
-      <ButtonPair>
-        <Button
-          label="Postpone"
-          icon="reschedule"
-          variant="secondary"
-          onPress={() => openSheet(createShiftSheet(task, 'postpone'))}
-        />
-        <Button
-          label="Switch task"
-          icon="switch"
-          variant="secondary"
-          isDisabled={!hasOtherTasks}
-          onPress={openTaskPicker}
-        />
-      </ButtonPair>
-    </View>
+    <PinnedFooter style={styles.buttons}>
+      <Button
+        label="Done"
+        icon={hasRoomForIcon ? 'check' : undefined}
+        onPress={completeTask}
+        style={styles.primaryButton}
+      />
+      <Button
+        label="Postpone"
+        variant="secondary"
+        onPress={() => openSheet(createShiftSheet(task, 'postpone'))}
+        style={styles.button}
+      />
+      <Button
+        label="Switch task"
+        variant="secondary"
+        isDisabled={!hasOtherTasks}
+        onPress={() => openSheet(createTaskPickerSheet())}
+        style={styles.button}
+      />
+    </PinnedFooter>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: SPACING.sm, padding: SCREEN_GUTTER, paddingTop: SPACING.sm },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  primaryButton: { flexGrow: 3 },
+  button: { flexGrow: 1 },
 });

@@ -52,7 +52,9 @@ export function FocusTask({ task, isSuggestedTask, displayContext }: FocusTaskPr
     <>
       <ScrollView
         alwaysBounceVertical={false}
-        onScroll={({ nativeEvent }) => setIsCountdownPinned(nativeEvent.contentOffset.y > pinOffset)}
+        onScroll={({ nativeEvent }) =>
+          setIsCountdownPinned(nativeEvent.contentOffset.y > pinOffset)
+        }
         scrollEventThrottle={32}
         contentContainerStyle={[styles.content, !hasText && styles.centered]}
       >
