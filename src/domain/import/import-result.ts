@@ -24,7 +24,9 @@ export type UncertaintyReason =
   /** The date has no year and lands over nine months ahead. */
   | 'distant-date'
   /** A calendar names a zone that could not be identified. */
-  | 'unknown-zone';
+  | 'unknown-zone'
+  /** A calendar's repeat rule is malformed, or uses a feature that is not applied. */
+  | 'unclear-repeat';
 
 /** The inherited fields hold the best reading. */
 export interface ImportedDeadline extends ImportedReading {
@@ -41,6 +43,8 @@ export interface ImportedDeadline extends ImportedReading {
   readonly repeat: RepeatSchedule | null;
   /** The id of the task that a calendar entry becomes. It is null for pasted text. */
   readonly calendarTaskId: string | null;
+  /** It is set when the deadline is the next occurrence of a repeating calendar entry. */
+  readonly isNextOccurrence?: boolean;
 }
 
 export interface ImportContent {
@@ -59,8 +63,10 @@ export type ImportError =
   | 'too-many-deadlines'
   | 'empty-file'
   | 'not-calendar'
-  | 'damaged-calendar'
-  | 'unreadable-file';
+  | 'zip-archive'
+  | 'web-page'
+  | 'unsupported-encoding'
+  | 'damaged-calendar';
 
 /** Input that holds no deadline is valid, and has no `deadlines`. */
 export type ImportResult =
