@@ -11,12 +11,12 @@ import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { createDevDevice } from './create-dev-device';
+import { createFailingStorage } from './create-failing-storage';
 import { createBrowserFileTransfer } from './fakes/browser-file-transfer';
 import { FakeCloudSync } from './fakes/fake-cloud-sync';
 import { FakeNotifier } from './fakes/fake-notifier';
 import { FileWidgetHost } from './fakes/file-widget-host';
 import { HttpFiles } from './fakes/http-files';
-import { MemoryStorage } from './fakes/memory-storage';
 import type { LaunchOptions } from './launch-options';
 import { createDemoTasks } from './sample-data/demo-tasks';
 import { generateTasks } from './sample-data/generated-tasks';
@@ -49,12 +49,7 @@ async function createStorage(
   }
   if (mode === 'available') return asyncKeyValueStorage;
 
-  const failingStorage = new MemoryStorage(
-    await asyncKeyValueStorage.readEntries(STATE_KEY_PREFIX),
-  );
-  failingStorage.shouldFailReads = mode === 'unreadable';
-  failingStorage.shouldFailWrites = mode === 'full';
-  return failingStorage;
+  return createFailingStorage(mode, await asyncKeyValueStorage.readEntries(STATE_KEY_PREFIX));
 }
 
 export async function createDevServices(options: LaunchOptions): Promise<DevServices> {

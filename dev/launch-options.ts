@@ -11,7 +11,10 @@ const launchOptionsSchema = z.object({
     .default('available'),
   /** Profiles with the same account are devices of one user. The profile remembers it. */
   account: z.string().min(1).optional(),
-  storage: z.enum(['available', 'unreadable', 'full']).default('available'),
+  /** `damaged` adds two invalid tasks, and `partly-unreadable` one whose value fails to read. */
+  storage: z
+    .enum(['available', 'unreadable', 'partly-unreadable', 'damaged', 'full'])
+    .default('available'),
   /** The system text size that the app is told. The screenshots enlarge the text to match. */
   fontScale: z.coerce.number().positive().optional(),
 });

@@ -9,8 +9,9 @@ import type { Notifier } from '@/services/notifier';
 import type { WidgetHost } from '@/services/widget-host';
 import { createAppStore } from '@/store/app-store';
 import { startPersistence } from '@/store/persistence';
+import { createRecoveryArchive } from '@/store/recovery';
 import { startRepeatTimer } from '@/store/repeat-timer';
-import { openRepository } from '@/store/repository';
+import { openRepository, type Repository, UnreadableValuesError } from '@/store/repository';
 import { createSerialJob } from '@/store/serial-job';
 import { createSyncEngine } from '@/sync/sync-engine';
 import { startSnapshotPublisher } from '@/widgets/snapshot-publisher';
@@ -31,24 +32,34 @@ export interface Services {
 export function createRuntime(services: Services): Runtime {
   const { device, logger, storage, notifier, cloudSync, widgetHost, fileTransfer } = services;
   const store = createAppStore(device);
+  const recovery = createRecoveryArchive({ store, storage, logger });
   const reminders = createReminderController({ store, device, notifier });
   const sync = createSyncEngine({ store, device, storage, cloudSync });
   const subscriptions: Unsubscribe[] = [];
+  let discardedKeys: readonly string[] = [];
 
   function refreshFromDevice(): void {
     store.actions.setRegion(device.getRegion());
     store.actions.expireDeletedRecords();
   }
 
+  async function loadRepository(): Promise<Repository | null> {
+    try {
+      return await openRepository({ storage, logger }, discardedKeys);
+    } catch (error) {
+      logger.logError('Failed to load the state from storage', error);
+      const unreadableKeys = error instanceof UnreadableValuesError ? error.keys : [];
+      store.setState({ loadStatus: 'failed', unreadableKeys });
+      return null;
+    }
+  }
+
   const launchJob = createSerialJob(async () => {
     if (store.getState().loadStatus === 'ready') return;
-    const repository = await openRepository(storage).catch(() => null);
-    if (!repository) {
-      store.setState({ loadStatus: 'failed' });
-      return;
-    }
+    const repository = await loadRepository();
+    if (!repository) return;
 
-    subscriptions.push(startPersistence(store, repository, device));
+    subscriptions.push(startPersistence({ store, repository, device, logger }));
     refreshFromDevice();
     subscriptions.push(
       // Subscribed first, so that the other foreground listeners see the new region.
@@ -68,7 +79,12 @@ export function createRuntime(services: Services): Runtime {
     device,
     logger,
     fileTransfer,
+    recovery,
     start: launchJob.requestRun,
+    startWithoutUnreadableValues() {
+      discardedKeys = store.getState().unreadableKeys;
+      return launchJob.requestRun();
+    },
     stop: () => subscriptions.splice(0).forEach((unsubscribe) => unsubscribe()),
   };
 }

@@ -1,7 +1,12 @@
 /** Runs AsyncStorage's own JavaScript over a mock of its native module. */
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-const mockNativeModule = { getAllKeys: jest.fn(), multiGet: jest.fn(), multiSet: jest.fn() };
+const mockNativeModule = {
+  getAllKeys: jest.fn(),
+  multiGet: jest.fn(),
+  multiSet: jest.fn(),
+  multiRemove: jest.fn(),
+};
 
 jest.unmock('@react-native-async-storage/async-storage');
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
@@ -29,6 +34,10 @@ beforeEach(() => {
     pairs.forEach(([key, value]) => values.set(key, value));
     callback(null);
   });
+  mockNativeModule.multiRemove = jest.fn((keys: string[], callback) => {
+    keys.forEach((key) => values.delete(key));
+    callback(null);
+  });
   jest.resetModules();
   storage = require('./async-key-value-storage').asyncKeyValueStorage;
 });
@@ -45,25 +54,77 @@ it('accepts an empty write', async () => {
   await expect(storage.writeEntries([])).resolves.toBeUndefined();
 });
 
-it.each([
-  ['getAllKeys', 'either platform', NATIVE_ERROR, null],
-  ['multiGet', 'Android', NATIVE_ERROR, null],
-  ['multiGet', 'iOS', [NATIVE_ERROR], [['state/a', null]]],
-] as const)('rejects while %s fails on %s', async (method, _platform, error, result) => {
-  mockNativeModule[method].mockImplementationOnce((...args) => args.at(-1)(error, result));
+it('rejects when the keys cannot be listed', async () => {
+  mockNativeModule.getAllKeys.mockImplementationOnce((callback) => callback(NATIVE_ERROR, null));
 
-  await expect(storage.readEntries('state/')).rejects.toThrow(NATIVE_ERROR.message);
-  await expect(storage.readEntries('state/')).resolves.toHaveLength(2);
+  await expect(storage.readEntries('state/', jest.fn())).rejects.toThrow(NATIVE_ERROR.message);
 });
 
-it('rejects a retry after iOS has dropped the key that it failed to read', async () => {
-  mockNativeModule.multiGet.mockImplementationOnce((_keys, callback) => {
-    values.delete('state/a');
-    callback([NATIVE_ERROR], [['state/a', null]]);
-  });
-  await expect(storage.readEntries('state/')).rejects.toThrow(NATIVE_ERROR.message);
+it('reads every value after a batch fails once', async () => {
+  mockNativeModule.multiGet.mockImplementationOnce((_keys, callback) => callback(NATIVE_ERROR));
 
-  await expect(storage.readEntries('state/')).rejects.toThrow('dropped key "state/a"');
+  expect(await storage.readEntries('state/')).toHaveLength(2);
+});
+
+describe.each(['Android', 'iOS'])('an unreadable value on %s', (platform) => {
+  beforeEach(() => {
+    let isReadable = false;
+    const readValues = mockNativeModule.multiGet.getMockImplementation();
+    const writeValues = mockNativeModule.multiSet.getMockImplementation();
+    mockNativeModule.multiGet.mockImplementation((keys: string[], callback) => {
+      if (isReadable || !keys.includes('state/a') || !values.has('state/a'))
+        return readValues(keys, callback);
+      if (platform === 'Android') return callback(NATIVE_ERROR, null);
+      values.delete('state/a');
+      readValues(keys, (_error, pairs) => callback([NATIVE_ERROR], pairs));
+    });
+    mockNativeModule.multiSet.mockImplementation((pairs: [string, string][], callback) => {
+      isReadable ||= pairs.some(([key]) => key === 'state/a');
+      writeValues(pairs, callback);
+    });
+  });
+
+  it('rejects the read without a handler', async () => {
+    await expect(storage.readEntries('state/')).rejects.toThrow(NATIVE_ERROR.message);
+  });
+
+  it('does not keep the other values from being read', async () => {
+    expect(await storage.readEntries('state/', jest.fn())).toEqual([['state/b', 'B']]);
+  });
+
+  it('is reported with its cause on every read', async () => {
+    const onUnreadable = jest.fn();
+
+    await storage.readEntries('state/', onUnreadable);
+    await storage.readEntries('state/', onUnreadable);
+
+    const expectedCall = ['state/a', expect.objectContaining(NATIVE_ERROR)];
+    expect(onUnreadable.mock.calls).toEqual([expectedCall, expectedCall]);
+  });
+
+  it('is readable once it is replaced', async () => {
+    await storage.readEntries('state/', jest.fn());
+
+    await storage.writeEntries([['state/a', 'New']]);
+
+    expect(await storage.readEntries('state/')).toContainEqual(['state/a', 'New']);
+  });
+
+  it('is no longer listed once it is removed', async () => {
+    await storage.readEntries('state/', jest.fn());
+
+    await storage.removeEntries(['state/a']);
+
+    expect(await storage.listKeys('state/')).toEqual(['state/b']);
+  });
+
+  it('is removed together with a write, so that iOS saves its manifest', async () => {
+    await storage.readEntries('state/', jest.fn());
+
+    await storage.removeEntries(['state/a']);
+
+    expect(values.has('dueline/manifest-flush')).toBe(true);
+  });
 });
 
 it('returns an empty value for a listed key whose file does not exist', async () => {

@@ -7,6 +7,7 @@ import type { FileTransfer } from '@/services/file-transfer';
 import type { Logger } from '@/services/logger';
 import type { AppState } from '@/store/app-state';
 import type { Actions, AppStore } from '@/store/app-store';
+import type { RecoveryArchive } from '@/store/recovery';
 import type { SyncEngine } from '@/sync/sync-engine';
 
 /** The store, its subscribers and the services that screens call directly. */
@@ -14,11 +15,14 @@ export interface Runtime {
   readonly store: AppStore;
   readonly reminders: ReminderController;
   readonly sync: SyncEngine;
+  readonly recovery: RecoveryArchive;
   readonly device: Device;
   readonly logger: Logger;
   readonly fileTransfer: FileTransfer;
   /** Loads the store, then starts its subscribers. Retries a failed load; otherwise runs once. */
   start(): Promise<void>;
+  /** Retries a failed load, and erases the values that made it fail if they are still unreadable. */
+  startWithoutUnreadableValues(): Promise<void>;
   stop(): void;
 }
 

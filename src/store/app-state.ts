@@ -1,5 +1,3 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { EditContext } from '@/domain/records/task-edits';
 import type {
   FocusState,
@@ -10,6 +8,7 @@ import type {
   SyncMetadata,
   TaskRecord,
 } from '@/domain/types';
+import type { StorageEntry } from '@/services/key-value-storage';
 
 /** The part of the state that the repository persists. */
 export interface StoredState {
@@ -22,18 +21,28 @@ export interface StoredState {
   readonly snoozes: readonly Snooze[];
 }
 
-export interface AppState extends StoredState {
+export interface RecoveryState {
+  /** The entries that were invalid, or from a newer version, at launch and are still in storage. */
+  readonly skippedEntries: readonly StorageEntry[];
+  /** Whether this launch was the first to find one of them. */
+  readonly hasNewSkippedEntries: boolean;
+  readonly recoveryCopyCount: number;
+}
+
+export interface AppState extends StoredState, RecoveryState {
   readonly loadStatus: 'loading' | 'ready' | 'failed';
-  /** Stored records that were invalid, or from a newer version, at launch. */
-  readonly skippedRecordCount: number;
-  /** Whether this launch was the first to find one of the skipped records. */
-  readonly hasNewSkippedRecords: boolean;
-  /** Consecutive failed writes. Zero when the latest write succeeded. */
-  readonly writeFailureCount: number;
+  /** The keys whose values failed the latest load. It is empty when storage failed as a whole. */
+  readonly unreadableKeys: readonly string[];
+  /** Rises with each update that the user makes, and not with those that the app makes by itself. */
+  readonly userUpdateCount: number;
+  /** The user's changes that the latest write failed to store. */
+  readonly unsavedChangeCount: number;
   readonly region: Region;
 }
 
-export interface ActionContext extends Pick<StoreApi<AppState>, 'getState' | 'setState'> {
+export interface ActionContext {
+  readonly getState: () => AppState;
+  readonly setState: (changes: Partial<AppState>) => void;
   readonly getNowMs: () => number;
   readonly getEditContext: () => EditContext;
 }

@@ -26,6 +26,17 @@ export interface AppStore extends StoreApi<AppState> {
   readonly actions: Actions;
 }
 
+function createActions(actionContext: ActionContext): Actions {
+  return {
+    ...createTaskActions(actionContext),
+    ...createRepeatActions(actionContext),
+    ...createImportActions(actionContext),
+    ...createPresetActions(actionContext),
+    ...createRecordActions(actionContext),
+    ...createPreferenceActions(actionContext),
+  };
+}
+
 /** Returns a store in the `loading` state. `startPersistence` fills it. */
 export function createAppStore(device: Device): AppStore {
   const store = createStore<AppState>(() => ({
@@ -36,9 +47,12 @@ export function createAppStore(device: Device): AppStore {
     syncMetadata: INITIAL_SYNC_METADATA,
     snoozes: [],
     loadStatus: 'loading',
-    skippedRecordCount: 0,
-    hasNewSkippedRecords: false,
-    writeFailureCount: 0,
+    unreadableKeys: [],
+    skippedEntries: [],
+    hasNewSkippedEntries: false,
+    recoveryCopyCount: 0,
+    userUpdateCount: 0,
+    unsavedChangeCount: 0,
     region: device.getRegion(),
   }));
   // A stored id could be cloned by a device backup or outlive a lost write, so each launch has its own.
@@ -48,16 +62,25 @@ export function createAppStore(device: Device): AppStore {
     getNowMs: () => device.getNowMs(),
     getEditContext: () => ({ writerId, nowMs: device.getNowMs() }),
   };
+  const automaticActions = createActions(actionContext);
+  const userActions = createActions({
+    ...actionContext,
+    setState: (changes) =>
+      store.setState({ ...changes, userUpdateCount: store.getState().userUpdateCount + 1 }),
+  });
 
   return {
     ...store,
     actions: {
-      ...createTaskActions(actionContext),
-      ...createRepeatActions(actionContext),
-      ...createImportActions(actionContext),
-      ...createPresetActions(actionContext),
-      ...createRecordActions(actionContext),
-      ...createPreferenceActions(actionContext),
+      ...userActions,
+      // The app runs these by itself, so a failure to store their result is not the user's loss.
+      mergeRecordSet: automaticActions.mergeRecordSet,
+      expireDeletedRecords: automaticActions.expireDeletedRecords,
+      ensureOccurrence: automaticActions.ensureOccurrence,
+      reconcileAllSeries: automaticActions.reconcileAllSeries,
+      updateSyncMetadata: automaticActions.updateSyncMetadata,
+      setSnoozes: automaticActions.setSnoozes,
+      setRegion: automaticActions.setRegion,
     },
   };
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { DAY_MS } from '@/domain/time/instant';
+import { DAY_MS, formatInstant } from '@/domain/time/instant';
 
-import type { AppStore } from './app-store';
+import type { Actions, AppStore } from './app-store';
 import { selectRecordSet, selectTask } from './selectors';
 import type { MemoryStorage } from '../../dev/fakes/memory-storage';
 import { createTaskFixture, NOW_MS } from '../../test/support/fixtures';
@@ -11,6 +11,8 @@ import { startStore } from '../../test/support/start-store';
 type StartedStore = Awaited<ReturnType<typeof startStore>>;
 
 const tasks = ['a', 'b', 'c'].map((id) => createTaskFixture({ id }));
+const newRecordSet = { tasks: [createTaskFixture({ id: 'new' })], presets: [] };
+const NOW_UTC = formatInstant(NOW_MS);
 
 async function readStoredState(storage: MemoryStorage) {
   return (await startStore({ storage })).store.getState();
@@ -40,19 +42,80 @@ it('a launch and a foreground write nothing', async () => {
   expect(storage.writtenKeys).toEqual([]);
 });
 
-it('a failed write is counted and keeps the in-memory state', async () => {
-  const { store, storage } = await startStore({ tasks });
-  storage.shouldFailWrites = true;
+describe('after a failed write', () => {
+  async function startWithFullStorage() {
+    const startedStore = await startStore({ tasks });
+    startedStore.storage.shouldFailWrites = true;
+    return startedStore;
+  }
 
-  await renameTask(store, 'a', 'Invoice');
+  it('the state stays in memory', async () => {
+    const { store } = await startWithFullStorage();
 
-  expect(store.getState().writeFailureCount).toBe(1);
-  expect(selectTask(store.getState(), 'a')?.title).toBe('Invoice');
+    await renameTask(store, 'a', 'Invoice');
+
+    expect(selectTask(store.getState(), 'a')?.title).toBe('Invoice');
+  });
+
+  it('the cause is logged', async () => {
+    const { store, logger } = await startWithFullStorage();
+
+    await renameTask(store, 'a', 'Invoice');
+
+    expect(logger.errors).toMatchObject([{ cause: { message: expect.stringMatching(/write/) } }]);
+  });
+
+  it.each<[string, (actions: Actions) => void]>([
+    ['an edit', (actions) => actions.completeTask('a')],
+    ['a setting', (actions) => actions.updateSettings({ zoneDisplay: 'task' })],
+    ['a restore', (actions) => actions.restoreBackup(newRecordSet)],
+  ])('%s counts as unsaved', async (_description, runAction) => {
+    const { store } = await startWithFullStorage();
+
+    runAction(store.actions);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(store.getState().unsavedChangeCount).toBe(1);
+  });
+
+  it.each<[string, (actions: Actions) => void]>([
+    ['the time of a sync', (actions) => actions.updateSyncMetadata({ lastSyncAt: NOW_UTC })],
+    ['a record from another device', (actions) => actions.mergeRecordSet(newRecordSet)],
+  ])('%s does not count as unsaved', async (_description, runAction) => {
+    const { store } = await startWithFullStorage();
+
+    runAction(store.actions);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(store.getState().unsavedChangeCount).toBe(0);
+  });
+
+  it('an edit that was already written does not count as unsaved', async () => {
+    const { store, storage } = await startStore({ tasks });
+    await renameTask(store, 'a', 'Invoice');
+
+    storage.shouldFailWrites = true;
+    store.actions.updateSyncMetadata({ lastSyncAt: NOW_UTC });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(store.getState().unsavedChangeCount).toBe(0);
+  });
+
+  it('a failed retry does not count the edit again', async () => {
+    const { store, device } = await startWithFullStorage();
+    await renameTask(store, 'a', 'Invoice');
+
+    device.enterForeground();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(store.getState().unsavedChangeCount).toBe(1);
+  });
 });
 
 it.each([
   ['the next change', ({ store }: StartedStore) => store.actions.completeTask('b')],
   ['foreground', ({ device }: StartedStore) => device.enterForeground()],
+  ['background', ({ device }: StartedStore) => device.enterBackground()],
 ])('a failed write is retried on %s', async (_event, triggerRetry) => {
   const startedStore = await startStore({ tasks });
   const { store, storage } = startedStore;
@@ -64,7 +127,7 @@ it.each([
   await jest.runAllTimersAsync();
 
   expect(selectTask(await readStoredState(storage), 'a')?.title).toBe('Invoice');
-  expect(store.getState().writeFailureCount).toBe(0);
+  expect(store.getState().unsavedChangeCount).toBe(0);
 });
 
 it('a slow write cannot overwrite a later edit', async () => {

@@ -1,42 +1,100 @@
-import type { KeyValueStorage } from '@/services/key-value-storage';
+import type { StorageEntry } from '@/services/key-value-storage';
 
-import type { AppState, StoredState } from './app-state';
-import { planRecoveryCopies } from './recovery';
-import { decodeState, encodeChanges, STATE_KEY_PREFIX } from './storage-format';
+import type { RecoveryState, StoredState } from './app-state';
+import { getSourceKey, planCopies, type StorageServices } from './recovery';
+import { decodeState, encodeChanges, STATE_KEY_PREFIX, TASK_KEY_PREFIX } from './storage-format';
 
 export interface Repository {
-  readonly initialState: StoredState &
-    Pick<AppState, 'skippedRecordCount' | 'hasNewSkippedRecords'>;
+  readonly initialState: StoredState;
+  readonly initialRecoveryState: RecoveryState;
   /**
-   * Writes what changed since the last successful call, so the next call retries a failed one.
-   * Calls must not overlap.
+   * Writes what changed since the last successful call, so the next call retries a failed one, and
+   * discards each invalid value that has left `state.skippedEntries`. Resolves to the keys whose
+   * invalid value it replaced. Calls must not overlap.
    */
-  saveState(state: StoredState): Promise<void>;
+  saveState(state: StoredState & Pick<RecoveryState, 'skippedEntries'>): Promise<Set<string>>;
 }
 
-/** Reads the stored state. Rejects when storage cannot be read, so nothing can overwrite it. */
-export async function openRepository(storage: KeyValueStorage): Promise<Repository> {
-  const { state: loadedState, invalidEntries } = decodeState(
-    await storage.readEntries(STATE_KEY_PREFIX),
+export class UnreadableValuesError extends Error {
+  readonly keys: readonly string[];
+
+  constructor(keys: readonly string[], cause: unknown) {
+    super(`The values of ${keys.length} keys cannot be read, starting with "${keys[0]}"`, {
+      cause,
+    });
+    this.keys = keys;
+  }
+}
+
+/** An unreadable value of one of `discardedKeys` reads as empty, which is invalid for every key. */
+async function readStateEntries(
+  { storage }: StorageServices,
+  discardedKeys: ReadonlySet<string>,
+): Promise<{ entries: StorageEntry[]; unreadableKeys: Set<string> }> {
+  const errorsByKey = new Map<string, unknown>();
+  const entries = await storage.readEntries(STATE_KEY_PREFIX, (key, cause) =>
+    errorsByKey.set(key, cause),
   );
-  let pendingRecoveryCopies = await planRecoveryCopies(storage, invalidEntries);
-  let savedState = loadedState;
+  const keys = [...errorsByKey.keys()];
+  const blockingKey = keys.find((key) => !discardedKeys.has(key));
+  if (blockingKey) throw new UnreadableValuesError(keys, errorsByKey.get(blockingKey));
+  return {
+    entries: [...entries, ...keys.map((key): StorageEntry => [key, ''])],
+    unreadableKeys: new Set(keys),
+  };
+}
+
+/**
+ * Reads the stored state. A value that cannot be read cannot be copied either, so it rejects with
+ * `UnreadableValuesError` unless the user has agreed to lose it, by way of `discardedKeys`.
+ */
+export async function openRepository(
+  services: StorageServices,
+  discardedKeys: readonly string[] = [],
+): Promise<Repository> {
+  const { storage } = services;
+  const { entries, unreadableKeys } = await readStateEntries(services, new Set(discardedKeys));
+  const { state: initialState, invalidEntries } = decodeState(entries);
+  const skippedEntries = invalidEntries.filter(([key]) => !unreadableKeys.has(key));
+  const { newCopies, copyCount } = await planCopies(services, skippedEntries);
+
+  let pendingCopies = newCopies;
+  let invalidKeys = invalidEntries.map(([key]) => key);
+  let savedState = initialState;
+
+  /** A task is removed. A collection may hold valid parts, so it is rewritten from `state`. */
+  async function discardValues(keys: readonly string[], state: StoredState): Promise<void> {
+    await storage.removeEntries(keys.filter((key) => key.startsWith(TASK_KEY_PREFIX)));
+    const collections = encodeChanges({ ...state, taskRecords: [] });
+    await storage.writeEntries(collections.filter(([key]) => keys.includes(key)));
+  }
 
   return {
-    initialState: {
-      ...loadedState,
-      skippedRecordCount: invalidEntries.length,
-      hasNewSkippedRecords: pendingRecoveryCopies.length > 0,
+    initialState,
+    initialRecoveryState: {
+      skippedEntries,
+      hasNewSkippedEntries: newCopies.length > 0,
+      recoveryCopyCount: copyCount,
     },
 
     async saveState(state) {
-      if (pendingRecoveryCopies.length > 0) {
-        await storage.writeEntries(pendingRecoveryCopies);
-        pendingRecoveryCopies = [];
-      }
-      const entries = encodeChanges(state, savedState);
-      if (entries.length > 0) await storage.writeEntries(entries);
+      const skippedKeys = new Set(state.skippedEntries.map(([key]) => key));
+      const copies = pendingCopies.filter(([copyKey]) => skippedKeys.has(getSourceKey(copyKey)));
+      if (copies.length > 0) await storage.writeEntries(copies);
+      pendingCopies = [];
+
+      const keysToDiscard = invalidKeys.filter((key) => !skippedKeys.has(key));
+      if (keysToDiscard.length > 0) await discardValues(keysToDiscard, state);
+
+      const changedEntries = encodeChanges(state, savedState);
+      if (changedEntries.length > 0) await storage.writeEntries(changedEntries);
       savedState = state;
+
+      const replacedKeys = new Set(
+        changedEntries.map(([key]) => key).filter((key) => skippedKeys.has(key)),
+      );
+      invalidKeys = invalidKeys.filter((key) => skippedKeys.has(key) && !replacedKeys.has(key));
+      return replacedKeys;
     },
   };
 }

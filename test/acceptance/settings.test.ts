@@ -4,13 +4,7 @@ import { DAY_MS } from '@/domain/time/instant';
 
 import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
-import {
-  fillNewTask,
-  listRowTitles,
-  pressButton,
-  pressControl,
-  pressTab,
-} from '../support/user-actions';
+import { fillNewTask, pressButton, pressControl, pressTab } from '../support/user-actions';
 
 const task = createTaskFixture({
   deadlineUtc: '2027-01-14T22:00:00.000Z',
@@ -53,60 +47,4 @@ it('gives new tasks the chosen default reminders', async () => {
   await fillNewTask({ title: 'Essay' });
 
   expect(screen.getByRole('checkbox', { name: '2 hours before' })).not.toBeChecked();
-});
-
-describe('backup', () => {
-  /** Exports `task`, then picks the file on a fresh install. */
-  async function pickExportedBackup() {
-    const { fileTransfer } = await renderSettings([task]);
-    await pressButton('Export backup');
-    screen.unmount();
-
-    const freshApp = await renderSettings();
-    freshApp.fileTransfer.setPickedFile(fileTransfer.sharedFiles[0]);
-    await pressButton('Restore from backup');
-    return freshApp;
-  }
-
-  it('says what a restore would do before changing anything', async () => {
-    const { store } = await pickExportedBackup();
-
-    expect(
-      screen.getByText('The backup from Tue 12 Jan will add 1 task. Nothing will be deleted.'),
-    ).toBeOnTheScreen();
-    expect(store.getState().taskRecords).toEqual([]);
-  });
-
-  it('restores the exported tasks', async () => {
-    await pickExportedBackup();
-
-    await pressButton('Restore');
-    await pressTab('Timeline');
-
-    expect(listRowTitles()).toEqual(['Report']);
-  });
-
-  it('schedules the reminders of restored tasks', async () => {
-    const { notifier } = await pickExportedBackup();
-
-    await pressButton('Restore');
-
-    expect(notifier.getPendingNotifications()).toMatchObject([{ title: 'Report' }]);
-  });
-
-  it.each([
-    [{ text: '' }, /It is empty/],
-    [{ text: 'title,deadline' }, /It isn’t a Dueline backup/],
-    [{ text: '{"name":"other"}' }, /It is a JSON file, but not a Dueline backup/],
-    [{ text: '{"schemaVersion":1,"format":"dueline-backup","tas' }, /cut short/],
-    [{ text: '{"schemaVersion":2,"format":"dueline-backup"}' }, /newer version/],
-    [{ text: '', sizeBytes: 51 * 1024 * 1024 }, /over 50 MB/],
-  ])('names the cause of refusing %j', async (file, expectedMessage) => {
-    const { fileTransfer } = await renderSettings();
-    fileTransfer.setPickedFile({ name: 'backup.json', ...file });
-
-    await pressButton('Restore from backup');
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
 });

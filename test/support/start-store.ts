@@ -4,6 +4,7 @@ import { openRepository } from '@/store/repository';
 
 import { createStorageFixture, NEW_YORK_REGION, type StoredData } from './fixtures';
 import { FakeDevice } from '../../dev/fakes/fake-device';
+import { FakeLogger } from '../../dev/fakes/fake-logger';
 import type { MemoryStorage } from '../../dev/fakes/memory-storage';
 
 /** Returns a loaded store with persistence and no other subscriber. Pass `storage` to restart. */
@@ -13,6 +14,8 @@ export async function startStore(
   const storage = options.storage ?? createStorageFixture(options);
   const device = options.device ?? new FakeDevice(NEW_YORK_REGION);
   const store = createAppStore(device);
-  const stopPersistence = startPersistence(store, await openRepository(storage), device);
-  return { store, storage, device, stopPersistence };
+  const logger = new FakeLogger();
+  const repository = await openRepository({ storage, logger });
+  const stopPersistence = startPersistence({ store, repository, device, logger });
+  return { store, storage, device, logger, stopPersistence };
 }

@@ -1,4 +1,4 @@
-import { getBackupFileName, parseBackup, serializeBackup } from './backup';
+import { getBackupFileName, isBackupText, parseBackup, serializeBackup } from './backup';
 import {
   createPresetFixture,
   createTaskFixture,
@@ -42,7 +42,9 @@ describe('parseBackup', () => {
       isValid: true,
       recordSet,
       exportedAt: getInstantFromNow(0),
-      invalidRecordCount: 0,
+      invalidTaskCount: 0,
+      invalidPresetCount: 0,
+      duplicateIdCount: 0,
     });
   });
 
@@ -56,16 +58,51 @@ describe('parseBackup', () => {
     ['a JSON array', 'not-backup', '[]'],
     ['JSON null', 'not-backup', 'null'],
     ["another app's JSON", 'not-backup', '{"schemaVersion":7,"tasks":[]}'],
-    ['a newer backup', 'newer-version', '{"schemaVersion":2,"format":"dueline-backup"}'],
+    ['a newer backup', 'newer-version', '{"schemaVersion":3,"format":"dueline-backup"}'],
   ])('rejects %s as %s', (_description, error, text) => {
     expect(parseBackup(text)).toEqual({ isValid: false, error });
   });
 
-  it('skips and counts an invalid record', () => {
-    const tasks = [createTaskFixture({ deadlineUtc: 'tomorrow' }), task];
+  it('skips and counts an invalid task', () => {
+    const tasks = [{ ...createTaskFixture(), deadlineUtc: 'tomorrow' }, task];
 
     const backup = parseBackup(serializeBackup({ tasks, presets: [] }, NOW_MS));
 
-    expect(backup).toMatchObject({ recordSet: { tasks: [task] }, invalidRecordCount: 1 });
+    expect(backup).toMatchObject({ recordSet: { tasks: [task] }, invalidTaskCount: 1 });
+  });
+
+  it('skips and counts an invalid preset', () => {
+    const presets = [{ ...createPresetFixture(), offsetMinutes: -1 }];
+
+    const backup = parseBackup(serializeBackup({ tasks: [], presets }, NOW_MS));
+
+    expect(backup).toMatchObject({ recordSet: { presets: [] }, invalidPresetCount: 1 });
+  });
+
+  it('counts the records that repeat an id', () => {
+    const backup = parseBackup(serializeBackup({ tasks: [task, task, task], presets: [] }, NOW_MS));
+
+    expect(backup).toMatchObject({ duplicateIdCount: 2 });
+  });
+
+  it.each(['2027-03-01T10:00:00Z', '2027-03-01T10:00:00+00:00', '2027-03-01T11:00+01:00'])(
+    'reads the instant %s',
+    (deadlineUtc) => {
+      const text = serializeBackup({ tasks: [{ ...task, deadlineUtc }], presets: [] }, NOW_MS);
+
+      expect(parseRecordSet(text).tasks).toMatchObject([
+        { deadlineUtc: '2027-03-01T10:00:00.000Z' },
+      ]);
+    },
+  );
+});
+
+describe('isBackupText', () => {
+  it('accepts the first 100 characters of an export', () => {
+    expect(isBackupText(backupText.slice(0, 100))).toBe(true);
+  });
+
+  it("rejects the start of another app's JSON", () => {
+    expect(isBackupText('{"format":"geojson","features":[')).toBe(false);
   });
 });

@@ -14,22 +14,23 @@ import { instantSchema } from './value-schemas';
 import { formatInstant } from '../time/instant';
 import type { RecordSet, SyncRecord } from '../types';
 
-export const MAX_BACKUP_SIZE_BYTES = 50 * 1024 * 1024;
+/** A larger file is read only when `isBackupText` accepts its start. A backup has no size limit. */
+export const MAX_UNIDENTIFIED_FILE_SIZE_BYTES = 10 * 1024 * 1024;
 
 /** `corrupt` is any backup that cannot be read, whether cut off or damaged. */
 export type BackupError = 'empty' | 'not-json' | 'corrupt' | 'not-backup' | 'newer-version';
 
-export type ParsedBackup =
-  | {
-      readonly isValid: true;
-      readonly recordSet: RecordSet;
-      readonly exportedAt: string;
-      readonly invalidTaskCount: number;
-      readonly invalidPresetCount: number;
-      /** The records whose id an earlier one in the file has. A restore merges them into one. */
-      readonly duplicateIdCount: number;
-    }
-  | { readonly isValid: false; readonly error: BackupError };
+export interface ValidBackup {
+  readonly isValid: true;
+  readonly recordSet: RecordSet;
+  readonly exportedAt: string;
+  readonly invalidTaskCount: number;
+  readonly invalidPresetCount: number;
+  /** The records whose id an earlier one in the file has. A restore merges them into one. */
+  readonly duplicateIdCount: number;
+}
+
+export type ParsedBackup = ValidBackup | { readonly isValid: false; readonly error: BackupError };
 
 const BACKUP_FORMAT = 'dueline-backup';
 /** Identifies a backup in text that cannot be parsed or validated. */
@@ -57,9 +58,13 @@ export function getBackupFileName(today: string): string {
   return `dueline-backup-${today}.json`;
 }
 
+/** `text` may be only the start of a file, because `serializeBackup` writes the format there. */
+export function isBackupText(text: string): boolean {
+  return text.trimStart().startsWith('{') && FORMAT_FIELD_PATTERN.test(text);
+}
+
 function getBackupError(text: string, documentError: DocumentError): BackupError {
-  const isBackup = text.startsWith('{') && FORMAT_FIELD_PATTERN.test(text);
-  if (isBackup) return documentError === 'newer-version' ? 'newer-version' : 'corrupt';
+  if (isBackupText(text)) return documentError === 'newer-version' ? 'newer-version' : 'corrupt';
   return documentError === 'not-json' ? 'not-json' : 'not-backup';
 }
 

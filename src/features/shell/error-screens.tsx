@@ -1,39 +1,44 @@
-import { type ErrorBoundaryProps, router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { OverlayHost } from '@/components/overlay/overlay-host';
+import { UnsavedChangesNotice } from '@/components/storage/unsaved-changes-notice';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { useRuntime } from '@/hooks/use-runtime';
+import { openRoute } from '@/hooks/navigation';
+import { useAppState, useRuntime } from '@/hooks/use-runtime';
+import { selectHasUnsavedChanges } from '@/store/storage-selectors';
+import { SCREEN_GUTTER } from '@/theme/metrics';
 
-export function StorageErrorScreen(): ReactElement {
-  const runtime = useRuntime();
-  return (
-    <Screen>
-      <EmptyState
-        icon="storage"
-        tone="overdue"
-        title="Couldn’t open your deadlines"
-        message="Nothing has been erased. Try again, or close Dueline and open it again."
-      >
-        <Button label="Retry" icon="retry" onPress={runtime.start} />
-      </EmptyState>
-    </Screen>
-  );
-}
+/** It replaces the root layout, so it hosts its own overlays for an export. */
+export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { logger } = useRuntime();
+  const hasUnsavedChanges = useAppState(selectHasUnsavedChanges);
 
-export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => {
+    logger.logError('Failed to render a screen', error);
+  }, [logger, error]);
+
   return (
-    <Screen>
-      <EmptyState
-        icon="warning"
-        tone="overdue"
-        title="Something went wrong"
-        message="This screen couldn’t be shown. Your saved deadlines are safe."
-      >
-        <Button label="Retry" icon="retry" onPress={retry} />
-      </EmptyState>
-    </Screen>
+    <OverlayHost>
+      <Screen>
+        <UnsavedChangesNotice style={styles.notice} />
+        <EmptyState
+          icon="warning"
+          tone="overdue"
+          title="Something went wrong"
+          message={
+            hasUnsavedChanges
+              ? 'This screen couldn’t be shown.'
+              : 'This screen couldn’t be shown. Your deadlines are safe.'
+          }
+        >
+          <Button label="Retry" icon="retry" onPress={retry} />
+        </EmptyState>
+      </Screen>
+    </OverlayHost>
   );
 }
 
@@ -45,8 +50,10 @@ export function UnknownLinkScreen(): ReactElement {
         title="That link doesn’t work"
         message="It doesn’t lead to anything in Dueline."
       >
-        <Button label="Go to Timeline" icon="timeline" onPress={() => router.dismissTo('/')} />
+        <Button label="Go to Timeline" icon="timeline" onPress={() => openRoute('timeline')} />
       </EmptyState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { margin: SCREEN_GUTTER } });

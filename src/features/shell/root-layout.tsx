@@ -11,7 +11,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useAppState } from '@/hooks/use-runtime';
 import { useTheme } from '@/hooks/use-theme';
 
-import { StorageErrorScreen } from './error-screens';
+import { StorageErrorScreen } from './storage-error-screen';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const;

@@ -2,30 +2,29 @@ import { useEffect } from 'react';
 
 import { showToast } from '@/components/overlay/show-toast';
 import { formatCount } from '@/domain/text/number-format';
-import { useAppState } from '@/hooks/use-runtime';
+import { useAppState, useRuntime } from '@/hooks/use-runtime';
 
-/** Reports each failed write, and stored records that this launch was the first to skip. */
+/** Reports each change that fails to save, and stored items that this launch was the first to skip. */
 export function useStorageToasts(): void {
-  const writeFailureCount = useAppState((state) => state.writeFailureCount);
-  const newSkippedCount = useAppState((state) =>
-    state.hasNewSkippedRecords ? state.skippedRecordCount : 0,
-  );
+  const { store } = useRuntime();
+  const unsavedChangeCount = useAppState((state) => state.unsavedChangeCount);
 
   useEffect(() => {
-    if (writeFailureCount === 0) return;
+    if (unsavedChangeCount === 0) return;
     showToast({
       title: 'Couldn’t save to this device',
-      message: 'Your changes are still here. Free up some space and they’ll be saved.',
+      message: 'Before you close Dueline, free up some space or export a backup.',
       isError: true,
     });
-  }, [writeFailureCount]);
+  }, [unsavedChangeCount]);
 
   useEffect(() => {
-    if (newSkippedCount === 0) return;
+    const { hasNewSkippedEntries, skippedEntries } = store.getState();
+    if (!hasNewSkippedEntries || skippedEntries.length === 0) return;
     showToast({
-      title: `Couldn’t read ${formatCount(newSkippedCount, 'saved item')}`,
-      message: 'A copy has been kept, and everything else is here.',
+      title: `Couldn’t read ${formatCount(skippedEntries.length, 'saved item')}`,
+      message: 'Everything else is here. See Your data in Settings.',
       isError: true,
     });
-  }, [newSkippedCount]);
+  }, [store]);
 }

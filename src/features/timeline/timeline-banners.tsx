@@ -4,15 +4,15 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { PermissionBanner } from '@/components/reminder/permission-banner';
+import { UnsavedChangesNotice } from '@/components/storage/unsaved-changes-notice';
 import { Notice } from '@/components/ui/notice';
-import { useAppState, useRuntime } from '@/hooks/use-runtime';
+import { useRuntime } from '@/hooks/use-runtime';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 /** Problems that last until the user acts. */
 export const TimelineBanners = memo(function TimelineBanners(): ReactElement {
   const { sync } = useRuntime();
   const isSyncPaused = useStore(sync.statusStore, ({ status }) => status === 'account-changed');
-  const hasUnsavedChanges = useAppState((state) => state.writeFailureCount > 0);
 
   return (
     <>
@@ -25,14 +25,7 @@ export const TimelineBanners = memo(function TimelineBanners(): ReactElement {
           style={styles.banner}
         />
       )}
-      {hasUnsavedChanges && (
-        <Notice
-          icon="storage"
-          tone="overdue"
-          message="Your latest changes aren’t saved yet."
-          style={styles.banner}
-        />
-      )}
+      <UnsavedChangesNotice style={styles.banner} />
     </>
   );
 });
