@@ -1,30 +1,14 @@
 import { expect, type Page } from '@playwright/test';
-import axe from 'axe-core';
 
 import { MIN_TOUCH_TARGET } from '@/theme/metrics';
 
 import { enterState, SCREEN_STATES } from '../states/all-states';
 import { DEMO_DATA, LONGEST_TITLE } from '../states/screen-state';
+import { listSeriousViolations } from '../support/axe';
 import { launchApp } from '../support/launch-app';
 import { getTaskRow } from '../support/locators';
 import { enlargeText } from '../support/phone-emulation';
 import { test } from '../support/test';
-
-/** WCAG's label-in-name rule allows a name that spells out an abbreviation: "2 days" for "2d". */
-function isSpelledOutDuration(problem: string) {
-  return /^label-content-name-mismatch: .*(\d (minute|hour|day|week)|due now)/.test(problem);
-}
-
-async function listSeriousViolations(page: Page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>(
-    `axe.run({ resultTypes: ['violations'] })`,
-  );
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))
-    .filter((problem) => !isSpelledOutDuration(problem));
-}
 
 /** A switch is left out because its whole row is its target, and a link because it is inline text. */
 function listSmallTargets(page: Page) {

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { enterState, SCREEN_STATES } from '../states/all-states';
-import { enlargeText, setSafeAreaInsets } from '../support/phone-emulation';
+import { enlargeText, setColorScheme, setSafeAreaInsets } from '../support/phone-emulation';
 
 const PHONE = {
   suffix: '',
@@ -40,9 +40,7 @@ for (const device of DEVICES) {
         await enterState(page, { ...state, options: { ...state.options, fontScale } });
 
         for (const colorScheme of ['light', 'dark'] as const) {
-          await page.emulateMedia({ colorScheme });
-          // React applies the new scheme after the browser's change event.
-          await page.waitForTimeout(200);
+          await setColorScheme(page, colorScheme);
           await page.screenshot({
             path: `dist/screenshots/${state.name}${suffix}-${colorScheme}.png`,
           });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { installTapPacing } from './tap-pacing';
 import type { LaunchOptions } from '../../dev/launch-options';
 import { encodeStoredData, type StoredData } from '../../dev/sample-data/stored-data';
 import { NOW_MS } from '../../test/support/fixtures';
@@ -26,6 +27,7 @@ export async function launchApp(page: Page, launch: AppLaunch = {}): Promise<voi
     ([name, value]) => `${name}=${value}`,
   );
   await page.clock.install({ time: nowMs });
+  await installTapPacing(page);
   await seedStorage(page, launch);
   await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query.join('&')}`);
   await page.getByRole('heading').first().waitFor();

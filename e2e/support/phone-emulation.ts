@@ -1,11 +1,25 @@
 import type { Page } from '@playwright/test';
 
+import { type ColorScheme, PALETTES } from '@/theme/colors';
+
 export async function setSafeAreaInsets(
   page: Page,
   insets: { top: number; bottom: number },
 ): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/** Resolves once the app has rendered in `colorScheme`, which follows the browser's change event. */
+export async function setColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction((backgroundColor) => {
+    const { style } = document.createElement('div');
+    style.backgroundColor = backgroundColor;
+    return [...document.querySelectorAll('#root div')].some(
+      (element) => getComputedStyle(element).backgroundColor === style.backgroundColor,
+    );
+  }, PALETTES[colorScheme].background);
 }
 
 interface Fiber {

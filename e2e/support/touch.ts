@@ -2,8 +2,19 @@
 import type { Locator } from '@playwright/test';
 
 const MOVE_STEP_COUNT = 10;
+/** Far enough for the browser to report a move, and for a pressed control to give up its long press. */
+const FIRST_MOVE_DISTANCE = 20;
 const REST_DURATION_MS = 150;
-const LONG_PRESS_DURATION_MS = 800;
+
+interface Offset {
+  readonly x: number;
+  readonly y: number;
+}
+
+const NO_OFFSET: Offset = { x: 0, y: 0 };
+
+type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd';
+type SendTouchEvent = (type: TouchEventType, offset?: Offset) => Promise<unknown>;
 
 export interface Touch {
   /** Moves the finger in steps to this offset from where it went down. */
@@ -11,40 +22,56 @@ export interface Touch {
   release(): Promise<void>;
 }
 
-/** Puts a finger down on the centre of `locator`. */
-export async function startTouch(locator: Locator): Promise<Touch> {
+/** Waits until `locator` can be touched, and returns a sender of events relative to its centre. */
+async function createTouchSender(locator: Locator): Promise<SendTouchEvent> {
+  const session = await locator.page().context().newCDPSession(locator.page());
   await locator.tap({ trial: true });
   const box = await locator.boundingBox();
   if (!box) throw new Error(`locator must be visible, got ${locator}`);
-  const x = box.x + box.width / 2;
-  const y = box.y + box.height / 2;
-  const session = await locator.page().context().newCDPSession(locator.page());
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
 
+  return (type, offset = NO_OFFSET) => {
+    const point = { x: box.x + box.width / 2 + offset.x, y: box.y + box.height / 2 + offset.y };
+    const touchPoints = type === 'touchEnd' ? [] : [point];
+    return session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  };
+}
+
+function interpolateOffset(start: Offset, end: Offset, progress: number): Offset {
+  return { x: start.x + (end.x - start.x) * progress, y: start.y + (end.y - start.y) * progress };
+}
+
+async function moveInSteps(sendEvent: SendTouchEvent, start: Offset, end: Offset): Promise<void> {
+  for (let step = 1; step <= MOVE_STEP_COUNT; step++)
+    await sendEvent('touchMove', interpolateOffset(start, end, step / MOVE_STEP_COUNT));
+}
+
+/** Puts a finger down on the centre of `locator`. */
+export async function startTouch(locator: Locator): Promise<Touch> {
+  const sendEvent = await createTouchSender(locator);
+  await sendEvent('touchStart');
   return {
-    async moveBy(offsetX, offsetY) {
-      for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
-        const progress = step / MOVE_STEP_COUNT;
-        const touchPoints = [{ x: x + offsetX * progress, y: y + offsetY * progress }];
-        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-      }
-    },
+    moveBy: (x, y) => moveInSteps(sendEvent, NO_OFFSET, { x, y }),
     async release() {
-      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      await sendEvent('touchEnd');
     },
   };
 }
 
 export async function dragElement(locator: Locator, offsetX: number, offsetY = 0): Promise<void> {
-  const touch = await startTouch(locator);
-  await touch.moveBy(offsetX, offsetY);
+  const sendEvent = await createTouchSender(locator);
+  const end = { x: offsetX, y: offsetY };
+  const start = interpolateOffset(NO_OFFSET, end, FIRST_MOVE_DISTANCE / Math.hypot(end.x, end.y));
+  // The two are sent together, since on a busy machine a gap between them would be a long press.
+  await Promise.all([sendEvent('touchStart'), sendEvent('touchMove', start)]);
+  await moveInSteps(sendEvent, start, end);
   // A finger that lifts while moving starts a fling, and Chromium spends the next tap to stop it.
   await locator.page().waitForTimeout(REST_DURATION_MS);
-  await touch.release();
+  await sendEvent('touchEnd');
 }
 
+/** Holds a finger on `locator` until its menu has opened. */
 export async function longPressElement(locator: Locator): Promise<void> {
   const touch = await startTouch(locator);
-  await locator.page().waitForTimeout(LONG_PRESS_DURATION_MS);
+  await locator.page().getByRole('dialog').waitFor();
   await touch.release();
 }
