@@ -65,7 +65,7 @@ export const FOCUS_STATES: readonly ScreenState[] = [
       title: 'Poster',
       notes: '- [x] Draw the figures\n- [x] Order the print at example.org/print',
     }),
-    expectedText: 'Every step is done.',
+    expectedText: /All steps done/,
   },
   { name: 'focus-no-notes', ...createDemoLaunch('report'), expectedText: 'Quarterly report' },
   {

@@ -50,7 +50,7 @@ describe('steps', () => {
 
     await pressControl('checkbox', 'Write');
 
-    expect(screen.getByText('Every step is done.')).toBeOnTheScreen();
+    expect(screen.getByText('In focus · All steps done')).toBeOnTheScreen();
   });
 
   it('offer their link beside the checkbox', async () => {
@@ -116,7 +116,7 @@ it('pins the countdown once the dial has scrolled away', async () => {
   await renderFocus({ notes: 'Check every figure. '.repeat(200) });
   const dial = screen.getByRole('timer');
 
-  fireEvent(dial, 'layout', { nativeEvent: { layout: { y: 100 } } });
+  fireEvent(dial, 'layout', { nativeEvent: { layout: { y: 100, height: 200 } } });
   fireEvent.scroll(dial, { nativeEvent: { contentOffset: { y: 600 } } });
 
   expect(screen.getAllByText('Lab report', { includeHiddenElements: true })).toHaveLength(2);

@@ -5,7 +5,7 @@ import { Text, UserText } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
 import { type DisplayContext, formatDeadline } from '@/domain/tasks/deadline-format';
-import { splitNoteBlocks } from '@/domain/tasks/note-steps';
+import { getStepProgress, splitNoteBlocks } from '@/domain/tasks/note-steps';
 import type { Task } from '@/domain/types';
 import { openEditor } from '@/hooks/navigation';
 import { useActions } from '@/hooks/use-runtime';
@@ -18,11 +18,8 @@ import { FocusButtons } from './focus-buttons';
 import { NotesCard } from './notes-card';
 import { PINNED_COUNTDOWN_HEIGHT, PinnedCountdown } from './pinned-countdown';
 
-const MIN_DIAL_SIZE = 172;
-const MAX_DIAL_SIZE = 320;
-/** The dial's share of the window's height, alone and above text to read. */
-const FULL_DIAL_SHARE = 0.33;
-const REDUCED_DIAL_SHARE = 0.23;
+const MIN_DIAL_SIZE = 184;
+const MAX_DIAL_SIZE = 288;
 const SHORT_WINDOW_HEIGHT = 700;
 
 interface FocusTaskProps {
@@ -36,17 +33,16 @@ export function FocusTask({ task, isSuggestedTask, displayContext }: FocusTaskPr
   const actions = useActions();
   const { height } = useWindowDimensions();
   const { isLargeText } = useTheme();
-  const [dialTop, setDialTop] = useState(Infinity);
+  const [dialLayout, setDialLayout] = useState({ y: Infinity, height: MIN_DIAL_SIZE });
   const [isCountdownPinned, setIsCountdownPinned] = useState(false);
 
   const deadline = formatDeadline(task, displayContext);
   const hasNotes = splitNoteBlocks(task.notes).length > 0;
-  const hasText = hasNotes || task.details.length > 0;
+  const { doneCount, stepCount } = getStepProgress(task.notes);
+  const areStepsDone = stepCount > 0 && doneCount === stepCount;
   const isSpaceLimited = isLargeText || height < SHORT_WINDOW_HEIGHT;
-  const dialShare = hasText || isLargeText ? REDUCED_DIAL_SHARE : FULL_DIAL_SHARE;
-  const dialSize = Math.min(Math.max(Math.round(height * dialShare), MIN_DIAL_SIZE), MAX_DIAL_SIZE);
   // The pinned countdown appears as the dial's own digits reach it.
-  const pinOffset = dialTop + dialSize / 2 - PINNED_COUNTDOWN_HEIGHT;
+  const pinOffset = dialLayout.y + dialLayout.height / 2 - PINNED_COUNTDOWN_HEIGHT;
 
   return (
     <>
@@ -56,10 +52,15 @@ export function FocusTask({ task, isSuggestedTask, displayContext }: FocusTaskPr
           setIsCountdownPinned(nativeEvent.contentOffset.y > pinOffset)
         }
         scrollEventThrottle={32}
-        contentContainerStyle={[styles.content, !hasText && styles.centered]}
+        contentContainerStyle={styles.content}
       >
         <Text role="heading" variant="overline" color="mutedText" isCentered>
           {isSuggestedTask ? 'Nearest deadline' : 'In focus'}
+          {areStepsDone && (
+            <Text variant="overline" color="calm">
+              {' · All steps done'}
+            </Text>
+          )}
         </Text>
         <Touchable
           label={`Edit ${task.title}, ${deadline}`}
@@ -73,15 +74,24 @@ export function FocusTask({ task, isSuggestedTask, displayContext }: FocusTaskPr
             {deadline}
           </Text>
         </Touchable>
+        {/* The dial takes the height that the text leaves, and its own size adds none. */}
         <View
-          onLayout={({ nativeEvent }) => setDialTop(nativeEvent.layout.y)}
-          style={hasText ? styles.dialAboveText : styles.dialAlone}
+          onLayout={({ nativeEvent }) => setDialLayout(nativeEvent.layout)}
+          style={styles.dialArea}
         >
-          <CountdownDial task={task} currentMinuteMs={displayContext.nowMs} size={dialSize} />
-          {isSuggestedTask && (
-            <TextButton label="Focus on this" onPress={() => actions.focusTask(task.id)} />
-          )}
+          <View style={styles.dial}>
+            <CountdownDial
+              task={task}
+              currentMinuteMs={displayContext.nowMs}
+              size={dialLayout.height}
+            />
+          </View>
         </View>
+        {isSuggestedTask && (
+          <View style={styles.focusButton}>
+            <TextButton label="Focus on this" onPress={() => actions.focusTask(task.id)} />
+          </View>
+        )}
         <View style={styles.cards}>
           {task.details.length > 0 && <DetailsCard details={task.details} />}
           {hasNotes && <NotesCard taskId={task.id} notes={task.notes} />}
@@ -94,10 +104,21 @@ export function FocusTask({ task, isSuggestedTask, displayContext }: FocusTaskPr
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },
-  centered: { justifyContent: 'center' },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.sm,
+  },
   heading: { gap: 2, paddingVertical: SPACING.xs, borderRadius: RADIUS.control },
-  dialAlone: { alignItems: 'center', marginTop: SPACING.lg },
-  dialAboveText: { alignItems: 'center', marginTop: SPACING.xs, marginBottom: SPACING.md },
+  dialArea: {
+    flexGrow: 1,
+    minHeight: MIN_DIAL_SIZE,
+    maxHeight: MAX_DIAL_SIZE,
+    marginTop: SPACING.xs,
+    marginBottom: SPACING.md,
+  },
+  dial: { position: 'absolute', inset: 0, alignItems: 'center' },
+  focusButton: { alignItems: 'center', marginTop: -SPACING.sm },
   cards: { gap: SPACING.sm },
 });

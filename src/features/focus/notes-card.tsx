@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useOpenLink } from '@/components/task/open-link';
 import { Card } from '@/components/ui/card';
 import { playSuccessHaptic } from '@/components/ui/haptics';
-import { Notice } from '@/components/ui/notice';
 import { getDirectionStyle, Text } from '@/components/ui/text';
-import { getStepProgress, setStepDone, splitNoteBlocks } from '@/domain/tasks/note-steps';
+import { setStepDone, splitNoteBlocks } from '@/domain/tasks/note-steps';
 import { splitLinks } from '@/domain/text/text-links';
 import { useActions } from '@/hooks/use-runtime';
 import { CARD_PADDING, SPACING } from '@/theme/metrics';
@@ -15,7 +14,6 @@ import { StepRow } from './step-row';
 
 export function NotesCard({ taskId, notes }: { taskId: string; notes: string }): ReactElement {
   const actions = useActions();
-  const { doneCount, stepCount } = getStepProgress(notes);
 
   function toggleStep(lineIndex: number, isDone: boolean): void {
     if (isDone) playSuccessHaptic();
@@ -23,25 +21,20 @@ export function NotesCard({ taskId, notes }: { taskId: string; notes: string }):
   }
 
   return (
-    <>
-      <Card style={styles.card}>
-        {splitNoteBlocks(notes).map(({ lineIndex, text, isDone }) =>
-          isDone === null ? (
-            <Paragraph key={lineIndex} text={text} />
-          ) : (
-            <StepRow
-              key={lineIndex}
-              text={text}
-              isDone={isDone}
-              onPress={() => toggleStep(lineIndex, !isDone)}
-            />
-          ),
-        )}
-      </Card>
-      {stepCount > 0 && doneCount === stepCount && (
-        <Notice icon="allDone" tone="calm" message="Every step is done." />
+    <Card style={styles.card}>
+      {splitNoteBlocks(notes).map(({ lineIndex, text, isDone }) =>
+        isDone === null ? (
+          <Paragraph key={lineIndex} text={text} />
+        ) : (
+          <StepRow
+            key={lineIndex}
+            text={text}
+            isDone={isDone}
+            onPress={() => toggleStep(lineIndex, !isDone)}
+          />
+        ),
       )}
-    </>
+    </Card>
   );
 }
 
