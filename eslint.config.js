@@ -122,13 +122,11 @@ module.exports = defineConfig([
       ],
       'no-restricted-imports': [
         'error',
-        ...['lucide-react-native', 'date-fns', 'chrono-node', '@expo-google-fonts/inter'].map(
-          (name) => ({
-            name,
-            allowTypeImports: true,
-            message: 'Metro bundles the whole barrel file. Import a subpath.',
-          }),
-        ),
+        ...['lucide-react-native', 'date-fns', '@expo-google-fonts/inter'].map((name) => ({
+          name,
+          allowTypeImports: true,
+          message: 'Metro bundles the whole barrel file. Import a subpath.',
+        })),
       ],
     },
   },

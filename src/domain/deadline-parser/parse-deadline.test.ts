@@ -1,9 +1,9 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
 import { parseDeadline } from './parse-deadline';
+import { createParseContext } from '../../../test/support/parse-context';
 
 const NEW_YORK = 'America/New_York';
-/** Tuesday 12 January, 14:20 in New York. */
-const CONTEXT = { nowMs: Date.parse('2027-01-12T19:20:30Z'), timeZone: NEW_YORK, locale: 'en-US' };
+const CONTEXT = createParseContext();
 
 describe.each([
   ['UTC', 0],
@@ -30,7 +30,7 @@ describe.each([
       title,
       wallClock,
       timeZone,
-      ambiguousZoneQuery: null,
+      isCertain: true,
     });
   });
 
@@ -68,14 +68,14 @@ it.each([
   'Paper (due Sep 16 17:29 UTC+5:30)',
   'Paper Thu, 16 Sep 2027 11:59:00 +0000',
   'Paper sep 16 6:59 utc-5',
-  'Paper September 16, 2027, 4:59 PT',
+  'Paper September 16, 2027, 04:59 PT',
   'Paper sep 15 aoe',
   'Paper Sep 16 19:59 CST (UTC+8)',
 ])('reads the title and instant in "%s"', (text) => {
   expect(parseDeadline(text, CONTEXT)).toMatchObject({
     title: 'Paper',
     deadlineUtc: '2027-09-16T11:59:00.000Z',
-    ambiguousZoneQuery: null,
+    isCertain: true,
   });
 });
 
@@ -85,7 +85,7 @@ it.each([
   ['by noon', '2027-01-13T12:00'],
   ['tue', '2027-01-12T17:00'],
   ['tue 9am', '2027-01-19T09:00'],
-  ['next fri', '2027-01-22T17:00'],
+  ['next monday', '2027-01-18T17:00'],
   ['next week on friday', '2027-01-22T17:00'],
   ['fri at 5', '2027-01-15T17:00'],
   ['fri 9:30', '2027-01-15T09:30'],
@@ -98,25 +98,56 @@ it.each([
   ['in 2 weeks', '2027-01-26T17:00'],
   ['by end of month', '2027-01-31T17:00'],
   ['by the 1st', '2027-02-01T17:00'],
-  ['jan 11', '2028-01-11T17:00'],
+  ['dec 13', '2026-12-13T17:00'],
+  ['dec 12', '2027-12-12T17:00'],
+  ['3 days from now', '2027-01-15T17:00'],
+  ['2 weeks before May 15', '2027-05-01T17:00'],
+  ['a week on friday', '2027-01-22T17:00'],
+  ['day after tomorrow', '2027-01-14T17:00'],
+  ['in 1 month', '2027-02-12T17:00'],
+  ['by end of February', '2027-02-28T17:00'],
+  ['within 1h 30m', '2027-01-12T15:50'],
+  ['tomorrow (Wed)', '2027-01-13T17:00'],
+  ['friday at 7 in the evening', '2027-01-15T19:00'],
+  ['friday 17.30', '2027-01-15T17:30'],
+  ['friday 05:30', '2027-01-15T05:30'],
+  ['friday 6:59', '2027-01-15T18:59'],
+  ['friday 8:00', '2027-01-15T08:00'],
+  ['friday 12:15', '2027-01-15T12:15'],
+  ['2027-01-15 3:30', '2027-01-15T03:30'],
+  ['25/2', '2027-02-25T17:00'],
+  ['15-May-27', '2027-05-15T17:00'],
+  ['May 15 - May 17', '2027-05-17T17:00'],
+  ['24-30 March', '2027-03-30T17:00'],
+  ['Feb ۱۰', '2027-02-10T17:00'],
   ['jan 11 2027', '2027-01-11T17:00'],
 ])('reads "%s" as %s', (phrase, wallClock) => {
-  expect(parseDeadline(`Paper ${phrase}`, CONTEXT)).toMatchObject({ title: 'Paper', wallClock });
+  expect(parseDeadline(`Paper ${phrase}`, CONTEXT)).toMatchObject({
+    title: 'Paper',
+    wallClock,
+    isCertain: true,
+  });
 });
 
 it.each([
   ['4/5', '2027-05-04T17:00'],
   ['May 15', '2027-05-15T17:00'],
-  ['15 May 27', '2027-05-15T17:00'],
+  ['03.02.2027', '2027-02-03T17:00'],
   ['2027-04-05', '2027-04-05T17:00'],
 ])('reads "%s" as %s on a day-first device', (phrase, wallClock) => {
   const deadline = parseDeadline(`Taxes ${phrase}`, { ...CONTEXT, locale: 'en-GB' });
 
-  expect(deadline).toMatchObject({ title: 'Taxes', wallClock });
+  expect(deadline).toMatchObject({ title: 'Taxes', wallClock, isCertain: true });
 });
 
 it.each([
   ['Chapter 5 May 15', 'Chapter 5'],
+  ['Lab 2 tomorrow', 'Lab 2'],
+  ['Paper deadline (AoE): May 15', 'Paper'],
+  ['Paper May 15 (23:59, firm)', 'Paper (firm)'],
+  ['Movie night friday', 'Movie night'],
+  ['Read https://example.com/2027/05/15 by friday', 'Read https://example.com/2027/05/15'],
+  ['due fri 5pm', 'due fri 5pm'],
   ['ICML 2027 May 15', 'ICML 2027'],
   ['Send December invoice by friday', 'Send December invoice'],
   ['Fly to Berlin on friday', 'Fly to Berlin'],
@@ -124,18 +155,21 @@ it.each([
   ['Paper (round 1, May 15)', 'Paper (round 1)'],
   ['🎓 Zoë’s thesis – draft tomorrow', '🎓 Zoë’s thesis – draft'],
 ])('leaves of "%s" the title "%s"', (text, expectedTitle) => {
-  expect(parseDeadline(text, CONTEXT).title).toBe(expectedTitle);
+  expect(parseDeadline(text, CONTEXT)).toMatchObject({ title: expectedTitle, isCertain: true });
 });
 
 it.each([
-  ['CST', 'America/Chicago', 'CST'],
-  ['Australia', 'Australia/Sydney', 'Australia'],
-  ['Germany', 'Europe/Berlin', null],
-  ['UTC+9:30', 'Australia/Darwin', null],
-])('resolves the zone %s to %s with the picker query %s', (zone, timeZone, ambiguousZoneQuery) => {
+  ['Germany', 'Europe/Berlin'],
+  ['Texas', 'America/Chicago'],
+  ['(Tokyo)', 'Asia/Tokyo'],
+  ['Eastern Standard Time', NEW_YORK],
+  ['America/Argentina/Buenos_Aires', 'America/Argentina/Buenos_Aires'],
+  ['UTC+9:30', 'Australia/Darwin'],
+])('reads the zone in "5pm %s" as %s', (zone, timeZone) => {
   expect(parseDeadline(`Call fri 5pm ${zone}`, CONTEXT)).toMatchObject({
+    title: 'Call',
     timeZone,
-    ambiguousZoneQuery,
+    isCertain: true,
   });
 });
 
@@ -148,5 +182,108 @@ it.each([
   expect(parseDeadline(text, CONTEXT)).toMatchObject({
     title: 'Paper',
     deadlineUtc: '2027-01-29T11:59:00.000Z',
+  });
+});
+
+describe('a deadline anywhere in the title', () => {
+  it.each([
+    ['Prepare slides for Monday 9am', '2027-01-18T09:00', 'Prepare slides'],
+    ['Week 3 reading by 5pm', '2027-01-12T17:00', 'Week 3 reading'],
+    ['Study for SAT tomorrow 10am', '2027-01-13T10:00', 'Study for SAT'],
+    ['Dentist 10:20 tomorrow', '2027-01-13T10:20', 'Dentist'],
+    ['Dentist at 10.20 tomorrow', '2027-01-13T10:20', 'Dentist'],
+    ['Call the bank at 3', '2027-01-12T15:00', 'Call the bank'],
+    ['Timesheet EOD', '2027-01-12T17:00', 'Timesheet'],
+    ['Essay 1 due Feb 10 (15%)', '2027-02-10T17:00', 'Essay 1 (15%)'],
+    ['Essay due friday 5p sharp', '2027-01-15T17:00', 'Essay'],
+    ['Essay Friday the 22nd', '2027-01-22T17:00', 'Essay'],
+    [
+      'Poster due: Saturday (Jan. 23) at 11:59PM via the portal',
+      '2027-01-23T23:59',
+      'Poster via the portal',
+    ],
+    ['January 28, 2027: Papers due', '2027-01-28T17:00', 'Papers'],
+    ['1/28 Papers due', '2027-01-28T17:00', 'Papers'],
+    ['Report by the end of the month', '2027-01-31T17:00', 'Report'],
+    ['Essay tonight at 12:30', '2027-01-13T00:30', 'Essay'],
+    ['Send report friday - Chad', '2027-01-15T17:00', 'Send report - Chad'],
+    ['Interview friday 2pm, Charlotte', '2027-01-15T14:00', 'Interview, Charlotte'],
+    ['Report Jan 10', '2027-01-10T17:00', 'Report'],
+    ['Essay 1/22/2027 at 3:30', '2027-01-22T15:30', 'Essay'],
+  ])('reads "%s" as %s in the device zone', (text, wallClock, title) => {
+    expect(parseDeadline(text, CONTEXT)).toMatchObject({
+      title,
+      wallClock,
+      timeZone: NEW_YORK,
+      isCertain: true,
+    });
+  });
+
+  it.each([
+    [
+      'Could you send the logo by EOD Friday PT? Thanks!',
+      '2027-01-16T01:00',
+      'America/Los_Angeles',
+      'Could you send the logo? Thanks!',
+    ],
+    [
+      'Deadline: 1 March 2027 (23:59 CET)',
+      '2027-03-01T22:59',
+      'Europe/Berlin',
+      'Deadline: 1 March 2027 (23:59 CET)',
+    ],
+    ['Reviews March 24–30 AoE', '2027-03-31T11:59', 'Etc/GMT+12', 'Reviews'],
+  ])('reads "%s" as %sZ in %s', (text, expectedUtc, timeZone, title) => {
+    expect(parseDeadline(text, CONTEXT)).toMatchObject({
+      title,
+      deadlineUtc: `${expectedUtc}:00.000Z`,
+      timeZone,
+      isCertain: true,
+    });
+  });
+
+  it('takes the year from the today of the named zone', () => {
+    const context = createParseContext({
+      nowMs: Date.parse('2027-05-16T07:00Z'),
+      timeZone: 'Europe/Berlin',
+    });
+
+    expect(parseDeadline('Paper May 15, 23:59 AoE', context)).toMatchObject({
+      title: 'Paper',
+      deadlineUtc: '2027-05-16T11:59:00.000Z',
+      isCertain: true,
+    });
+  });
+});
+
+describe('what the editor receives', () => {
+  it('locates the words used in the text as typed', () => {
+    expect(parseDeadline(' 🎓  Grant fri  5pm Berlin!', CONTEXT)).toMatchObject({
+      phrase: 'fri  5pm Berlin',
+      phraseRange: { startIndex: 11, endIndex: 26 },
+    });
+  });
+
+  it.each([
+    ['friday', true, false, false],
+    ['5pm', false, true, false],
+    ['tonight', true, true, false],
+    ['in 3 hours', true, true, false],
+    ['May 15 AoE', true, false, true],
+  ])('says which parts "%s" names', (phrase, hasDate, hasTime, hasZone) => {
+    expect(parseDeadline(`Paper ${phrase}`, CONTEXT)).toMatchObject({ hasDate, hasTime, hasZone });
+  });
+
+  it.each([
+    ['March 24-30', '24–30'],
+    ['Tue 30 Mar to Fri 2 Apr', '30 Mar – 2 Apr'],
+  ])('describes the range "%s" as "%s"', (phrase, dayRange) => {
+    expect(parseDeadline(`Reviews ${phrase}`, CONTEXT).dayRange).toBe(dayRange);
+  });
+
+  it('keeps all of a 5,000-character title', () => {
+    const title = 'word '.repeat(1000).trim();
+
+    expect(parseDeadline(`${title} tomorrow`, CONTEXT).title).toBe(title);
   });
 });

@@ -1,142 +1,126 @@
+/**
+ * Reads the deadline in a title. The steps are: find parts anywhere (find-parts), join them into
+ * phrases (group-phrases), judge each by its surroundings (judge-phrase), and resolve the rest.
+ */
+import { type Candidate, findCandidates } from './find-candidates';
+import { createParserSettings, type ParseContext, type ParserSettings } from './parse-context';
+import { findPart, hasDate, hasTime, hasZone, listDateParts } from './phrase';
+import { removePhrases } from './remove-phrases';
 import {
-  type DeadlinePhrase,
-  findDeadlinePhrase,
-  normalizePunctuation,
-  type ZonePart,
-} from './deadline-phrase';
-import { closeParenthesis, findTitleLength } from './deadline-title';
-import { END_OF_DAY_PATTERN, isAfterMidnight, resolveMeridiem } from './parse-time';
-import { isMonthFirst } from '../time/date-format';
-import { formatInstant, truncateToMinute } from '../time/instant';
+  hasImplausibleYear,
+  type Reading,
+  removeDuplicateReadings,
+  resolvePhrase,
+  resolveRepeat,
+} from './resolve-phrase';
 import {
-  getOffsetMinutes,
-  getWallClock,
-  getZonedDate,
-  isKnownZone,
-  resolveWallClock,
-} from '../time/time-zone';
-import { addDays, DEFAULT_DEADLINE_TIME, END_OF_DAY_TIME, joinWallClock } from '../time/wall-clock';
-import { ANYWHERE_ON_EARTH_ZONE, getFixedOffsetMinutes } from '../zones/zone-ids';
-import { parseUtcOffset } from '../zones/zone-offset';
+  createScanText,
+  getSourceSpan,
+  getSourceText,
+  MAX_SCANNED_LENGTH,
+  type ScanText,
+  type Span,
+} from './scan-text';
+import { findSharedPhrase } from './shared-phrase';
+import { hasUnreadText } from './unread-text';
+import { isKnownZone } from '../time/time-zone';
+import type { RepeatSchedule } from '../types';
 
-export interface ParseContext {
-  readonly nowMs: number;
-  /** The zone that defines "today", and the zone of a phrase that names none. */
-  readonly timeZone: string;
-  readonly locale: string;
-}
+export type { ParseContext };
 
-export interface ParsedDeadline {
-  /** The text without the phrase and the words that introduce it. Never empty. */
+export interface DeadlineReading extends Reading {
+  /** The text without this reading's words, or all of it when no title would remain. */
   readonly title: string;
-  readonly deadlineUtc: string;
-  readonly timeZone: string;
-  /** As typed, before any adjustment for a DST gap. */
-  readonly wallClock: string;
-  /** The typed zone, such as "CST", when `timeZone` is only the best of several candidates. */
-  readonly ambiguousZoneQuery: string | null;
+  /** The words used, as typed. */
+  readonly phrase: string;
+  readonly phraseRange: Span;
+  /** Each is false when that part of the reading is a default. */
+  readonly hasDate: boolean;
+  readonly hasTime: boolean;
+  readonly hasZone: boolean;
+  readonly repeat: RepeatSchedule | null;
+  /** "24–30", when the deadline is the last day of a range. */
+  readonly dayRange: string | null;
 }
 
-type Candidate = Pick<ParsedDeadline, 'deadlineUtc' | 'timeZone' | 'wallClock'>;
-
-/** Only this many trailing characters are read, which bounds the cost of a keystroke. */
-const MAX_SCANNED_LENGTH = 200;
-
-function createCandidate(date: string, time: string, timeZone: string): Candidate {
-  const wallClock = joinWallClock(date, time);
-  return { deadlineUtc: resolveWallClock(wallClock, timeZone).deadlineUtc, timeZone, wallClock };
+/** The inherited fields hold the best reading. */
+export interface ParsedDeadline extends DeadlineReading {
+  /** When false, the best reading and the alternatives may only be offered. */
+  readonly isCertain: boolean;
+  readonly alternatives: readonly DeadlineReading[];
 }
 
-function getPeriodTime({ date, period }: DeadlinePhrase): string | undefined {
-  return date?.text.toLowerCase() === 'tonight' ? END_OF_DAY_TIME : period?.time;
+export const MAX_ALTERNATIVE_COUNT = 3;
+
+/** A phrase ends before its closing parenthesis, as in "1 March (23:59 CET". */
+function formatPhrase(scan: ScanText, spans: readonly Span[]): string {
+  const phrase = spans.map((span) => getSourceText(scan, span)).join(' ');
+  return phrase.lastIndexOf('(') > phrase.lastIndexOf(')') ? `${phrase})` : phrase;
 }
 
-function getPhraseTime(phrase: DeadlinePhrase, timeZone: string): string {
-  const periodTime = getPeriodTime(phrase);
-  if (!phrase.time || END_OF_DAY_PATTERN.test(phrase.time.text)) {
-    // By convention, a day given in AoE lasts until it has ended everywhere.
-    const isAnywhereOnEarth = timeZone === ANYWHERE_ON_EARTH_ZONE;
-    return periodTime ?? (isAnywhereOnEarth ? END_OF_DAY_TIME : DEFAULT_DEADLINE_TIME);
-  }
-  // A formal phrase, such as "4:59 UTC" or "June 16, 2027, 4:59", is on the 24-hour clock.
-  const hasFixedOffset = phrase.zones.length > 0 && getFixedOffsetMinutes(timeZone) !== null;
-  const isFormal = hasFixedOffset || /\d{4}/.test(phrase.date?.text ?? '');
-  return isFormal && !periodTime ? phrase.time.time : resolveMeridiem(phrase.time, periodTime);
+function listReadings(
+  scan: ScanText,
+  candidate: Candidate,
+  title: string,
+  settings: ParserSettings,
+): DeadlineReading[] {
+  const { parts } = candidate;
+  return resolvePhrase(parts, settings).map((reading) => ({
+    ...reading,
+    title,
+    phrase: formatPhrase(scan, candidate.spans),
+    phraseRange: getSourceSpan(scan, candidate),
+    hasDate: hasDate(parts),
+    hasTime: hasTime(parts),
+    hasZone: hasZone(parts),
+    repeat: resolveRepeat(parts, reading, settings),
+    dayRange: listDateParts(parts)[0]?.rangeText ?? null,
+  }));
 }
 
-function resolvePhrase(phrase: DeadlinePhrase, timeZone: string, nowMs: number): Candidate {
-  if (phrase.duration) {
-    const deadlineUtc = formatInstant(truncateToMinute(nowMs) + phrase.duration.durationMs);
-    return { deadlineUtc, timeZone, wallClock: getWallClock(deadlineUtc, timeZone) };
-  }
-
-  const today = getZonedDate(nowMs, timeZone);
-  const time = getPhraseTime(phrase, timeZone);
-  const dayOffset = isAfterMidnight(time, getPeriodTime(phrase)) ? 1 : 0;
-  const date = addDays(phrase.date?.date ?? today, dayOffset);
-  const candidate = createCandidate(date, time, timeZone);
-  if (Date.parse(candidate.deadlineUtc) > nowMs) return candidate;
-
-  if (!phrase.date && !phrase.period) return createCandidate(addDays(date, 1), time, timeZone);
-  if (phrase.date?.isWeekdayOnly) return createCandidate(addDays(date, 7), time, timeZone);
-  if (!phrase.time && date === today) return createCandidate(date, END_OF_DAY_TIME, timeZone);
-  return candidate;
-}
-
-function listZoneCandidates(phrase: DeadlinePhrase, zone: ZonePart, nowMs: number): Candidate[] {
-  const candidates = zone.zoneIds.filter(isKnownZone).map((id) => resolvePhrase(phrase, id, nowMs));
-  const offsetMinutes = parseUtcOffset(zone.text);
-  if (offsetMinutes === null) return candidates;
-  // "UTC+9:30" is Adelaide for only half of the year.
-  return candidates.filter(
-    ({ deadlineUtc, timeZone }) =>
-      getOffsetMinutes(Date.parse(deadlineUtc), timeZone) === offsetMinutes,
+function isCertainReading(
+  scan: ScanText,
+  candidate: Candidate,
+  reading: DeadlineReading,
+  context: ParseContext,
+): boolean {
+  // On a device in another language, a word of the title may name the day.
+  const mayHaveForeignDay = !reading.hasDate && !/^en\b/i.test(context.locale);
+  const losesEndDate =
+    findPart(candidate.parts, 'repeatEnd') !== undefined && !reading.repeat?.endDate;
+  return (
+    (candidate.role === 'due' || candidate.role === 'plain') &&
+    !candidate.isGuess &&
+    !mayHaveForeignDay &&
+    !losesEndDate &&
+    !hasImplausibleYear(reading, context.nowMs) &&
+    !hasUnreadText(scan, candidate, candidate.spans)
   );
 }
 
-/** Returns the readings of `phrase` on which all of its zones agree, best first. */
-function listCandidates(phrase: DeadlinePhrase, { nowMs, timeZone }: ParseContext): Candidate[] {
-  const [candidates, ...restatements] = phrase.zones.map((zone) =>
-    listZoneCandidates(phrase, zone, nowMs),
-  );
-  if (!candidates) return [resolvePhrase(phrase, timeZone, nowMs)];
-  return candidates.filter(({ deadlineUtc }) =>
-    restatements.every((others) => others.some((other) => other.deadlineUtc === deadlineUtc)),
-  );
-}
-
-function isConsistent({ date, time, period, duration, zones }: DeadlinePhrase): boolean {
-  if (duration) return !date && !time && !period;
-  if (date) return !date.hasWeekdayConflict;
-  // "Raise the price by 5" has no deadline.
-  return period !== undefined || zones.length > 0 || !/^\d+$/.test(time?.text ?? '');
-}
-
-/** Returns the deadline that ends `text`, or null if there is none or its meaning is in doubt. */
+/** Returns the deadline that `text` states anywhere, or null when it states none. */
 export function parseDeadline(text: string, context: ParseContext): ParsedDeadline | null {
   if (!isKnownZone(context.timeZone)) return null;
-  const dateContext = {
-    today: getZonedDate(context.nowMs, context.timeZone),
-    isMonthFirst: isMonthFirst(context.locale),
-  };
+  const settings = createParserSettings(context);
+  const scan = createScanText(text);
+  const isFullyScanned = text.length <= MAX_SCANNED_LENGTH;
 
-  const trimmedText = text.trim();
-  const scanIndex = Math.max(0, trimmedText.length - MAX_SCANNED_LENGTH);
-  const scannedText = normalizePunctuation(trimmedText.slice(scanIndex));
-  const phrase = findDeadlinePhrase(scannedText, dateContext);
-  if (!phrase || !isConsistent(phrase)) return null;
+  const sharedPhrase = isFullyScanned ? findSharedPhrase(scan, settings) : null;
+  const candidates = sharedPhrase ? [sharedPhrase.candidate] : findCandidates(scan, settings);
+  const [best, ...alternatives] = removeDuplicateReadings(
+    candidates.flatMap((candidate) => {
+      const title = sharedPhrase?.title ?? removePhrases(scan, candidate.spans);
+      return listReadings(scan, candidate, title || text.trim(), settings);
+    }),
+  );
+  const [candidate] = candidates;
+  if (!best || !candidate) return null;
 
-  const precedingText = scannedText.slice(0, phrase.firstPart.startIndex);
-  const titleLength = findTitleLength(precedingText, phrase, dateContext);
-  if (titleLength === null) return null;
-  const title = trimmedText.slice(0, scanIndex + titleLength).trim();
-
-  const [best, ...others] = listCandidates(phrase, context);
-  if (!best || title === '') return null;
-  const isAmbiguous = others.some(({ deadlineUtc }) => deadlineUtc !== best.deadlineUtc);
+  const isOnlyReading = isFullyScanned && candidates.length === 1 && alternatives.length === 0;
   return {
-    title: closeParenthesis(title, scannedText.slice(titleLength)),
     ...best,
-    ambiguousZoneQuery: isAmbiguous ? (phrase.zones[0]?.text ?? null) : null,
+    isCertain:
+      isOnlyReading && (sharedPhrase !== null || isCertainReading(scan, candidate, best, context)),
+    alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
   };
 }

@@ -3,10 +3,9 @@ import { DAY_MS, MAX_INSTANT_UTC } from '../time/instant';
 import { getWallClock, resolveWallClock } from '../time/time-zone';
 import {
   addDays,
+  addMonths,
   countDaysBetween,
   getDatePart,
-  getDayOfMonth,
-  getMonthStart,
   getTimePart,
   joinWallClock,
 } from '../time/wall-clock';
@@ -39,11 +38,9 @@ export function createRepeatRule(
 function getOccurrenceDate(rule: RepeatRule, occurrenceIndex: number): string {
   const anchorDate = getDatePart(rule.anchorWallClock);
   const unitCount = occurrenceIndex * rule.interval;
-  if (rule.unit === 'week') return addDays(anchorDate, unitCount * 7);
-
-  const monthStart = getMonthStart(anchorDate, unitCount);
-  const dayCount = countDaysBetween(monthStart, getMonthStart(monthStart, 1));
-  return addDays(monthStart, Math.min(getDayOfMonth(anchorDate), dayCount) - 1);
+  return rule.unit === 'week'
+    ? addDays(anchorDate, unitCount * 7)
+    : addMonths(anchorDate, unitCount);
 }
 
 /** Returns the anchor's wall-clock time plus `occurrenceIndex` intervals, within the month. */

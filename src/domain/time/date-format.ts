@@ -68,11 +68,21 @@ export function formatDayAndMonth(date: string, region: Region): string {
   return joinDayAndMonth(date, getMonthName(date).slice(0, 3), region);
 }
 
+function formatWeekdayAndDay(date: string, region: Region): string {
+  return `${getShortWeekdayName(date)} ${formatDayAndMonth(date, region)}`;
+}
+
+/** Returns "Wed 20 Jan 2027" or "Wed Jan 20, 2027". */
+export function formatFullDate(date: string, region: Region): string {
+  const separator = isMonthFirst(region.locale) ? ', ' : ' ';
+  return `${formatWeekdayAndDay(date, region)}${separator}${getYear(date)}`;
+}
+
 /** Returns "Wed 20 Jan", with the year when it is not the current one. */
 export function formatDate(date: string, context: FormatContext): string {
-  const text = `${getShortWeekdayName(date)} ${formatDayAndMonth(date, context.region)}`;
-  if (getYear(date) === getYear(getToday(context))) return text;
-  return `${text}${isMonthFirst(context.region.locale) ? ',' : ''} ${getYear(date)}`;
+  return getYear(date) === getYear(getToday(context))
+    ? formatWeekdayAndDay(date, context.region)
+    : formatFullDate(date, context.region);
 }
 
 /** Returns "Thu 17:00" for today and the next six days, and "Wed 20 Jan 17:00" otherwise. */

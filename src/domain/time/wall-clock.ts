@@ -42,6 +42,19 @@ export function getMonthStart(date: string, monthOffset = 0): string {
   return getDatePart(formatInstant(Date.UTC(getYear(date), getMonthIndex(date) + monthOffset)));
 }
 
+/** Returns the same day of the month `monthCount` months later, or that month's last day. */
+export function addMonths(date: string, monthCount: number): string {
+  const monthStart = getMonthStart(date, monthCount);
+  const dayCount = countDaysBetween(monthStart, getMonthStart(monthStart, 1));
+  return addDays(monthStart, Math.min(getDayOfMonth(date), dayCount) - 1);
+}
+
+/** Returns "2027-03-14", or null when there is no such day. `month` is 1 for January. */
+export function joinDate(year: number, month: number, day: number): string | null {
+  const date = `${year}-${formatTwoDigits(month)}-${formatTwoDigits(day)}`;
+  return getDatePart(formatInstant(Date.UTC(year, month - 1, day))) === date ? date : null;
+}
+
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }

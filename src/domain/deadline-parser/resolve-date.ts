@@ -1,0 +1,117 @@
+/** The calendar days that a written date can mean. */
+import type { DateValue, NumericDate, WeekdayDate } from './phrase';
+import {
+  addDays,
+  addMonths,
+  getDayOfMonth,
+  getMonthStart,
+  getWeekdayIndex,
+  getYear,
+  joinDate,
+} from '../time/wall-clock';
+
+export interface DateContext {
+  readonly today: string;
+  /** A date without a year is the first such date from this one on. */
+  readonly earliestDate: string;
+  readonly isMonthFirst: boolean;
+  /** True when the text itself has shown its order of day and month. */
+  readonly isOrderKnown: boolean;
+}
+
+const FRIDAY_INDEX = 5;
+const SUNDAY_INDEX = 0;
+const LEAP_CYCLE_YEARS = [0, 1, 2, 3, 4];
+
+function listCalendarDates(
+  year: number | null,
+  month: number,
+  day: number,
+  earliestDate: string,
+): string[] {
+  const years =
+    year === null ? LEAP_CYCLE_YEARS.map((offset) => getYear(earliestDate) + offset) : [year];
+  for (const candidateYear of years) {
+    const date = joinDate(candidateYear, month, day);
+    if (date && (year !== null || date >= earliestDate)) return [date];
+  }
+  return [];
+}
+
+function listNumericDates(
+  { year, first, second, isDotted }: NumericDate,
+  context: DateContext,
+): string[] {
+  const monthFirstDates = listCalendarDates(year, first, second, context.earliestDate);
+  const dayFirstDates = listCalendarDates(year, second, first, context.earliestDate);
+  // Dotted dates come from countries that write the day first.
+  if (isDotted && context.isMonthFirst && !context.isOrderKnown)
+    return [...dayFirstDates, ...monthFirstDates];
+  const dates = context.isMonthFirst
+    ? [...monthFirstDates, ...dayFirstDates]
+    : [...dayFirstDates, ...monthFirstDates];
+  return dates.slice(0, 1);
+}
+
+function findWeekdayFrom(date: string, weekdayIndex: number): string {
+  return addDays(date, (weekdayIndex - getWeekdayIndex(date) + 7) % 7);
+}
+
+function listWeekdayDates({ weekdayIndex, qualifier }: WeekdayDate, today: string): string[] {
+  if (qualifier === 'none') return [findWeekdayFrom(today, weekdayIndex)];
+  const nextMonday = addDays(findWeekdayFrom(today, SUNDAY_INDEX), 1);
+  const dateInNextWeek = findWeekdayFrom(nextMonday, weekdayIndex);
+  const tomorrow = addDays(today, 1);
+  const comingDate = findWeekdayFrom(tomorrow, weekdayIndex);
+  // On a Sunday, people disagree about which week has begun.
+  if (nextMonday === tomorrow && weekdayIndex !== SUNDAY_INDEX)
+    return [comingDate, addDays(comingDate, 7)];
+  return qualifier === 'nextWeek' ? [dateInNextWeek] : [comingDate, dateInNextWeek];
+}
+
+function listDayOfMonthDates(day: number, today: string): string[] {
+  return [0, 1, 2]
+    .map((monthOffset) => addDays(getMonthStart(today, monthOffset), day - 1))
+    .filter((date) => date >= today && getDayOfMonth(date) === day)
+    .slice(0, 1);
+}
+
+function getMonthEnd(date: string, monthOffset = 0): string {
+  return addDays(getMonthStart(date, monthOffset + 1), -1);
+}
+
+function listDatesWithDuplicates(date: DateValue, context: DateContext): string[] {
+  const { today, earliestDate } = context;
+  switch (date.form) {
+    case 'calendar':
+      return listCalendarDates(date.year, date.month, date.day, earliestDate);
+    case 'numeric':
+      return listNumericDates(date, context);
+    case 'weekday':
+      return listWeekdayDates(date, today);
+    case 'dayOfMonth':
+      return listDayOfMonthDates(date.day, today);
+    case 'relative':
+      return [addDays(addMonths(today, date.monthCount), date.dayCount)];
+    case 'monthEnd':
+      return [getMonthEnd(today, date.monthCount)];
+    case 'namedMonthEnd':
+      return listCalendarDates(date.year, date.month, 1, getMonthStart(earliestDate)).map((start) =>
+        getMonthEnd(start),
+      );
+    case 'weekEnd':
+      return [findWeekdayFrom(today, FRIDAY_INDEX), findWeekdayFrom(today, SUNDAY_INDEX)];
+  }
+}
+
+/** Returns the days that `date` can mean, best first. A day that does not exist gives none. */
+export function listDates(date: DateValue, context: DateContext): string[] {
+  return [...new Set(listDatesWithDuplicates(date, context))];
+}
+
+/** Returns whether `restatement`, such as the weekday in "Fri May 15", can mean `day`. */
+export function canMeanDay(restatement: DateValue, day: string, context: DateContext): boolean {
+  return restatement.form === 'weekday'
+    ? restatement.weekdayIndex === getWeekdayIndex(day)
+    : listDates(restatement, context).includes(day);
+}
