@@ -10,6 +10,7 @@ export const ROUTE_TABLE = {
   customReminder: { pathname: '/editor/reminder', paramNames: [] },
   timeZone: { pathname: '/editor/time-zone', paramNames: ['query'] },
   import: { pathname: '/import', paramNames: [] },
+  deleted: { pathname: '/deleted', paramNames: [] },
   presets: { pathname: '/presets', paramNames: [] },
   presetForm: { pathname: '/presets/form', paramNames: ['presetId'] },
 } as const satisfies Record<string, { pathname: string; paramNames: readonly string[] }>;

@@ -4,7 +4,7 @@ import { memoizeLatest } from '@/domain/memoize';
 import { getDeletedAt, hasContent, isActiveRecord } from '@/domain/records/deletion';
 import { listSeries, type Series } from '@/domain/repeat/series';
 import type { DisplayContext } from '@/domain/tasks/deadline-format';
-import { compareByDeadline } from '@/domain/tasks/task-order';
+import { compareByDeadline, compareByLatestCompletion } from '@/domain/tasks/task-order';
 import { compareStrings } from '@/domain/text/strings';
 import type {
   FocusState,
@@ -16,27 +16,24 @@ import type {
 } from '@/domain/types';
 
 import type { AppState, StoredState } from './app-state';
+import { createTaskSorter } from './sorted-tasks';
 
 type TaskState = Pick<StoredState, 'taskRecords'>;
 
-function filterByStatus(records: readonly TaskRecord[], status: Task['status']): Task[] {
-  return records.filter(
-    (record): record is Task => isActiveRecord(record) && record.status === status,
-  );
-}
-
-const listOpenTasks = memoizeLatest((records: readonly TaskRecord[]) =>
-  filterByStatus(records, 'open').sort(compareByDeadline),
+const listOpenTasks = createTaskSorter(
+  (record): record is Task => isActiveRecord(record) && record.status === 'open',
+  compareByDeadline,
 );
 
-const listDoneTasks = memoizeLatest((records: readonly TaskRecord[]) =>
-  filterByStatus(records, 'done'),
+const listDoneTasks = createTaskSorter(
+  (record): record is Task => isActiveRecord(record) && record.status === 'done',
+  compareByLatestCompletion,
 );
 
-const listDeletedTasks = memoizeLatest((records: readonly TaskRecord[]) =>
-  records
-    .filter((record): record is Task => record.deleted && hasContent(record))
-    .sort((left, right) => compareStrings(getDeletedAt(right), getDeletedAt(left))),
+const listDeletedTasks = createTaskSorter(
+  (record): record is Task => record.deleted && hasContent(record),
+  (left, right) =>
+    compareStrings(getDeletedAt(right), getDeletedAt(left)) || compareStrings(left.id, right.id),
 );
 
 const listLatestSeries = memoizeLatest(listSeries);
@@ -52,7 +49,7 @@ export function selectOpenTasks(state: TaskState): readonly Task[] {
   return listOpenTasks(state.taskRecords);
 }
 
-/** Returns done tasks, archived ones included, unsorted. */
+/** Returns done tasks, archived ones included, latest completion first. */
 export function selectDoneTasks(state: TaskState): readonly Task[] {
   return listDoneTasks(state.taskRecords);
 }

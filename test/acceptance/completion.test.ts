@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
+import { TAP_BATCH_TIMEOUT_MS } from '@/theme/metrics';
 
 import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
 import { advanceClock, renderApp } from '../support/render-app';
@@ -55,15 +56,42 @@ describe('completion', () => {
     expect(listRowTitles()).toEqual(['Essay', 'Slides', 'Invoice']);
   });
 
-  it('completes a tapped task even if its list unmounts first', async () => {
+  it('writes a completion while its row is still there', async () => {
     const { store } = await renderApp({ tasks: [task] });
-    await pressButton('Search');
+
     await pressControl('checkbox', /Report/);
 
-    enterText('Search tasks', 'dentist');
-    await advanceClock(0);
-
+    expect(screen.getByRole('checkbox', { name: /Report/ })).toBeChecked();
     expect(store.getState().taskRecords).toMatchObject([{ status: 'done' }]);
+  });
+
+  it('unticks a task on a later tap while its row is still there', async () => {
+    const { store } = await renderApp({ tasks: [task] });
+
+    await tapCircles('Report', 'Report');
+
+    expect(screen.getByRole('checkbox', { name: /Report/ })).not.toBeChecked();
+    expect(store.getState().taskRecords).toMatchObject([{ status: 'open' }]);
+  });
+
+  it('unticks the circle when Undo is pressed before the row has left', async () => {
+    await renderApp({ tasks: [task] });
+    await pressControl('checkbox', /Report/);
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('checkbox', { name: /Report/ })).not.toBeChecked();
+  });
+
+  it('shows the successor of a repeating task only once the ticked row has left', async () => {
+    const repeatSchedule = { unit: 'week', interval: 1, endDate: null } as const;
+    await renderApp({ tasks: [createTaskFixture({ repeatSchedule })] });
+
+    await pressControl('checkbox', /Report/);
+    expect(getTaskRow('Report')).toHaveTextContent(/Thu 14:20/);
+
+    await advanceClock(TAP_BATCH_TIMEOUT_MS);
+    expect(getTaskRow('Report')).toHaveTextContent(/Thu 21 Jan 14:20/);
   });
 
   it('undoes a completion', async () => {
@@ -120,9 +148,31 @@ describe('Done segment', () => {
   });
 
   it('shows archived tasks on request', async () => {
-    await pressButton('Show 1 archived');
+    await pressButton(/^Show 1 archived/);
 
     expect(listRowTitles()).toEqual(['Essay', 'Claim', 'Passport']);
+  });
+
+  it('shows and counts the archived matches of a search', async () => {
+    await pressButton('Search');
+    enterText('Search tasks', 'passport');
+    await advanceClock();
+
+    expect(listRowTitles()).toEqual(['Passport']);
+    expect(screen.getByRole('tab', { name: 'Done, 1 task' })).toBeOnTheScreen();
+  });
+
+  it('writes a reopening while its row is still there', async () => {
+    await pressControl('checkbox', /Claim/);
+
+    expect(screen.getByRole('checkbox', { name: /Claim/ })).not.toBeChecked();
+    expect(screen.getByRole('tab', { name: 'Open, 1 task' })).toBeOnTheScreen();
+  });
+
+  it('keeps the completion time when a later tap ticks the task again', async () => {
+    await tapCircles('Claim', 'Claim');
+
+    expect(getTaskRow('Claim')).toHaveTextContent(/Done Sat 9 Jan/);
   });
 
   it('reopens a task from its circle', async () => {

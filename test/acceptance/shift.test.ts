@@ -34,8 +34,8 @@ it('shows on each chip the time that it leads to', async () => {
     'Postpone 1 week, 19 Jan',
     'Advance 15 minutes, 21:45',
     'Advance 1 hour, 21:00',
-    'Advance 1 day, Past',
-    'Advance 1 week, Past',
+    'Advance 1 day, 11 Jan',
+    'Advance 1 week, 5 Jan',
   ]);
 });
 
@@ -88,13 +88,79 @@ it.each([
   },
 );
 
-it('moves an overdue task to tomorrow at its usual time', async () => {
-  await renderApp({ tasks: [{ ...task, deadlineUtc: '2027-01-04T16:00:00.000Z' }] });
+it("names the task's own date on a chip when its zone's date differs", async () => {
+  await renderApp({ tasks: [{ ...task, timeZone: 'Asia/Tokyo' }] });
+
   await swipeRow(task.id, 100);
 
-  await pressButton('Tomorrow');
+  expect(listChipLabels()).toContain('Postpone 1 day, 13 Jan, 14 Jan Tokyo');
+});
 
-  expect(screen.getByText('Wed 11:00')).toBeOnTheScreen();
+it('has no "From now" row for a task that is still ahead', async () => {
+  await renderApp({ tasks: [task] });
+
+  await swipeRow(task.id, 100);
+
+  expect(screen.queryByText('From now')).toBeNull();
+});
+
+describe('an overdue task', () => {
+  beforeEach(async () => {
+    await renderApp({ tasks: [{ ...task, deadlineUtc: '2027-01-04T16:00:00.000Z' }] });
+    await swipeRow(task.id, 100);
+  });
+
+  it.each([
+    ['1 hour from now, 15:20', 'Tue 15:20'],
+    ['Tonight, 23:59', 'Tue 23:59'],
+    ['Tomorrow, Wed 11:00', 'Wed 11:00'],
+    ['1 week from now, 19 Jan', 'Tue 19 Jan 11:00'],
+  ])('moves with "%s" to %s', async (chipLabel, expectedDeadline) => {
+    await pressButton(chipLabel);
+
+    expect(screen.getByText(expectedDeadline)).toBeOnTheScreen();
+  });
+
+  it('is advanced without a question', async () => {
+    await pressButton('−1d');
+
+    expect(screen.getByText('Sun 3 Jan 11:00')).toBeOnTheScreen();
+  });
+});
+
+describe('a change that arrives while a sheet is open', () => {
+  it('is the base of the next shift', async () => {
+    const { store } = await renderApp({ tasks: [task] });
+    await swipeRow(task.id, 100);
+    await emitExternalEvent(() => store.actions.moveDeadline(task.id, '2027-01-13T04:00:00.000Z'));
+
+    await pressButton('+15m');
+
+    expect(screen.getByText('Tue 23:15')).toBeOnTheScreen();
+  });
+
+  it('shows in the task menu', async () => {
+    const { store } = await renderApp({ tasks: [task] });
+    await longPressRow('Report');
+
+    await emitExternalEvent(() => store.actions.updateTask(task.id, { title: 'Renamed' }));
+
+    expect(screen.getByRole('heading', { name: 'Renamed' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['shift sheet', '+15m', () => swipeRow(task.id, 100)],
+    ['task menu', 'Duplicate', () => longPressRow('Report')],
+    ['date sheet', 'Set deadline', () => swipeRow(task.id, 100).then(() => pressButton('Custom'))],
+  ])('closes the %s when it deletes the task', async (_name, sheetText, openSheet) => {
+    const { store } = await renderApp({ tasks: [task] });
+    await openSheet();
+    expect(screen.getByText(sheetText)).toBeOnTheScreen();
+
+    await emitExternalEvent(() => store.actions.deleteTask(task.id));
+
+    expect(screen.queryByText(sheetText)).toBeNull();
+  });
 });
 
 it('moves to a custom date and time', async () => {

@@ -23,7 +23,7 @@ describe('rows', () => {
     await renderApp({ tasks: [{ ...berlinTask, notes: 'Two copies' }] });
 
     expect(getTaskRow('Report')).toHaveAccessibleName(
-      'Report, 2 days 2 hours left, due Thu 17:00, 23:00 Berlin, has notes',
+      'Report, 2 days 2 hours left, due Thu 17:00, 23:00 Berlin, no reminder, has notes',
     );
   });
 

@@ -1,91 +1,75 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { SHIFT_STEPS, shiftDeadline, type ShiftDirection } from '@/domain/tasks/shift';
-import { isPastDeadline } from '@/domain/time/countdown';
-import { type FormatContext, formatDayAndMonth, formatTime } from '@/domain/time/date-format';
-import { DAY_MS } from '@/domain/time/instant';
-import { getWallClock } from '@/domain/time/time-zone';
-import { getDatePart, getTimePart } from '@/domain/time/wall-clock';
-import type { Task } from '@/domain/types';
-import { createStylesHook, useTheme } from '@/hooks/use-theme';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import type { ShiftOption } from '@/domain/tasks/shift-options';
+import { useContentWidth } from '@/hooks/use-screen-metrics';
+import { createStylesHook } from '@/hooks/use-theme';
+import { RADIUS, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { SectionHeader } from '../ui/section-header';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
-const DIRECTIONS = {
-  postpone: { verb: 'Postpone', pastTense: 'Postponed', symbol: '+', sign: 1 },
-  advance: { verb: 'Advance', pastTense: 'Advanced', symbol: '−', sign: -1 },
-} as const;
+const COLUMN_COUNT = 4;
+/** The chip widths that "+15m" and "Tomorrow" need at the default text size. */
+const MIN_WIDTHS = { short: 62, long: 78 };
+const MAX_SHORT_LABEL_LENGTH = 4;
 
 interface ShiftChipsProps {
-  readonly task: Task;
-  readonly direction: ShiftDirection;
-  readonly displayContext: FormatContext;
-  readonly onSelect: (deadlineUtc: string, toastTitle: string) => void;
-  readonly isPrimary?: boolean;
+  readonly title: string;
+  readonly detail?: string;
+  readonly options: readonly ShiftOption[];
+  readonly isPrimary: boolean;
+  readonly onSelect: (option: ShiftOption) => void;
 }
 
-/** Returns the part of the device-zone time that `shiftMs` changes. */
-function formatShiftResult(
-  deadlineUtc: string,
-  shiftMs: number,
-  { nowMs, region }: FormatContext,
-): string {
-  if (isPastDeadline(deadlineUtc, nowMs)) return 'Past';
-  const wallClock = getWallClock(deadlineUtc, region.timeZone);
-  return Math.abs(shiftMs) < DAY_MS
-    ? formatTime(getTimePart(wallClock), region)
-    : formatDayAndMonth(getDatePart(wallClock), region);
-}
-
-/** One direction's steps, each with the time that it leads to. */
+/** One titled row of choices, each with the deadline that it leads to. It wraps to two columns. */
 export function ShiftChips({
-  task,
-  direction,
-  displayContext,
-  onSelect,
+  title,
+  detail,
+  options,
   isPrimary,
+  onSelect,
 }: ShiftChipsProps): ReactElement {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
-  const { verb, pastTense, symbol, sign } = DIRECTIONS[direction];
+  const { fontScale } = useWindowDimensions();
+  const rowWidth = useContentWidth() - 2 * SCREEN_GUTTER;
+  const columnWidth = (rowWidth - (COLUMN_COUNT - 1) * SPACING.sm) / COLUMN_COUNT;
+  const hasLongLabel = options.some(({ label }) => label.length > MAX_SHORT_LABEL_LENGTH);
+  const fitsOneRow = columnWidth >= MIN_WIDTHS[hasLongLabel ? 'long' : 'short'] * fontScale;
 
   return (
     <>
-      <SectionHeader
-        title={verb}
-        detail={
-          isPrimary && task.timeZone !== displayContext.region.timeZone ? 'Your time' : undefined
-        }
-      />
+      <SectionHeader title={title} detail={detail} />
       <View style={styles.chips}>
-        {SHIFT_STEPS.map(({ label, description, durationMs }) => {
-          const deadlineUtc = shiftDeadline(
-            task,
-            sign * durationMs,
-            displayContext.region.timeZone,
-          );
-          const result = formatShiftResult(deadlineUtc, sign * durationMs, displayContext);
-          return (
-            <Touchable
-              key={label}
-              label={`${verb} ${description}, ${result}`}
-              onPress={() => onSelect(deadlineUtc, `${pastTense} ${description}`)}
-              targetStyle={isLargeText ? styles.halfWidth : styles.quarterWidth}
-              style={[styles.chip, isPrimary && styles.primaryChip]}
+        {options.map((option) => (
+          <Touchable
+            key={option.label}
+            label={[option.description, option.resultText, option.taskZoneText]
+              .filter(Boolean)
+              .join(', ')}
+            onPress={() => onSelect(option)}
+            targetStyle={fitsOneRow ? styles.quarterWidth : styles.halfWidth}
+            style={[styles.chip, isPrimary && styles.primaryChip]}
+          >
+            <Text
+              weight="bold"
+              color={isPrimary ? 'accent' : 'text'}
+              isCentered
+              style={styles.label}
             >
-              <Text variant="rowCountdown" color={isPrimary ? 'accent' : 'text'}>
-                {symbol + label}
+              {option.label}
+            </Text>
+            <Text variant="caption" color="mutedText" isCentered style={styles.result}>
+              {option.resultText}
+            </Text>
+            {option.taskZoneText !== null && (
+              <Text variant="footnote" weight="regular" color="mutedText" isCentered>
+                {option.taskZoneText}
               </Text>
-              <Text variant="caption" color="mutedText">
-                {result}
-              </Text>
-            </Touchable>
-          );
-        })}
+            )}
+          </Touchable>
+        ))}
       </View>
     </>
   );
@@ -96,10 +80,13 @@ const useStyles = createStylesHook((colors) => ({
   quarterWidth: { flexGrow: 1, flexBasis: '20%' },
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
   chip: {
-    alignItems: 'center',
-    paddingVertical: SPACING.md,
+    flexGrow: 1,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     backgroundColor: colors.fill,
   },
   primaryChip: { backgroundColor: colors.accent.tint },
+  label: { letterSpacing: -0.3 },
+  result: { fontSize: 12 },
 }));

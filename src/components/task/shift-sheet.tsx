@@ -1,122 +1,133 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatDeadline } from '@/domain/tasks/deadline-format';
-import { type ShiftDirection, shiftToTomorrow } from '@/domain/tasks/shift';
+import type { ShiftDirection } from '@/domain/tasks/shift';
+import { listFromNowOptions, listStepOptions } from '@/domain/tasks/shift-options';
 import { isPastDeadline } from '@/domain/time/countdown';
 import { getUsableZone, getWallClock, resolveWallClock } from '@/domain/time/time-zone';
 import type { Task } from '@/domain/types';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useRuntime } from '@/hooks/use-runtime';
+import { selectTask } from '@/store/selectors';
 import { SPACING } from '@/theme/metrics';
 
 import { ShiftChips } from './shift-chips';
 import { TaskSummary } from './task-summary';
+import { useSheetTask } from './use-sheet-task';
 import { useTaskCommands } from './use-task-commands';
 import { createDeadlineSheet } from '../deadline-picker/deadline-sheet';
 import { type SheetOptions, useOverlays } from '../overlay/overlay-context';
 import { SheetScrollView } from '../overlay/sheet-content';
-import { Button, ButtonPair } from '../ui/button';
+import { Button } from '../ui/button';
 
 interface ShiftSheetProps {
-  readonly task: Task;
+  readonly taskId: string;
   /** The direction that is listed first. */
   readonly direction: ShiftDirection;
 }
 
-export function createShiftSheet(task: Task, direction: ShiftDirection): SheetOptions {
-  return { label: 'Move deadline', content: <ShiftSheet task={task} direction={direction} /> };
+export function createShiftSheet(taskId: string, direction: ShiftDirection): SheetOptions {
+  return { label: 'Move deadline', content: <ShiftSheet taskId={taskId} direction={direction} /> };
 }
 
-function ShiftSheet({ task, direction }: ShiftSheetProps): ReactElement {
-  const { device } = useRuntime();
+/** Closes the sheet around it when the task is completed or deleted elsewhere. */
+function OpenTaskGuard({ taskId, children }: PropsWithChildren<{ taskId: string }>): ReactNode {
+  useSheetTask(taskId);
+  return children;
+}
+
+function ShiftSheet({ taskId, direction }: ShiftSheetProps): ReactElement | null {
+  const { store, device } = useRuntime();
+  const task = useSheetTask(taskId);
   const displayContext = useDisplayContext();
   const commands = useTaskCommands();
   const { openSheet, closeSheet, showDialog } = useOverlays();
+  if (!task) return null;
   const deviceZone = displayContext.region.timeZone;
 
-  function isAdvanceIntoPast(deadlineUtc: string): boolean {
-    return deadlineUtc < task.deadlineUtc && isPastDeadline(deadlineUtc, device.getNowMs());
-  }
-
-  async function confirmAdvance(deadlineUtc: string, toastTitle: string): Promise<void> {
+  async function confirmMove(movedTask: Task, toastTitle: string): Promise<void> {
     const result = await showDialog({
       icon: 'past',
       tone: 'near',
       title: 'Move into the past?',
-      message: `The task would be overdue, with a deadline of ${formatDeadline({ ...task, deadlineUtc }, displayContext)}.`,
+      message: `The task would be overdue, with a deadline of ${formatDeadline(movedTask, displayContext)}.`,
       cancelLabel: 'Keep',
       confirmLabel: 'Move',
     });
-    if (result === 'confirm') commands.moveDeadline(task, deadlineUtc, toastTitle);
+    if (result === 'confirm') commands.moveDeadline(taskId, movedTask.deadlineUtc, toastTitle);
   }
 
+  /** Asks first when the move makes the task overdue. */
   function selectDeadline(deadlineUtc: string, toastTitle: string): void {
-    if (isAdvanceIntoPast(deadlineUtc)) {
-      closeSheet(() => confirmAdvance(deadlineUtc, toastTitle));
-    } else {
-      commands.moveDeadline(task, deadlineUtc, toastTitle);
+    // The date sheet calls this after the last render, so `task` may be stale.
+    const currentTask = selectTask(store.getState(), taskId);
+    const nowMs = device.getNowMs();
+    if (currentTask?.deadlineUtc === deadlineUtc) {
       closeSheet();
+    } else if (
+      currentTask &&
+      !isPastDeadline(currentTask.deadlineUtc, nowMs) &&
+      isPastDeadline(deadlineUtc, nowMs)
+    ) {
+      closeSheet(() => confirmMove({ ...currentTask, deadlineUtc }, toastTitle));
+    } else {
+      closeSheet();
+      commands.moveDeadline(taskId, deadlineUtc, toastTitle);
     }
   }
 
-  function openDeadlineSheet(): void {
-    const timeZone = getUsableZone(task.timeZone, deviceZone);
-    const initialWallClock = getWallClock(task.deadlineUtc, timeZone);
+  function openDeadlineSheet(initialTask: Task): void {
+    const timeZone = getUsableZone(initialTask.timeZone, deviceZone);
+    const initialWallClock = getWallClock(initialTask.deadlineUtc, timeZone);
     const onSubmit = (wallClock: string): void => {
-      if (wallClock === initialWallClock) closeSheet();
-      else selectDeadline(resolveWallClock(wallClock, timeZone).deadlineUtc, 'Deadline moved');
+      // In a repeated hour, resolving an unchanged wall clock could move the deadline.
+      const { deadlineUtc } =
+        wallClock === initialWallClock ? initialTask : resolveWallClock(wallClock, timeZone);
+      selectDeadline(deadlineUtc, 'Deadline moved');
     };
-    openSheet(createDeadlineSheet({ initialWallClock, timeZone, onSubmit }));
+    const sheet = createDeadlineSheet({ initialWallClock, timeZone, onSubmit });
+    openSheet({
+      ...sheet,
+      content: <OpenTaskGuard taskId={taskId}>{sheet.content}</OpenTaskGuard>,
+    });
   }
 
-  const customButton = (
-    <Button
-      label="Custom"
-      icon="reschedule"
-      variant="secondary"
-      onPress={() => closeSheet(openDeadlineSheet)}
-    />
-  );
+  const postponeRow = {
+    title: 'Postpone',
+    options: listStepOptions(task, 'postpone', displayContext),
+  };
+  const advanceRow = {
+    title: 'Advance',
+    options: listStepOptions(task, 'advance', displayContext),
+  };
+  const stepRows = direction === 'postpone' ? [postponeRow, advanceRow] : [advanceRow, postponeRow];
+  const rows = isPastDeadline(task.deadlineUtc, displayContext.nowMs)
+    ? [{ title: 'From now', options: listFromNowOptions(task, displayContext) }, ...stepRows]
+    : stepRows;
 
   return (
     <SheetScrollView>
       <TaskSummary task={task} />
-      <ShiftChips
-        task={task}
-        direction={direction}
-        displayContext={displayContext}
-        onSelect={selectDeadline}
-        isPrimary
+      {rows.map(({ title, options }, index) => (
+        <ShiftChips
+          key={title}
+          title={title}
+          detail={index === 0 && task.timeZone !== deviceZone ? 'Your time' : undefined}
+          options={options}
+          isPrimary={index === 0}
+          onSelect={({ deadlineUtc, toastTitle }) => selectDeadline(deadlineUtc, toastTitle)}
+        />
+      ))}
+      <Button
+        label="Custom"
+        icon="reschedule"
+        variant="secondary"
+        onPress={() => closeSheet(() => openDeadlineSheet(task))}
+        style={styles.customButton}
       />
-      <ShiftChips
-        task={task}
-        direction={direction === 'postpone' ? 'advance' : 'postpone'}
-        displayContext={displayContext}
-        onSelect={selectDeadline}
-      />
-      <View style={styles.buttons}>
-        {isPastDeadline(task.deadlineUtc, displayContext.nowMs) ? (
-          <ButtonPair>
-            <Button
-              label="Tomorrow"
-              icon="calendar"
-              variant="secondary"
-              onPress={() =>
-                selectDeadline(
-                  shiftToTomorrow(task, displayContext.nowMs, deviceZone),
-                  'Postponed to tomorrow',
-                )
-              }
-            />
-            {customButton}
-          </ButtonPair>
-        ) : (
-          customButton
-        )}
-      </View>
     </SheetScrollView>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { marginTop: SPACING.lg } });
+const styles = StyleSheet.create({ customButton: { marginTop: SPACING.lg } });

@@ -17,6 +17,8 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
   const { isLargeText } = useTheme();
   const displayContext = useDisplayContext();
   const summaryRef = useInitialFocus();
+  const remainingMs = getRemainingMs(task.deadlineUtc, displayContext.nowMs);
+  const deadline = formatDeadline(task, displayContext);
   return (
     <View ref={summaryRef} accessible style={[styles.summary, !isLargeText && styles.inline]}>
       <View style={[styles.texts, !isLargeText && styles.textsInline]}>
@@ -24,10 +26,10 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
           {task.title}
         </UserText>
         <Text variant="caption" color="mutedText">
-          Due {formatDeadline(task, displayContext)}
+          {remainingMs < 0 ? `Was due ${deadline}` : `Due ${deadline}`}
         </Text>
       </View>
-      <CountdownText remainingMs={getRemainingMs(task.deadlineUtc, displayContext.nowMs)} />
+      <CountdownText remainingMs={remainingMs} />
     </View>
   );
 }

@@ -1,4 +1,10 @@
-import { getBarFraction, getBarScaleMs, getScaleTicks } from './bar-scale';
+import {
+  formatScale,
+  getBarFraction,
+  getBarScaleMs,
+  getScaleTicks,
+  listScalesMs,
+} from './bar-scale';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/instant';
 
 it.each([
@@ -14,6 +20,8 @@ it.each([
 
 it.each([
   [['6h', '12h', '18h'], 20 * HOUR_MS],
+  [['6h', '12h', '18h', '24h'], DAY_MS],
+  [['2d', '4d', '6d'], 7 * DAY_MS],
   [['3d', '6d', '9d'], 10 * DAY_MS],
   [['1w', '2w', '3w', '4w'], 30 * DAY_MS],
 ])('getScaleTicks returns the round ticks %j', (expectedLabels, scaleMs) => {
@@ -27,4 +35,23 @@ it('every scale has two to four ticks', () => {
   }
 
   expect(tickCounts).toEqual(new Set([2, 3, 4]));
+});
+
+it.each([
+  [30, [30, 7, 1]],
+  [7, [7, 1]],
+  [3, [3, 1]],
+  [1, [1]],
+  [0.5, [0.5]],
+])('listScalesMs steps from %d days through %j', (defaultDays, expectedDays) => {
+  expect(listScalesMs(defaultDays * DAY_MS)).toEqual(expectedDays.map((days) => days * DAY_MS));
+});
+
+it.each([
+  ['30 days', 30 * DAY_MS],
+  ['9 days', 9 * DAY_MS + 4 * HOUR_MS],
+  ['24 hours', DAY_MS],
+  ['90 min', 90 * MINUTE_MS],
+])('formatScale returns "%s"', (expectedText, scaleMs) => {
+  expect(formatScale(scaleMs)).toBe(expectedText);
 });

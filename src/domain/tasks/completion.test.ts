@@ -1,4 +1,4 @@
-import { excludeArchivedTasks, formatCompletion, getCompletionMargin } from './completion';
+import { countUnarchivedTasks, formatCompletion, getCompletionMargin } from './completion';
 import {
   createTaskFixture,
   getInstantFromNow,
@@ -26,17 +26,17 @@ it.each([
   ['Done 14:20', -DAY_MS],
   ['Done Sun 10 Jan', -2 * DAY_MS],
 ])('formatCompletion returns "%s"', (expectedText, offsetMs) => {
-  const context = { nowMs: NOW_MS, region: NEW_YORK_REGION };
+  const formatContext = { nowMs: NOW_MS, region: NEW_YORK_REGION };
 
-  expect(formatCompletion(createDoneTask(offsetMs), context)).toBe(expectedText);
+  expect(formatCompletion(createDoneTask(offsetMs), formatContext)).toBe(expectedText);
 });
 
 it.each([
   [1, 1],
   [30, 2],
   [null, 3],
-])('excludeArchivedTasks with a period of %p keeps %d tasks', (periodDays, expectedCount) => {
+])('countUnarchivedTasks with a period of %p returns %d', (periodDays, expectedCount) => {
   const tasks = [-HOUR_MS, -29 * DAY_MS, -31 * DAY_MS].map(createDoneTask);
 
-  expect(excludeArchivedTasks(tasks, periodDays, NOW_MS)).toEqual(tasks.slice(0, expectedCount));
+  expect(countUnarchivedTasks(tasks, periodDays, NOW_MS)).toBe(expectedCount);
 });

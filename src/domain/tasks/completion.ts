@@ -1,4 +1,5 @@
 import { getCompletionUtc } from './task-order';
+import { findPartitionIndex } from '../binary-search';
 import { describeLargestUnit, formatLargestUnit, getRemainingMs } from '../time/countdown';
 import { type FormatContext, formatDate, formatTime, getToday } from '../time/date-format';
 import { DAY_MS, formatInstant } from '../time/instant';
@@ -26,21 +27,21 @@ export function getCompletionMargin(doneTask: Task): CompletionMargin {
 }
 
 /** Returns "Done 09:42" for today and yesterday, whose group names the day, or "Done Fri 8 Jan". */
-export function formatCompletion(doneTask: Task, context: FormatContext): string {
-  const wallClock = getWallClock(getCompletionUtc(doneTask), context.region.timeZone);
+export function formatCompletion(doneTask: Task, formatContext: FormatContext): string {
+  const wallClock = getWallClock(getCompletionUtc(doneTask), formatContext.region.timeZone);
   const date = getDatePart(wallClock);
-  return countDaysBetween(date, getToday(context)) <= 1
-    ? `Done ${formatTime(getTimePart(wallClock), context.region)}`
-    : `Done ${formatDate(date, context)}`;
+  return countDaysBetween(date, getToday(formatContext)) <= 1
+    ? `Done ${formatTime(getTimePart(wallClock), formatContext.region)}`
+    : `Done ${formatDate(date, formatContext)}`;
 }
 
-/** Returns the tasks completed within `hideDoneAfterDays`, or all of them when that is null. */
-export function excludeArchivedTasks(
-  doneTasks: readonly Task[],
+/** Counts the tasks completed within `hideDoneAfterDays`. When that is null, none is archived. */
+export function countUnarchivedTasks(
+  tasksByLatestCompletion: readonly Task[],
   hideDoneAfterDays: number | null,
   nowMs: number,
-): readonly Task[] {
-  if (hideDoneAfterDays === null) return doneTasks;
+): number {
+  if (hideDoneAfterDays === null) return tasksByLatestCompletion.length;
   const cutoffUtc = formatInstant(nowMs - hideDoneAfterDays * DAY_MS);
-  return doneTasks.filter((task) => getCompletionUtc(task) >= cutoffUtc);
+  return findPartitionIndex(tasksByLatestCompletion, (task) => getCompletionUtc(task) >= cutoffUtc);
 }

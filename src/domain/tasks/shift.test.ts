@@ -1,5 +1,4 @@
-import { shiftDeadline, shiftToTomorrow } from './shift';
-import { NOW_MS } from '../../../test/support/fixtures';
+import { shiftDeadline, shiftToDate } from './shift';
 import { DAY_MS, HOUR_MS, MINUTE_MS, WEEK_MS } from '../time/instant';
 
 const NEW_YORK = 'America/New_York';
@@ -32,8 +31,8 @@ it.each([
   ['01-12T14:00', NEW_YORK, '01-13T14:00'],
   ['01-03T04:59', NEW_YORK, '01-14T04:59'],
   ['01-11T00:00', 'Asia/Tokyo', '01-14T00:00'],
-])('shiftToTomorrow moves %sZ in %s to the next day on the device', (time, timeZone, expected) => {
+])('shiftToDate moves %sZ in %s to 13 January on the device', (time, timeZone, expected) => {
   const deadline = { deadlineUtc: getInstant(time), timeZone };
 
-  expect(shiftToTomorrow(deadline, NOW_MS, NEW_YORK)).toBe(getInstant(expected));
+  expect(shiftToDate(deadline, '2027-01-13', NEW_YORK)).toBe(getInstant(expected));
 });

@@ -1,4 +1,4 @@
-import { DAY_MS, formatInstant, HOUR_MS, MINUTE_MS, WEEK_MS } from '../time/instant';
+import { DAY_MS, formatInstant } from '../time/instant';
 import { getUsableZone, getWallClock, getZonedDate, resolveWallClock } from '../time/time-zone';
 import {
   addDays,
@@ -10,19 +10,6 @@ import {
 import type { Deadline } from '../types';
 
 export type ShiftDirection = 'postpone' | 'advance';
-
-export interface ShiftStep {
-  readonly label: string;
-  readonly description: string;
-  readonly durationMs: number;
-}
-
-export const SHIFT_STEPS: readonly ShiftStep[] = [
-  { label: '15m', description: '15 minutes', durationMs: 15 * MINUTE_MS },
-  { label: '1h', description: '1 hour', durationMs: HOUR_MS },
-  { label: '1d', description: '1 day', durationMs: DAY_MS },
-  { label: '1w', description: '1 week', durationMs: WEEK_MS },
-];
 
 /**
  * Returns `deadline` moved by `shiftMs`, which is negative to advance. Whole days move the date in
@@ -37,9 +24,8 @@ export function shiftDeadline(deadline: Deadline, shiftMs: number, deviceZone: s
   return resolveWallClock(joinWallClock(date, getTimePart(wallClock)), timeZone).deadlineUtc;
 }
 
-/** Returns `deadline` at its usual time in the task's zone, on the device's next day. */
-export function shiftToTomorrow(deadline: Deadline, nowMs: number, deviceZone: string): string {
+/** Returns `deadline` at its usual time in the task's zone, on `date` in the device's zone. */
+export function shiftToDate(deadline: Deadline, date: string, deviceZone: string): string {
   const deadlineDate = getZonedDate(Date.parse(deadline.deadlineUtc), deviceZone);
-  const tomorrow = addDays(getZonedDate(nowMs, deviceZone), 1);
-  return shiftDeadline(deadline, countDaysBetween(deadlineDate, tomorrow) * DAY_MS, deviceZone);
+  return shiftDeadline(deadline, countDaysBetween(deadlineDate, date) * DAY_MS, deviceZone);
 }

@@ -1,5 +1,6 @@
+import { findPartitionIndex } from '../binary-search';
 import { compareStrings } from '../text/strings';
-import { DAY_MS, formatInstant, truncateToMinute } from '../time/instant';
+import { DAY_MS, formatInstant, MINUTE_MS, truncateToMinute } from '../time/instant';
 import type { Task } from '../types';
 
 export function compareByDeadline(left: Task, right: Task): number {
@@ -8,6 +9,25 @@ export function compareByDeadline(left: Task, right: Task): number {
     compareStrings(left.createdAt, right.createdAt) ||
     compareStrings(left.id, right.id)
   );
+}
+
+export function countDueBefore(tasksByDeadline: readonly Task[], endUtc: string): number {
+  return findPartitionIndex(tasksByDeadline, (task) => task.deadlineUtc < endUtc);
+}
+
+/** Counts the tasks with at most `remainingMs` left, in whole clock minutes like the countdown. */
+export function countDueWithin(
+  tasksByDeadline: readonly Task[],
+  nowMs: number,
+  remainingMs: number,
+): number {
+  const lastMinuteMs = truncateToMinute(truncateToMinute(nowMs) + remainingMs);
+  return countDueBefore(tasksByDeadline, formatInstant(lastMinuteMs + MINUTE_MS));
+}
+
+/** The count is also the index of the next deadline. */
+export function countOverdueTasks(tasksByDeadline: readonly Task[], nowMs: number): number {
+  return countDueWithin(tasksByDeadline, nowMs, 0);
 }
 
 export function getCompletionUtc(doneTask: Task): string {

@@ -8,6 +8,8 @@ it.each([
   ['editor’s', { title: "Editor's notes" }],
   ['ΠΡΟΣ', { title: 'Προσφορά' }],
   ['تقرير', { title: 'تَقْرِير' }],
+  ['lab ۳', { title: 'Lab 3' }],
+  ['3', { title: 'تمرین ۳' }],
   ['申告', { title: '確定申告' }],
   ['steuererklarung', { notes: 'Steuer\u00aderklärung' }],
   [' c++  (draft) ', { title: '(Draft) C++ talk' }],

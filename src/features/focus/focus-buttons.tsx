@@ -40,7 +40,7 @@ export function FocusButtons({ task }: { task: Task }): ReactElement {
       <Button
         label="Postpone"
         variant="secondary"
-        onPress={() => openSheet(createShiftSheet(task, 'postpone'))}
+        onPress={() => openSheet(createShiftSheet(task.id, 'postpone'))}
         style={styles.button}
       />
       <Button

@@ -45,6 +45,7 @@ export function RootLayout(): ReactElement | null {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="editor" options={MODAL_OPTIONS} />
           <Stack.Screen name="presets" options={MODAL_OPTIONS} />
+          <Stack.Screen name="deleted" options={MODAL_OPTIONS} />
         </Stack>
       )}
     </ThemeProvider>

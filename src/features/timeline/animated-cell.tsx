@@ -5,20 +5,18 @@ import {
   use,
   useEffect,
   useLayoutEffect,
-  useMemo,
   useRef,
   useState,
 } from 'react';
 import type { ViewProps, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { getItemKey, type GroupedItem } from '@/domain/tasks/task-groups';
-import { useAppState } from '@/hooks/use-runtime';
+import { getItemKey, type TimelineItem } from '@/domain/tasks/timeline-items';
 import { LAYOUT_DURATION_MS } from '@/theme/metrics';
 
 interface ListState {
-  readonly items: readonly GroupedItem[];
-  /** True just after a task has changed. At other times a cell moves only to correct an estimate. */
+  readonly items: readonly TimelineItem[];
+  /** It is true just after `items` has changed. At other times a cell moves only to correct an estimate. */
   readonly shouldAnimate: boolean;
 }
 
@@ -28,17 +26,15 @@ export function CellAnimationProvider({
   items,
   children,
 }: PropsWithChildren<Pick<ListState, 'items'>>): ReactElement {
-  const taskRecords = useAppState((state) => state.taskRecords);
-  const [previousRecords, setPreviousRecords] = useState(taskRecords);
+  const [previousItems, setPreviousItems] = useState(items);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setPreviousRecords(taskRecords), 2 * LAYOUT_DURATION_MS);
+    const timeoutId = setTimeout(() => setPreviousItems(items), 2 * LAYOUT_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [taskRecords]);
+  }, [items]);
 
-  const shouldAnimate = taskRecords !== previousRecords;
-  const listState = useMemo(() => ({ items, shouldAnimate }), [items, shouldAnimate]);
-  return <ListStateContext value={listState}>{children}</ListStateContext>;
+  const shouldAnimate = items !== previousItems;
+  return <ListStateContext value={{ items, shouldAnimate }}>{children}</ListStateContext>;
 }
 
 interface CellProps extends ViewProps {

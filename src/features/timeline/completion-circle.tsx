@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import type { Urgency } from '@/domain/time/countdown';
 import { useTheme } from '@/hooks/use-theme';
+import type { HexColor } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 
 import { AXIS_CENTER_X, CARD_LEFT } from './timeline-layout';
@@ -13,7 +13,7 @@ const CIRCLE_SIZE = 22;
 
 interface CompletionCircleProps {
   readonly taskTitle: string;
-  readonly urgency: Urgency;
+  readonly color: HexColor;
   readonly isChecked: boolean;
   readonly onPress: () => void;
 }
@@ -21,12 +21,11 @@ interface CompletionCircleProps {
 /** The task's point on the axis, which is also its checkbox. */
 export function CompletionCircle({
   taskTitle,
-  urgency,
+  color,
   isChecked,
   onPress,
 }: CompletionCircleProps): ReactElement {
   const { colors } = useTheme();
-  const { solid } = colors[urgency];
   return (
     <Touchable
       label={`Mark ${taskTitle} done`}
@@ -37,8 +36,8 @@ export function CompletionCircle({
       style={[
         styles.circle,
         {
-          borderColor: solid,
-          backgroundColor: isChecked ? solid : colors.background,
+          borderColor: color,
+          backgroundColor: isChecked ? color : colors.background,
           outlineColor: colors.background,
         },
       ]}
@@ -49,7 +48,7 @@ export function CompletionCircle({
 }
 
 const styles = StyleSheet.create({
-  target: { width: CARD_LEFT, height: 48, paddingLeft: AXIS_CENTER_X - CIRCLE_SIZE / 2 },
+  target: { width: CARD_LEFT, height: 44, paddingLeft: AXIS_CENTER_X - CIRCLE_SIZE / 2 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -1,13 +1,19 @@
-import { memo, type ReactElement, useId } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useId, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { getBarFraction } from '@/domain/tasks/bar-scale';
 import { getUrgency } from '@/domain/time/countdown';
-import { createStylesHook, useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/use-theme';
 import { createHatchPath, HATCH_OPACITY, HATCH_STROKE_WIDTH } from '@/theme/hatch';
-import { BAR_HEIGHT, GROWTH_DURATION_MS } from '@/theme/metrics';
+import { GROWTH_DURATION_MS, LAYOUT_DURATION_MS } from '@/theme/metrics';
+
+import type { RowEmphasis } from './row-emphasis';
+
+/** This is also the minimum length of a bar. */
+const BAR_THICKNESS = 4;
+const DISTANT_BAR_THICKNESS = 2;
 
 const animations = css.create({
   growth: {
@@ -22,89 +28,101 @@ const animations = css.create({
 });
 
 interface CountdownBarProps {
+  readonly taskId: string;
+  readonly emphasis: RowEmphasis;
   readonly remainingMs: number;
   readonly scaleMs: number;
   /** The length of a full bar. */
   readonly width: number;
 }
 
-export function CountdownBar({ remainingMs, scaleMs, width }: CountdownBarProps): ReactElement {
-  const styles = useStyles();
+export function CountdownBar({
+  taskId,
+  emphasis,
+  remainingMs,
+  scaleMs,
+  width,
+}: CountdownBarProps): ReactElement {
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const length = Math.max(Math.round(getBarFraction(remainingMs, scaleMs) * width), BAR_THICKNESS);
+  // A recycled bar takes its new task's length at once. Any other change of length is animated.
+  const [drawn, setDrawn] = useState({ taskId, length, isRecycled: false });
+  if (drawn.taskId !== taskId || drawn.length !== length)
+    setDrawn({ taskId, length, isRecycled: drawn.taskId !== taskId });
+
   const urgency = getUrgency(remainingMs);
+  const { solid, tint } = colors[urgency];
+  if (urgency === 'overdue') {
+    return (
+      <View style={[styles.bar, { backgroundColor: tint }]}>
+        <Hatching width={width} color={solid} />
+      </View>
+    );
+  }
+
+  const isBeyondScale = remainingMs > scaleMs;
+  const trackColor = { next: `${solid}33`, normal: colors.fill, distant: 'transparent' }[emphasis];
   return (
-    <View style={[styles.track, urgency === 'overdue' && styles.overdueTrack]}>
-      {urgency === 'overdue' && <Hatching width={width} color={colors.overdue.solid} />}
-      <Bar
-        length={Math.max(Math.round(getBarFraction(remainingMs, scaleMs) * width), BAR_HEIGHT)}
-        width={width}
-        color={colors[urgency].solid}
-        isBeyondScale={remainingMs > scaleMs}
-      />
+    <View
+      style={[
+        styles.bar,
+        { backgroundColor: trackColor },
+        emphasis === 'distant' && styles.distant,
+      ]}
+    >
+      <Animated.View
+        style={[
+          styles.bar,
+          !isMotionReduced && animations.growth,
+          {
+            width: length,
+            backgroundColor: isBeyondScale ? 'transparent' : solid,
+            transitionProperty: 'width',
+            transitionDuration: drawn.isRecycled || isMotionReduced ? 0 : LAYOUT_DURATION_MS,
+          },
+        ]}
+      >
+        {isBeyondScale && <FadingFill width={width} color={solid} />}
+      </Animated.View>
     </View>
   );
 }
 
-interface BarProps {
-  readonly length: number;
+interface FillProps {
   readonly width: number;
   readonly color: string;
-  /** Fades the end of the bar out. */
-  readonly isBeyondScale: boolean;
 }
 
-const Bar = memo(function Bar({ length, width, color, isBeyondScale }: BarProps): ReactElement {
+function FadingFill({ width, color }: FillProps): ReactElement {
   const gradientId = useId();
-  const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View style={!isMotionReduced && animations.growth}>
-      <Svg width={width} height={BAR_HEIGHT}>
-        {isBeyondScale && (
-          <Defs>
-            <LinearGradient id={gradientId}>
-              <Stop offset={0.75} stopColor={color} />
-              <Stop offset={1} stopColor={color} stopOpacity={0} />
-            </LinearGradient>
-          </Defs>
-        )}
-        <Rect
-          width={length}
-          height={BAR_HEIGHT}
-          rx={BAR_HEIGHT / 2}
-          fill={isBeyondScale ? `url(#${gradientId})` : color}
-        />
-      </Svg>
-    </Animated.View>
+    <Svg width={width} height={BAR_THICKNESS}>
+      <Defs>
+        <LinearGradient id={gradientId}>
+          <Stop offset={0.7} stopColor={color} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={width} height={BAR_THICKNESS} fill={`url(#${gradientId})`} />
+    </Svg>
   );
-});
+}
 
-const Hatching = memo(function Hatching({
-  width,
-  color,
-}: Pick<BarProps, 'width' | 'color'>): ReactElement {
-  const styles = useStyles();
+function Hatching({ width, color }: FillProps): ReactElement {
   return (
-    <View style={styles.hatching}>
-      <Svg width={width} height={BAR_HEIGHT}>
-        <Path
-          d={createHatchPath(width)}
-          stroke={color}
-          strokeWidth={HATCH_STROKE_WIDTH}
-          strokeOpacity={HATCH_OPACITY}
-        />
-      </Svg>
-    </View>
+    <Svg width={width} height={BAR_THICKNESS}>
+      <Path
+        d={createHatchPath(width)}
+        stroke={color}
+        strokeWidth={HATCH_STROKE_WIDTH}
+        strokeOpacity={HATCH_OPACITY}
+      />
+    </Svg>
   );
-});
+}
 
-const useStyles = createStylesHook((colors) => ({
-  track: {
-    height: BAR_HEIGHT,
-    marginBottom: 2,
-    borderRadius: BAR_HEIGHT / 2,
-    backgroundColor: colors.fill,
-    overflow: 'hidden',
-  },
-  overdueTrack: { backgroundColor: colors.overdue.tint },
-  hatching: { position: 'absolute', inset: 0 },
-}));
+const styles = StyleSheet.create({
+  bar: { height: BAR_THICKNESS, borderRadius: BAR_THICKNESS / 2, overflow: 'hidden' },
+  distant: { height: DISTANT_BAR_THICKNESS, opacity: 0.5 },
+});

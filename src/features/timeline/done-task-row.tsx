@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -9,33 +9,40 @@ import type { FormatContext } from '@/domain/time/date-format';
 import type { Task } from '@/domain/types';
 import { openEditor } from '@/hooks/navigation';
 import { useTheme } from '@/hooks/use-theme';
-import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
+import { CARD_PADDING, RADIUS, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
-interface DoneTaskRowProps {
+import { Badge } from './badge';
+import { type CardPosition, GroupCardRow } from './group-card-row';
+import { RowHighlight } from './row-highlight';
+
+interface DoneTaskRowProps extends CardPosition {
   readonly task: Task;
   readonly displayContext: FormatContext;
   readonly isReopening: boolean;
-  readonly onReopen: (task: Task) => void;
+  readonly isHighlighted: boolean;
+  readonly onToggle: (taskId: string) => void;
 }
 
-export const DoneTaskRow = memo(function DoneTaskRow({
+export function DoneTaskRow({
   task,
   displayContext,
   isReopening,
-  onReopen,
+  isHighlighted,
+  isFirst,
+  isLast,
+  onToggle,
 }: DoneTaskRowProps): ReactElement {
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   const completion = formatCompletion(task, displayContext);
   const margin = getCompletionMargin(task);
-  const tone = margin.isLate ? 'overdue' : 'calm';
 
   return (
-    <View style={styles.row}>
+    <GroupCardRow isFirst={isFirst} isLast={isLast} style={styles.row}>
       <Touchable
         label={`Reopen ${task.title}`}
         role="checkbox"
         aria-checked={!isReopening}
-        onPress={() => onReopen(task)}
+        onPress={() => onToggle(task.id)}
         targetStyle={styles.checkboxTarget}
         style={styles.checkbox}
       >
@@ -48,7 +55,7 @@ export const DoneTaskRow = memo(function DoneTaskRow({
         targetStyle={styles.flexible}
         style={[styles.content, !isLargeText && styles.contentInline]}
       >
-        <View style={!isLargeText && styles.flexible}>
+        <View style={isLargeText ? styles.stretched : styles.flexible}>
           <UserText variant="rowTitle" numberOfLines={2}>
             {task.title}
           </UserText>
@@ -56,20 +63,18 @@ export const DoneTaskRow = memo(function DoneTaskRow({
             {completion}
           </Text>
         </View>
-        <View style={[styles.badge, { backgroundColor: colors[tone].tint }]}>
-          <Text variant="caption" weight="semibold" color={tone}>
-            {margin.label}
-          </Text>
-        </View>
+        <Badge label={margin.label} tone={margin.isLate ? 'overdue' : 'calm'} />
       </Touchable>
-    </View>
+      {isHighlighted && <RowHighlight />}
+    </GroupCardRow>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginHorizontal: SCREEN_GUTTER },
   checkboxTarget: { width: 48, alignItems: 'center', paddingLeft: 2 },
   checkbox: { borderRadius: RADIUS.round },
+  stretched: { alignSelf: 'stretch' },
   flexible: { flex: 1 },
   content: {
     alignItems: 'flex-start',
@@ -78,5 +83,4 @@ const styles = StyleSheet.create({
     paddingRight: CARD_PADDING,
   },
   contentInline: { flexDirection: 'row', alignItems: 'center' },
-  badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADIUS.round },
 });

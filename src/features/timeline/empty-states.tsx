@@ -1,17 +1,48 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useImportCalendar } from '@/components/import/use-pick-calendar';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { openEditor, openRoute } from '@/hooks/navigation';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useTheme } from '@/hooks/use-theme';
+import { SPACING } from '@/theme/metrics';
 
 import type { Segment } from './segmented-control';
 
-export function NoTasksState({ onAdd }: { onAdd: () => void }): ReactElement {
+/** A new device does not claim to have no deadlines before it has looked in iCloud. */
+export function NoTasksState(): ReactElement {
+  const { colors } = useTheme();
+  const isCheckingCloud = useStore(useRuntime().sync.statusStore, (state) => state.isCheckingCloud);
+  const importCalendar = useImportCalendar();
+
+  if (isCheckingCloud) {
+    return (
+      <EmptyState
+        icon="cloud"
+        title="Checking iCloud"
+        message="Deadlines from your other devices will appear here in a moment."
+      >
+        <ActivityIndicator aria-label="Checking iCloud" color={colors.accent.solid} />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
       title="No deadlines yet"
       message="Add what’s due and see at a glance how long you have."
     >
-      <Button label="Add a deadline" icon="add" onPress={onAdd} />
+      <View style={styles.buttons}>
+        <Button label="Add a deadline" icon="add" onPress={() => openEditor()} />
+        <Button
+          label="Import calendar"
+          icon="calendarImport"
+          variant="secondary"
+          onPress={importCalendar}
+        />
+      </View>
     </EmptyState>
   );
 }
@@ -33,17 +64,28 @@ export function NoDoneTasksState(): ReactElement {
       icon="done"
       title="Nothing done yet"
       message="Tap the circle beside a task when you finish it, and it moves here."
-    />
+    >
+      <Button
+        label="Recently deleted"
+        icon="delete"
+        variant="secondary"
+        onPress={() => openRoute('deleted')}
+      />
+    </EmptyState>
   );
 }
 
 export function NoMatchesState({ segment }: { segment: Segment }): ReactElement {
-  const otherSegmentName = segment === 'open' ? 'Done' : 'Open';
+  const isOpen = segment === 'open';
   return (
     <EmptyState
       icon="searchEmpty"
-      title={`No ${segment} tasks match`}
-      message={`Try other words, or look under ${otherSegmentName}.`}
+      title={isOpen ? 'No open tasks match' : 'No done tasks match'}
+      message={
+        isOpen ? 'Try other words, or look under Done.' : 'Try other words, or look under Open.'
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({ buttons: { minWidth: 220, gap: SPACING.sm } });

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
     paddingLeft: CARD_LEFT + 2,
     paddingRight: SPACING.sm,
   },

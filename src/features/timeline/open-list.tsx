@@ -1,92 +1,143 @@
-import type { ListRenderItem } from '@shopify/flash-list';
-import { memo, type ReactElement, useCallback, useMemo } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useTaskCommands } from '@/components/task/use-task-commands';
-import { SectionHeader } from '@/components/ui/section-header';
-import { getBarScaleMs } from '@/domain/tasks/bar-scale';
+import type { Series } from '@/domain/repeat/series';
 import type { DisplayContext } from '@/domain/tasks/deadline-format';
-import { type GroupedItem, groupOpenTasks, isGroupLabel } from '@/domain/tasks/task-groups';
-import { getRemainingMs } from '@/domain/time/countdown';
+import { countOverdueTasks } from '@/domain/tasks/task-order';
+import {
+  countFoldedTasks,
+  isTaskItem,
+  listMatchItems,
+  listOpenItems,
+  type TimelineItem,
+} from '@/domain/tasks/timeline-items';
 import type { Task } from '@/domain/types';
 import { useAppState } from '@/hooks/use-runtime';
-import { createStylesHook } from '@/hooks/use-theme';
-import { selectOpenTasks } from '@/store/selectors';
+import { selectPresets } from '@/store/selectors';
 import { SPACING } from '@/theme/metrics';
 
+import { Axis, FreeTimeRow } from './axis';
+import { FoldRow } from './fold-row';
 import { GestureHint } from './gesture-hint';
-import { NowMarker } from './now-marker';
+import { ListEnd } from './list-end';
+import { OpenGroupHeader } from './open-group-header';
 import { OpenTaskRow } from './open-task-row';
 import { TaskList } from './task-list';
-import { AXIS_CENTER_X, AXIS_WIDTH, CARD_LEFT, useBarWidth } from './timeline-layout';
-import { useTapBatch } from './use-tap-batch';
+import { useBarWidth } from './timeline-layout';
 
-interface OpenListProps {
+export interface OpenListProps {
   /** The open tasks that match `query`, in deadline order. */
   readonly tasks: readonly Task[];
+  readonly seriesList: readonly Series[];
   readonly query: string;
+  readonly revealedTaskId: string | undefined;
   readonly displayContext: DisplayContext;
+  readonly scaleMs: number;
+  readonly checkedTaskIds: readonly string[];
+  readonly onToggle: (taskId: string) => void;
 }
 
-export const OpenList = memo(function OpenList({
-  tasks,
-  query,
-  displayContext,
-}: OpenListProps): ReactElement {
-  const styles = useStyles();
-  const { pendingTasks, addTask } = useTapBatch(useTaskCommands().completeTasks);
-  const barWidth = useBarWidth();
-  // The scale covers every open task, so a search does not change the length of a bar.
-  const scaleMs = useAppState((state) => {
-    const furthestTask = selectOpenTasks(state).at(-1);
-    return getBarScaleMs(
-      furthestTask ? getRemainingMs(furthestTask.deadlineUtc, displayContext.nowMs) : 0,
-    );
-  });
-  const isHintDismissed = useAppState((state) => state.settings.isGestureHintDismissed);
-  const hintTaskId = isHintDismissed || query !== '' ? undefined : tasks[0]?.id;
-  const items = useMemo(() => groupOpenTasks(tasks, displayContext), [tasks, displayContext]);
+export function OpenList(props: OpenListProps): ReactElement {
+  const { tasks, seriesList, query, revealedTaskId, displayContext } = props;
+  const [isOverdueExpanded, setIsOverdueExpanded] = useState(false);
+  const isSearching = query !== '';
+  const overdueCount = countOverdueTasks(tasks, displayContext.nowMs);
+  const nextTask = isSearching ? undefined : tasks[overdueCount];
 
-  const renderItem = useCallback<ListRenderItem<GroupedItem>>(
-    ({ item }) =>
-      isGroupLabel(item) ? (
-        <SectionHeader title={item} style={styles.groupHeader} />
-      ) : (
-        <>
-          <OpenTaskRow
-            task={item}
-            displayContext={displayContext}
-            scaleMs={scaleMs}
-            barWidth={barWidth}
-            isCompleting={pendingTasks.has(item.id)}
-            onComplete={addTask}
-          />
-          {item.id === hintTaskId && <GestureHint />}
-        </>
-      ),
-    [styles, displayContext, scaleMs, barWidth, hintTaskId, pendingTasks, addTask],
-  );
+  if (revealedTaskId !== undefined && !isOverdueExpanded) {
+    const foldedTasks = tasks.slice(0, countFoldedTasks(overdueCount));
+    if (foldedTasks.some(({ id }) => id === revealedTaskId)) setIsOverdueExpanded(true);
+  }
+
+  const items: readonly TimelineItem[] = isSearching
+    ? listMatchItems(tasks, displayContext)
+    : listOpenItems(tasks, { seriesList, isOverdueExpanded }, displayContext);
+
+  function renderItem(item: TimelineItem, index: number): ReactElement {
+    if (isTaskItem(item))
+      return (
+        <OpenTaskItem
+          {...props}
+          task={item}
+          nextTask={nextTask}
+          previousItem={items[index - 1]}
+          followingItem={items[index + 1]}
+        />
+      );
+    if (item.kind === 'freeTime') return <FreeTimeRow label={item.label} />;
+    if (item.kind !== 'fold')
+      return <OpenGroupHeader group={item} formatContext={displayContext} />;
+    return (
+      <FoldRow
+        olderTaskCount={item.olderTaskCount}
+        isExpanded={isOverdueExpanded}
+        onExpandedChange={setIsOverdueExpanded}
+      />
+    );
+  }
 
   return (
-    <>
-      <NowMarker scaleMs={scaleMs} barWidth={barWidth} />
-      <View style={styles.list}>
-        <View style={styles.axis} />
-        <TaskList items={items} renderItem={renderItem} query={query} />
-      </View>
-    </>
+    <View style={styles.list}>
+      <Axis />
+      <TaskList
+        items={items}
+        renderItem={renderItem}
+        query={query}
+        revealedTaskId={revealedTaskId}
+        footer={!isSearching && <ListEnd hasNextDeadline={nextTask !== undefined} />}
+      />
+    </View>
   );
-});
+}
 
-const useStyles = createStylesHook((colors) => ({
-  list: { flex: 1 },
-  axis: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: AXIS_CENTER_X - AXIS_WIDTH / 2,
-    width: AXIS_WIDTH,
-    backgroundColor: colors.border,
-  },
-  groupHeader: { marginLeft: CARD_LEFT - 2, paddingTop: SPACING.sm, paddingBottom: 6 },
-}));
+interface OpenTaskItemProps extends OpenListProps {
+  readonly task: Task;
+  readonly nextTask: Task | undefined;
+  readonly previousItem: TimelineItem | undefined;
+  readonly followingItem: TimelineItem | undefined;
+}
+
+/** Positions a row among its neighbours. The next deadline has a card of its own. */
+function OpenTaskItem({
+  task,
+  nextTask,
+  previousItem,
+  followingItem,
+  revealedTaskId,
+  displayContext,
+  scaleMs,
+  checkedTaskIds,
+  onToggle,
+}: OpenTaskItemProps): ReactElement {
+  const barWidth = useBarWidth();
+  const isHintDismissed = useAppState((state) => state.settings.isGestureHintDismissed);
+  const hasDefaultReminders = useAppState((state) =>
+    selectPresets(state).some(({ isDefault }) => isDefault),
+  );
+  const isNext = task === nextTask;
+  const isAfterRow = isTaskItem(previousItem)
+    ? previousItem !== nextTask
+    : previousItem?.kind === 'fold';
+  const isBeforeTask = isTaskItem(followingItem);
+
+  return (
+    <View style={isNext && isBeforeTask && styles.nextCardGap}>
+      <OpenTaskRow
+        task={task}
+        displayContext={displayContext}
+        scaleMs={scaleMs}
+        barWidth={barWidth}
+        hasDefaultReminders={hasDefaultReminders}
+        isFirst={!isAfterRow}
+        isLast={isNext || !isBeforeTask}
+        isNext={isNext}
+        isChecked={checkedTaskIds.includes(task.id)}
+        isHighlighted={task.id === revealedTaskId}
+        onToggle={onToggle}
+      />
+      {isNext && !isHintDismissed && <GestureHint />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, nextCardGap: { paddingBottom: SPACING.sm } });

@@ -1,87 +1,138 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOverlays } from '@/components/overlay/overlay-context';
 import { createShiftSheet } from '@/components/task/shift-sheet';
 import { createAccessibilityActions } from '@/components/ui/accessibility-actions';
-import { playLongPressHaptic, playSuccessHaptic } from '@/components/ui/haptics';
+import { playLongPressHaptic } from '@/components/ui/haptics';
+import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
+import { type DisplayContext, getDeadlineParts } from '@/domain/tasks/deadline-format';
 import type { ShiftDirection } from '@/domain/tasks/shift';
-import { getRemainingMs, getUrgency } from '@/domain/time/countdown';
+import { formatSpokenCountdown, getRemainingMs, getUrgency } from '@/domain/time/countdown';
 import type { Task } from '@/domain/types';
 import { openEditor, openFocus } from '@/hooks/navigation';
 import { useActions } from '@/hooks/use-runtime';
-import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/hooks/use-theme';
+import { SCREEN_GUTTER } from '@/theme/metrics';
 
 import { CompletionCircle } from './completion-circle';
+import { type CardPosition, GroupCardRow } from './group-card-row';
+import { getRowEmphasis } from './row-emphasis';
+import { RowHighlight } from './row-highlight';
+import { listRowMarkers } from './row-markers';
 import { SwipeToShift } from './swipe-to-shift';
-import { TaskCard, type TaskCardContent } from './task-card';
 import { createTaskMenuSheet } from './task-menu-sheet';
+import { TaskRowBody } from './task-row-body';
 
-interface OpenTaskRowProps extends TaskCardContent {
-  readonly isCompleting: boolean;
-  readonly onComplete: (task: Task) => void;
+const LONG_PRESS_DELAY_MS = 400;
+
+/** Every prop is a primitive or keeps its identity, so an edit of another task skips this row. */
+interface OpenTaskRowProps extends CardPosition {
+  readonly task: Task;
+  readonly displayContext: DisplayContext;
+  readonly scaleMs: number;
+  readonly barWidth: number;
+  readonly hasDefaultReminders: boolean;
+  readonly isNext: boolean;
+  readonly isChecked: boolean;
+  readonly isHighlighted: boolean;
+  readonly onToggle: (taskId: string) => void;
 }
 
 /** One open task with its gestures, each of which is also a screen-reader action. */
-export const OpenTaskRow = memo(function OpenTaskRow({
-  isCompleting,
-  onComplete,
-  ...content
+export function OpenTaskRow({
+  task,
+  displayContext,
+  scaleMs,
+  barWidth,
+  hasDefaultReminders,
+  isFirst,
+  isLast,
+  isNext,
+  isChecked,
+  isHighlighted,
+  onToggle,
 }: OpenTaskRowProps): ReactElement {
-  const { task, displayContext } = content;
+  const { colors } = useTheme();
   const { openSheet } = useOverlays();
   const actions = useActions();
 
-  function completeTask(): void {
-    playSuccessHaptic();
-    onComplete(task);
-  }
+  const remainingMs = getRemainingMs(task.deadlineUtc, displayContext.nowMs);
+  const emphasis = getRowEmphasis(remainingMs, isNext);
+  const tone = colors[getUrgency(remainingMs)];
+  const backgroundColor = isNext ? tone.tint : colors.surface;
+  const markers = listRowMarkers(task, hasDefaultReminders);
+  const label = [
+    task.title,
+    formatSpokenCountdown(remainingMs),
+    `due ${getDeadlineParts(task, displayContext).join(', ')}`,
+    ...markers.map(({ description }) => description),
+  ].join(', ');
 
   function openShiftSheet(direction: ShiftDirection): void {
     actions.updateSettings({ isGestureHintDismissed: true });
-    openSheet(createShiftSheet(task, direction));
+    openSheet(createShiftSheet(task.id, direction));
   }
 
   function openMenu(): void {
     playLongPressHaptic();
     actions.updateSettings({ isGestureHintDismissed: true });
-    openSheet(createTaskMenuSheet(task));
+    openSheet(createTaskMenuSheet(task.id));
   }
 
   return (
     <View style={styles.row}>
-      <CompletionCircle
-        taskTitle={task.title}
-        urgency={getUrgency(getRemainingMs(task.deadlineUtc, displayContext.nowMs))}
-        isChecked={isCompleting}
-        onPress={completeTask}
-      />
-      <SwipeToShift taskId={task.id} onSwipe={openShiftSheet}>
-        {(isSwiping) => (
-          <TaskCard
-            {...content}
-            disabled={isSwiping}
-            onPress={() => openEditor({ taskId: task.id })}
-            onLongPress={openMenu}
-            {...createAccessibilityActions({
-              'Mark done': completeTask,
-              Postpone: () => openShiftSheet('postpone'),
-              Advance: () => openShiftSheet('advance'),
-              Focus: () => openFocus(task.id),
-              Duplicate: () => openEditor({ sourceTaskId: task.id }),
-            })}
-          />
-        )}
-      </SwipeToShift>
+      <View style={isNext && styles.nextCircle}>
+        <CompletionCircle
+          taskTitle={task.title}
+          color={emphasis === 'distant' ? colors.decorativeIcon : tone.solid}
+          isChecked={isChecked}
+          onPress={() => onToggle(task.id)}
+        />
+      </View>
+      <GroupCardRow
+        isFirst={isFirst}
+        isLast={isLast}
+        style={[styles.card, isNext && { backgroundColor, borderColor: backgroundColor }]}
+      >
+        <SwipeToShift taskId={task.id} backgroundColor={backgroundColor} onSwipe={openShiftSheet}>
+          {(isSwiping) => (
+            <Touchable
+              label={label}
+              disabled={isSwiping || isChecked}
+              onPress={() => openEditor({ taskId: task.id })}
+              onLongPress={openMenu}
+              delayLongPress={LONG_PRESS_DELAY_MS}
+              unstable_pressDelay={ROW_PRESS_DELAY_MS}
+              style={isChecked && styles.checked}
+              {...createAccessibilityActions({
+                'Mark done': () => onToggle(task.id),
+                Postpone: () => openShiftSheet('postpone'),
+                Advance: () => openShiftSheet('advance'),
+                Focus: () => openFocus(task.id),
+                Duplicate: () => openEditor({ sourceTaskId: task.id }),
+              })}
+            >
+              <TaskRowBody
+                task={task}
+                markers={markers}
+                emphasis={emphasis}
+                displayContext={displayContext}
+                scaleMs={scaleMs}
+                barWidth={barWidth}
+              />
+            </Touchable>
+          )}
+        </SwipeToShift>
+        {isHighlighted && <RowHighlight />}
+      </GroupCardRow>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    paddingRight: SCREEN_GUTTER,
-    paddingBottom: SPACING.sm,
-  },
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: SCREEN_GUTTER },
+  nextCircle: { paddingTop: 3 },
+  card: { flex: 1 },
+  checked: { opacity: 0.45 },
 });

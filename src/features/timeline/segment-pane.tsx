@@ -1,27 +1,27 @@
-import { memo, type PropsWithChildren, type ReactElement, useState } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useHeldValue } from './use-held-value';
 
 interface SegmentPaneProps extends PropsWithChildren {
   readonly isActive: boolean;
 }
 
-function Pane({ isActive, children }: SegmentPaneProps): ReactElement | null {
-  const [hasBeenActive, setHasBeenActive] = useState(isActive);
-  if (isActive && !hasBeenActive) setHasBeenActive(true);
-  if (!hasBeenActive) return null;
-
+/**
+ * Mounts `children` when it is first active. While hidden it keeps the last ones, so their list
+ * keeps its scroll position and does no work.
+ */
+export function SegmentPane({ isActive, children }: SegmentPaneProps): ReactElement {
+  const activeChildren = useHeldValue(isActive ? children : null, !isActive);
   return (
     <View
       collapsable={false}
       aria-hidden={!isActive}
       style={[StyleSheet.absoluteFill, !isActive && styles.hidden]}
     >
-      {children}
+      {activeChildren}
     </View>
   );
 }
-
-/** Mounts when first shown. Once hidden, it keeps its scroll position and skips renders. */
-export const SegmentPane = memo(Pane, (previous, next) => !previous.isActive && !next.isActive);
 
 const styles = StyleSheet.create({ hidden: { opacity: 0, zIndex: -1, pointerEvents: 'none' } });

@@ -1,4 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { TabList } from '@/components/ui/tab-list';
 import { Text } from '@/components/ui/text';
@@ -6,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { formatCount, formatInteger } from '@/domain/text/number-format';
 import type { Task } from '@/domain/types';
 import { createStylesHook } from '@/hooks/use-theme';
-import { RADIUS, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACING } from '@/theme/metrics';
 
 export type Segment = Task['status'];
 
@@ -17,7 +18,7 @@ interface SegmentedControlProps {
   readonly doneCount: number;
 }
 
-export const SegmentedControl = memo(function SegmentedControl({
+export function SegmentedControl({
   segment,
   onChange,
   openCount,
@@ -30,7 +31,8 @@ export const SegmentedControl = memo(function SegmentedControl({
   ] as const;
 
   return (
-    <TabList style={styles.track}>
+    <TabList style={styles.tabs}>
+      <View style={styles.track} />
       {options.map(({ value, label, count }) => (
         <Touchable
           key={value}
@@ -42,7 +44,7 @@ export const SegmentedControl = memo(function SegmentedControl({
           style={[styles.segment, value === segment && styles.selectedSegment]}
         >
           <Text
-            variant="chip"
+            variant="caption"
             weight="semibold"
             color={value === segment ? 'text' : 'mutedText'}
             isCompact
@@ -50,7 +52,7 @@ export const SegmentedControl = memo(function SegmentedControl({
             {label}
           </Text>
           {count > 0 && (
-            <Text variant="chip" color="mutedText" isTabular isCompact>
+            <Text variant="caption" weight="medium" color="mutedText" isTabular isCompact>
               {formatInteger(count)}
             </Text>
           )}
@@ -58,23 +60,28 @@ export const SegmentedControl = memo(function SegmentedControl({
       ))}
     </TabList>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
+  tabs: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', paddingHorizontal: 3 },
+  // The track is lower than the touch targets that it holds.
   track: {
-    flexDirection: 'row',
-    marginHorizontal: SCREEN_GUTTER,
-    paddingHorizontal: SPACING.xs,
+    position: 'absolute',
+    top: SPACING.xs,
+    bottom: SPACING.xs,
+    left: 0,
+    right: 0,
     borderRadius: RADIUS.round,
     backgroundColor: colors.fill,
   },
-  segmentTarget: { flex: 1 },
+  segmentTarget: { flexGrow: 1 },
   segment: {
-    minHeight: 36,
+    minHeight: 30,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    gap: 5,
+    paddingHorizontal: 11,
     borderRadius: RADIUS.round,
   },
   selectedSegment: {

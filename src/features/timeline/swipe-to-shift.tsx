@@ -14,7 +14,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { ShiftDirection } from '@/domain/tasks/shift';
 import { createStylesHook } from '@/hooks/use-theme';
-import { LAYOUT_DURATION_MS, RADIUS } from '@/theme/metrics';
+import { LAYOUT_DURATION_MS } from '@/theme/metrics';
 
 const ACTIVATION_DISTANCE = 12;
 const THRESHOLD_DISTANCE = 64;
@@ -25,12 +25,19 @@ const RETURN_SPRING = { duration: LAYOUT_DURATION_MS, dampingRatio: 1 };
 interface SwipeToShiftProps {
   /** A change resets the swipe, because the list recycles this component. */
   readonly taskId: string;
+  /** The row must be opaque, because the tiles are behind it. */
+  readonly backgroundColor: string;
   readonly onSwipe: (direction: ShiftDirection) => void;
   readonly children: (isSwiping: boolean) => ReactElement;
 }
 
-/** Slides a card over a labelled tile. Released past the threshold, it calls `onSwipe`. */
-export function SwipeToShift({ taskId, onSwipe, children }: SwipeToShiftProps): ReactElement {
+/** Slides a row over a labelled tile. Released past the threshold, it calls `onSwipe`. */
+export function SwipeToShift({
+  taskId,
+  backgroundColor,
+  onSwipe,
+  children,
+}: SwipeToShiftProps): ReactElement {
   const styles = useStyles();
   const offsetX = useSharedValue(0);
   const [swipingTaskId, setSwipingTaskId] = useState<string | null>(null);
@@ -58,18 +65,18 @@ export function SwipeToShift({ taskId, onSwipe, children }: SwipeToShiftProps): 
       offsetX.set(withSpring(0, RETURN_SPRING, () => scheduleOnRN(setSwipingTaskId, null)));
     });
 
-  const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={styles.container}>
+    <GestureDetector gesture={pan}>
+      <View collapsable={false}>
         {isSwiping && (
           <View aria-hidden style={styles.tiles}>
             <Tile direction="postpone" label="Postpone" />
             <Tile direction="advance" label="Advance" />
           </View>
         )}
-        <Animated.View style={cardStyle}>{children(isSwiping)}</Animated.View>
+        <Animated.View style={[{ backgroundColor }, rowStyle]}>{children(isSwiping)}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -87,13 +94,11 @@ function Tile({ direction, label }: { direction: ShiftDirection; label: string }
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { flex: 1 },
   tiles: {
     position: 'absolute',
-    inset: 1,
+    inset: 0,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    borderRadius: RADIUS.card,
     backgroundColor: colors.accent.solid,
   },
   tile: { width: TILE_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },

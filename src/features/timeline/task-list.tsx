@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
-import { getItemKey, type GroupedItem, isGroupLabel } from '@/domain/tasks/task-groups';
+import { getItemKey, isTaskItem, type TimelineItem } from '@/domain/tasks/timeline-items';
 import { SPACING } from '@/theme/metrics';
 
 import { AnimatedCell, CellAnimationProvider } from './animated-cell';
@@ -12,34 +13,60 @@ import { AnimatedCell, CellAnimationProvider } from './animated-cell';
 const SCROLL_ANCHORING = { disabled: true };
 /** How far beyond the viewport rows are mounted, in points. */
 const DRAW_DISTANCE = 200;
+/** A revealed row stops above the middle of the viewport, clear of the toast. */
+const REVEAL_VIEW_POSITION = 0.35;
 
-interface TaskListProps {
-  readonly items: readonly GroupedItem[];
-  readonly renderItem: ListRenderItem<GroupedItem>;
+interface TaskListProps<Item extends TimelineItem> {
+  readonly items: readonly Item[];
+  readonly renderItem: (item: Item, index: number) => ReactElement;
   /** The list returns to its top when this changes. */
   readonly query: string;
+  /** The list scrolls to this task's row. */
+  readonly revealedTaskId: string | undefined;
   readonly footer?: ReactNode;
 }
 
-function getItemType(item: GroupedItem): string {
-  return isGroupLabel(item) ? 'group' : 'task';
+function getItemType(item: TimelineItem): string {
+  if (isTaskItem(item)) return 'task';
+  return item.kind === 'fold' || item.kind === 'freeTime' ? item.kind : 'group';
 }
 
 /** The virtualized list of either segment. */
-export function TaskList({ items, renderItem, query, footer }: TaskListProps): ReactElement {
-  const listRef = useRef<FlashListRef<GroupedItem>>(null);
+export function TaskList<Item extends TimelineItem>({
+  items,
+  renderItem,
+  query,
+  revealedTaskId,
+  footer,
+}: TaskListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const isMotionReduced = useReducedMotion();
   useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
+  const revealedIndex =
+    revealedTaskId === undefined || !isLoaded
+      ? -1
+      : items.findIndex((item) => isTaskItem(item) && item.id === revealedTaskId);
+  useEffect(() => {
+    if (revealedIndex === -1) return;
+    void listRef.current?.scrollToIndex({
+      index: revealedIndex,
+      viewPosition: REVEAL_VIEW_POSITION,
+      animated: !isMotionReduced,
+    });
+  }, [revealedIndex, isMotionReduced]);
+
   return (
     <CellAnimationProvider items={items}>
       <FlashList
         ref={listRef}
         data={items}
-        renderItem={renderItem}
+        renderItem={({ item, index }) => renderItem(item, index)}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         CellRendererComponent={AnimatedCell}
@@ -47,6 +74,7 @@ export function TaskList({ items, renderItem, query, footer }: TaskListProps): R
         drawDistance={DRAW_DISTANCE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        onLoad={() => setIsLoaded(true)}
         ListFooterComponent={
           <>
             {footer}

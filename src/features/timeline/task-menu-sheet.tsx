@@ -5,26 +5,28 @@ import { type SheetOptions, useOverlays } from '@/components/overlay/overlay-con
 import { SheetScrollView } from '@/components/overlay/sheet-content';
 import { createShiftSheet } from '@/components/task/shift-sheet';
 import { TaskSummary } from '@/components/task/task-summary';
+import { useSheetTask } from '@/components/task/use-sheet-task';
 import { useTaskCommands } from '@/components/task/use-task-commands';
 import { Card, Divider } from '@/components/ui/card';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { ActionRow } from '@/components/ui/list-row';
-import type { Task } from '@/domain/types';
 import { openEditor, openFocus } from '@/hooks/navigation';
 import { SPACING } from '@/theme/metrics';
 
-export function createTaskMenuSheet(task: Task): SheetOptions {
-  return { label: 'Task actions', content: <TaskMenuSheet task={task} /> };
+export function createTaskMenuSheet(taskId: string): SheetOptions {
+  return { label: 'Task actions', content: <TaskMenuSheet taskId={taskId} /> };
 }
 
-function TaskMenuSheet({ task }: { task: Task }): ReactElement {
+function TaskMenuSheet({ taskId }: { taskId: string }): ReactElement | null {
   const { openSheet, closeSheet } = useOverlays();
   const commands = useTaskCommands();
+  const task = useSheetTask(taskId);
+  if (!task) return null;
 
   function completeTask(): void {
     playSuccessHaptic();
-    commands.completeTasks([task]);
     closeSheet();
+    commands.completeTask(taskId);
   }
 
   return (
@@ -33,22 +35,18 @@ function TaskMenuSheet({ task }: { task: Task }): ReactElement {
       <Card style={styles.card}>
         <ActionRow icon="check" title="Mark done" onPress={completeTask} />
         <Divider />
-        <ActionRow
-          icon="focus"
-          title="Focus"
-          onPress={() => closeSheet(() => openFocus(task.id))}
-        />
+        <ActionRow icon="focus" title="Focus" onPress={() => closeSheet(() => openFocus(taskId))} />
         <Divider />
         <ActionRow
           icon="reschedule"
           title="Move deadline"
-          onPress={() => closeSheet(() => openSheet(createShiftSheet(task, 'postpone')))}
+          onPress={() => closeSheet(() => openSheet(createShiftSheet(taskId, 'postpone')))}
         />
         <Divider />
         <ActionRow
           icon="duplicate"
           title="Duplicate"
-          onPress={() => closeSheet(() => openEditor({ sourceTaskId: task.id }))}
+          onPress={() => closeSheet(() => openEditor({ sourceTaskId: taskId }))}
         />
       </Card>
     </SheetScrollView>

@@ -1,67 +1,90 @@
-import { memo, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { SCREEN_HEADER_HEIGHT, ScreenHeader } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
-import { type FormatContext, formatLongDate, getToday } from '@/domain/time/date-format';
-import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
+import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
-interface TimelineHeaderProps {
-  readonly displayContext: FormatContext;
+interface TimelineHeaderProps extends PropsWithChildren {
   readonly canSearch: boolean;
-  /** Null shows the title in place of the search field. */
+  /** When null, the title shows in place of the search field. */
   readonly searchText: string | null;
   readonly onSearchTextChange: (searchText: string | null) => void;
 }
 
-export const TimelineHeader = memo(function TimelineHeader({
-  displayContext,
+/** The title, `children` and the search button in one row, which wraps when they do not fit. */
+export function TimelineHeader({
   canSearch,
   searchText,
   onSearchTextChange,
+  children,
 }: TimelineHeaderProps): ReactElement {
-  if (searchText === null) {
-    return (
-      <ScreenHeader
-        overline={formatLongDate(getToday(displayContext), displayContext.region)}
-        title="Timeline"
-      >
-        {canSearch && (
-          <IconButton
-            label="Search"
-            icon="search"
-            isOutlined
-            onPress={() => onSearchTextChange('')}
-          />
-        )}
-      </ScreenHeader>
-    );
-  }
+  const isSearching = searchText !== null;
   return (
-    <View style={styles.searchBar}>
-      <View style={styles.field}>
-        <SearchField
-          label="Search tasks"
-          placeholder="Titles, notes, details"
-          value={searchText}
-          onChangeText={onSearchTextChange}
-          autoFocus
-        />
+    <View style={styles.header}>
+      {isSearching ? (
+        <View style={styles.searchBar}>
+          <View style={styles.field}>
+            <SearchField
+              label="Search tasks"
+              placeholder="Titles, notes, details"
+              value={searchText}
+              onChangeText={onSearchTextChange}
+              autoFocus
+            />
+          </View>
+          <TextButton label="Cancel" isCompact onPress={() => onSearchTextChange(null)} />
+        </View>
+      ) : (
+        <Text role="heading" variant="screenTitle" isCompact style={styles.title}>
+          Timeline
+        </Text>
+      )}
+      <View style={styles.controls}>
+        {children}
+        {canSearch && !isSearching && (
+          <View style={styles.searchButton}>
+            <IconButton
+              label="Search"
+              icon="search"
+              iconSize={22}
+              onPress={() => onSearchTextChange('')}
+            />
+          </View>
+        )}
       </View>
-      <TextButton label="Cancel" isCompact onPress={() => onSearchTextChange(null)} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+  // The title takes nearly all spare width in a shared row. On their own row the controls take it.
+  title: { flexGrow: 1000, paddingLeft: SPACING.xs },
+  controls: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+  },
+  searchButton: { marginLeft: SPACING.sm, marginRight: -SPACING.sm },
   searchBar: {
-    minHeight: SCREEN_HEADER_HEIGHT,
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SCREEN_GUTTER,
+    marginBottom: SPACING.sm,
   },
   field: { flex: 1 },
 });
