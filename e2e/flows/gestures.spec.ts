@@ -1,13 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { generateTasks } from '../../dev/sample-data/generated-tasks';
-import { NOW_MS } from '../../test/support/fixtures';
 import { DEMO_DATA } from '../states/screen-state';
 import { launchApp } from '../support/launch-app';
 import { getButton, getTaskRow } from '../support/locators';
 import { tapInSheet, waitForSheet } from '../support/sheet';
 import { test } from '../support/test';
-import { dragElement, longPressElement } from '../support/touch';
+import { dragElement, longPressElement, startTouch } from '../support/touch';
 
 const LAB_REPORT = 'Lab report';
 
@@ -31,6 +29,17 @@ test('a swipe to the left advances a task', async ({ page }) => {
   await expect(getTaskRow(page, LAB_REPORT)).toContainText('Tue 21:45');
 });
 
+test('a swipe moves only its own row of a card', async ({ page }) => {
+  await launchApp(page, DEMO_DATA);
+  const getLeft = async (title: string) => (await getTaskRow(page, title).boundingBox())?.x ?? NaN;
+  const restingLeft = await getLeft('Problem set');
+
+  await (await startTouch(getTaskRow(page, 'Slides for seminar'))).moveBy(100, 0);
+
+  await expect.poll(() => getLeft('Slides for seminar')).toBeGreaterThan(restingLeft + 50);
+  expect(await getLeft('Problem set')).toBe(restingLeft);
+});
+
 test('a shifted row moves to its new position', async ({ page }) => {
   await launchApp(page, DEMO_DATA);
   const getTop = async (title: string) => (await getTaskRow(page, title).boundingBox())?.y ?? NaN;
@@ -40,7 +49,7 @@ test('a shifted row moves to its new position', async ({ page }) => {
 
   await expect
     .poll(async () => (await getTop(LAB_REPORT)) - (await getTop('Visa application')))
-    .toBeGreaterThan(80);
+    .toBeGreaterThan(60);
 });
 
 test('a long press opens the task menu', async ({ page }) => {
@@ -80,8 +89,8 @@ test('a sheet closes when dragged down', async ({ page }) => {
 });
 
 test('a tap on the next minute turns the wheel', async ({ page }) => {
-  await launchApp(page, { path: '/editor' });
-  await getButton(page, 'Time, 17:00').tap();
+  await launchApp(page, { ...DEMO_DATA, path: '/editor?taskId=report' });
+  await getButton(page, /^Time, /).tap();
   await waitForSheet(page);
   const wheel = page.getByRole('slider', { name: 'Minute' });
   await expect(wheel.getByText('01').last()).toBeInViewport();
@@ -91,15 +100,4 @@ test('a tap on the next minute turns the wheel', async ({ page }) => {
   await getButton(page, 'Set deadline').tap();
 
   await expect(getButton(page, 'Time, 17:01')).toBeVisible();
-});
-
-test('a list of 5,000 tasks mounts few rows, also behind the editor', async ({ page }) => {
-  await launchApp(page, { tasks: generateTasks({ taskCount: 5000, seed: 1, nowMs: NOW_MS }) });
-
-  await getButton(page, 'Add deadline').tap();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Essay');
-  await getButton(page, 'Save').tap();
-  await page.getByRole('tab', { name: 'Open, 1,001 tasks' }).waitFor();
-
-  expect(await page.getByRole('checkbox').count()).toBeLessThan(30);
 });

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
-
-import { DEMO_DATA, LONGEST_TITLE, type ScreenState } from './screen-state';
-import { createTaskFixture, getInstantFromNow } from '../../test/support/fixtures';
-import { getButton, getTab, getTaskRow } from '../support/locators';
+import { DONE_STATES } from './done-states';
+import { DEMO_DATA, type ScreenState } from './screen-state';
+import { SIX_OVERDUE_DATA, TIMELINE_TERM_STATES } from './timeline-term-states';
+import { createTaskFixture } from '../../test/support/fixtures';
+import { getButton, getInput, getTaskRow } from '../support/locators';
 import { tapInSheet } from '../support/sheet';
 import { dragElement, longPressElement, startTouch } from '../support/touch';
 
@@ -28,40 +28,23 @@ export const TIMELINE_STATES: readonly ScreenState[] = [
     tasks: [createTaskFixture({ status: 'done' })],
     expectedText: 'All done',
   },
+  { name: 'timeline-checking-icloud', options: { cloud: 'slow' }, expectedText: 'Checking iCloud' },
   {
-    name: 'timeline-one-task',
-    tasks: [createTaskFixture({ title: 'Grant report' })],
-    expectedText: /^Swipe/,
-  },
-  {
-    name: 'timeline-unusual-titles',
-    settings: DEMO_DATA.settings,
-    tasks: [
-      createTaskFixture({ title: LONGEST_TITLE, deadlineUtc: getInstantFromNow(0) }),
-      createTaskFixture({
-        title: '🎂 Order the cake 🎈',
-        deadlineUtc: getInstantFromNow(20 * HOUR_MS),
-      }),
-      createTaskFixture({ title: 'تسليم التقرير النهائي', timeZone: 'Asia/Dubai' }),
-      createTaskFixture({
-        title: 'הגשת עבודה (חלק 2)',
-        deadlineUtc: getInstantFromNow(12 * DAY_MS),
-      }),
-      createTaskFixture({
-        title: 'Thesis',
-        deadlineUtc: getInstantFromNow(400 * DAY_MS),
-        timeZone: 'Australia/Sydney',
-        notes: 'Bind two copies.',
-        reminderOffsetsMinutes: [0],
-      }),
-    ],
-    expectedText: 'Due now',
+    name: 'timeline-saved-task',
+    ...DEMO_DATA,
+    async runSteps(page) {
+      await getButton(page, 'Add deadline').tap();
+      await getInput(page, 'Title').fill('Poster due Feb 3');
+      await getButton(page, 'Save').tap();
+    },
+    expectedText: 'Deadline added',
   },
   {
     name: 'timeline-mid-swipe',
     isMidGesture: true,
     ...DEMO_DATA,
-    runSteps: async (page) => (await startTouch(getTaskRow(page, LAB_REPORT))).moveBy(104, 0),
+    runSteps: async (page) =>
+      (await startTouch(getTaskRow(page, 'Brand deck, final files'))).moveBy(104, 0),
     expectedText: 'Postpone',
   },
   {
@@ -80,9 +63,16 @@ export const TIMELINE_STATES: readonly ScreenState[] = [
   },
   {
     name: 'timeline-shift-sheet-overdue',
-    ...DEMO_DATA,
-    runSteps: (page) => dragElement(getTaskRow(page, 'Return signed lease'), 110),
-    expectedText: 'Tomorrow',
+    ...SIX_OVERDUE_DATA,
+    runSteps: (page) => dragElement(getTaskRow(page, 'Expense claim'), 110),
+    expectedText: 'From now',
+    isCapturedAtEverySize: true,
+  },
+  {
+    name: 'timeline-shift-sheet-other-zone',
+    tasks: DEMO_DATA.tasks.filter(({ id }) => id === 'abstract'),
+    runSteps: (page) => dragElement(getTaskRow(page, 'Submit abstract'), 110),
+    expectedText: 'Your time',
   },
   {
     name: 'timeline-task-menu',
@@ -136,26 +126,6 @@ export const TIMELINE_STATES: readonly ScreenState[] = [
     runSteps: (page) => getButton(page, 'Dismiss hint').tap(),
     expectedText: 'Couldn’t save to this device',
   },
-  {
-    name: 'done',
-    ...DEMO_DATA,
-    runSteps: (page) => getTab(page, 'Done').tap(),
-    expectedText: 'Book venue',
-    isCapturedAtEverySize: true,
-  },
-  {
-    name: 'done-empty',
-    tasks: [createTaskFixture()],
-    runSteps: (page) => getTab(page, 'Done').tap(),
-    expectedText: 'Nothing done yet',
-  },
-  {
-    name: 'done-archived',
-    ...DEMO_DATA,
-    async runSteps(page) {
-      await getTab(page, 'Done').tap();
-      await getButton(page, 'Show 2 archived').tap();
-    },
-    expectedText: 'Renew passport',
-  },
+  ...TIMELINE_TERM_STATES,
+  ...DONE_STATES,
 ];

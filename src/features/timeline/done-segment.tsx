@@ -7,7 +7,7 @@ import type { Task } from '@/domain/types';
 import { SCREEN_GUTTER } from '@/theme/metrics';
 
 import { DoneFooter } from './done-footer';
-import { DoneTaskRow } from './done-task-row';
+import { DoneTaskRow, type DoneTaskRowProps } from './done-task-row';
 import { NoDoneTasksState, NoMatchesState } from './empty-states';
 import { GroupHeader } from './group-header';
 import { TaskList } from './task-list';
@@ -50,11 +50,11 @@ export function DoneSegment(props: DoneSegmentProps): ReactElement {
     if (!isTaskItem(item))
       return <GroupHeader title={item.title} subtitle={item.subtitle} cardLeft={SCREEN_GUTTER} />;
     return (
-      <DoneTaskRow
+      <DoneTaskItem
         task={item}
         displayContext={displayContext}
-        isFirst={!isTaskItem(items[index - 1])}
-        isLast={!isTaskItem(items[index + 1])}
+        previousItem={items[index - 1]}
+        followingItem={items[index + 1]}
         isReopening={exitingTaskIds.includes(item.id)}
         isHighlighted={item.id === revealedTaskId}
         onToggle={toggleStatus}
@@ -77,6 +77,34 @@ export function DoneSegment(props: DoneSegmentProps): ReactElement {
       query={query}
       revealedTaskId={revealedTaskId}
       footer={footer}
+    />
+  );
+}
+
+interface DoneTaskItemProps extends Omit<DoneTaskRowProps, 'isFirst' | 'isLast'> {
+  readonly previousItem: GroupedItem | undefined;
+  readonly followingItem: GroupedItem | undefined;
+}
+
+/** Positions a row among its neighbours, so that an edit of one of them does not render the row. */
+function DoneTaskItem({
+  task,
+  displayContext,
+  previousItem,
+  followingItem,
+  isReopening,
+  isHighlighted,
+  onToggle,
+}: DoneTaskItemProps): ReactElement {
+  return (
+    <DoneTaskRow
+      task={task}
+      displayContext={displayContext}
+      isFirst={!isTaskItem(previousItem)}
+      isLast={!isTaskItem(followingItem)}
+      isReopening={isReopening}
+      isHighlighted={isHighlighted}
+      onToggle={onToggle}
     />
   );
 }

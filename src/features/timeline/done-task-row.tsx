@@ -15,7 +15,7 @@ import { Badge } from './badge';
 import { type CardPosition, GroupCardRow } from './group-card-row';
 import { RowHighlight } from './row-highlight';
 
-interface DoneTaskRowProps extends CardPosition {
+export interface DoneTaskRowProps extends CardPosition {
   readonly task: Task;
   readonly displayContext: FormatContext;
   readonly isReopening: boolean;

@@ -42,8 +42,8 @@ export function Ruler({ tasks, scaleMs, formatContext, onPress }: RulerProps): R
   const taskCount = countDueWithin(tasks, nowMs, scaleMs) - countOverdueTasks(tasks, nowMs);
   const summary = `${formatCount(taskCount, 'deadline')} in the next ${formatScale(scaleMs)}`;
 
-  const content = (
-    <View style={[styles.ruler, isEnlarged && styles.enlargedRuler]}>
+  const drawing = (
+    <View aria-hidden style={[styles.ruler, isEnlarged && styles.enlargedRuler]}>
       <View style={[styles.scaleLabel, isEnlarged && styles.enlargedScaleLabel]}>
         <Text variant="footnote" color={onPress ? 'accent' : 'mutedText'} isCompact>
           {formatScale(scaleMs)}
@@ -76,34 +76,33 @@ export function Ruler({ tasks, scaleMs, formatContext, onPress }: RulerProps): R
     </View>
   );
 
-  if (!onPress) {
-    return (
-      <View accessible role="img" aria-label={summary} style={styles.target}>
-        {content}
-      </View>
-    );
-  }
   return (
-    <Touchable
-      label={summary}
-      accessibilityHint="Changes the scale of the bars."
-      isRepeatable
-      onPress={() => {
-        playSelectionHaptic();
-        onPress();
-      }}
-      targetStyle={styles.target}
-      style={styles.surface}
-    >
-      {content}
-    </Touchable>
+    <View style={styles.container}>
+      {drawing}
+      {onPress ? (
+        <Touchable
+          label={summary}
+          accessibilityHint="Changes the scale of the bars."
+          isRepeatable
+          onPress={() => {
+            playSelectionHaptic();
+            onPress();
+          }}
+          targetStyle={styles.overlay}
+          style={styles.surface}
+        />
+      ) : (
+        <View accessible role="img" aria-label={summary} style={styles.overlay} />
+      )}
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   // The pill is drawn over the top of the list's axis.
-  target: { zIndex: 1 },
-  surface: { borderRadius: RADIUS.control },
+  container: { zIndex: 1 },
+  overlay: { position: 'absolute', inset: 0, paddingHorizontal: SPACING.xs },
+  surface: { flex: 1, borderRadius: RADIUS.control },
   ruler: { height: LINE_Y + 18 },
   enlargedRuler: { height: LINE_Y + 24, marginTop: SPACING.lg },
   scaleLabel: {
