@@ -57,6 +57,8 @@ function parseTypedProperty(line: string): CalendarProperty {
 function addProperty({ properties }: CalendarComponent, name: string, line: string): void {
   const isText = TEXT_PROPERTY_NAMES.has(name);
   if (!isText && !TYPED_PROPERTY_NAMES.has(name)) return;
+  // Some exporters write every property, with no value for those that do not apply.
+  if (line.trimEnd().length === `${name}:`.length) return;
   const sameNameProperties = properties.get(name) ?? [];
   sameNameProperties.push(isText ? parseTextProperty(name, line) : parseTypedProperty(line));
   properties.set(name, sameNameProperties);

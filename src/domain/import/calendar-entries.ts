@@ -86,8 +86,8 @@ function getSequence({ component }: CalendarEntry): number {
 
 /** Drops each entry of which `entries`, which share a UID, holds a later revision. */
 function removeOutdatedRevisions(entries: readonly CalendarEntry[]): CalendarEntry[] {
-  const revisionGroups = groupBy(entries, ({ recurrenceId, summary }) =>
-    recurrenceId ? getCalendarWallClock(recurrenceId) : summary,
+  const revisionGroups = groupBy(entries, ({ recurrenceId }) =>
+    recurrenceId ? getCalendarWallClock(recurrenceId) : '',
   );
   return [...revisionGroups.values()].flatMap((revisions) => {
     const latestSequence = revisions.reduce(
