@@ -1,13 +1,11 @@
 import { useState } from 'react';
 
+import { waitForPaint } from '@/hooks/wait-for-paint';
+
 interface BusyState {
   readonly isBusy: boolean;
   /** Runs `command` unless another is running. `command` must handle its own errors. */
   readonly runCommand: (command: () => Promise<void>) => Promise<void>;
-}
-
-function waitForPaint(): Promise<number> {
-  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }
 
 /** Runs one command at a time, because the system rejects a second picker or share sheet. */
