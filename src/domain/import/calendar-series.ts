@@ -77,7 +77,10 @@ function listRegularOccurrences(
   const fromDate = addDays(getEarliestCurrentDate(context.nowMs), -Math.max(dueDayOffset, 0));
   const earliestExceptionDate = addDays(fromDate, -1);
   const replacedKeys = new Set(
-    [...listCalendarTimes(component, 'EXDATE'), ...overrides.flatMap(({ recurrenceId }) => recurrenceId ?? [])]
+    [
+      ...listCalendarTimes(component, 'EXDATE'),
+      ...overrides.flatMap(({ recurrenceId }) => recurrenceId ?? []),
+    ]
       .filter(({ date }) => date >= earliestExceptionDate)
       .map((exception) => getStartKey(exception, start, context)),
   );

@@ -1,5 +1,10 @@
 /** Reads UTC offsets from a `VTIMEZONE`. The zone class of ical.js expands rules without a limit. */
-import { type CalendarComponent, type CalendarProperty, getText, listProperties } from './calendar-components';
+import {
+  type CalendarComponent,
+  type CalendarProperty,
+  getText,
+  listProperties,
+} from './calendar-components';
 import {
   consumeSteps,
   iterateOccurrences,
@@ -80,7 +85,10 @@ function listTransitions(observance: Observance, year: number, budget: StepBudge
   return [...listedOnsets, ...ruleOnsets].map((wallClock) => ({ wallClock, observance }));
 }
 
-export function createOffsetLookup(definition: CalendarComponent, budget: StepBudget): OffsetLookup {
+export function createOffsetLookup(
+  definition: CalendarComponent,
+  budget: StepBudget,
+): OffsetLookup {
   const observances = definition.children.map(readObservance);
   const listLatestTransitions = memoizeByKey((year: number): Transition[] => {
     try {

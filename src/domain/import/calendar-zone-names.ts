@@ -44,7 +44,10 @@ function findDisplayNameZone(zoneName: string): string | undefined {
   return placesText
     .split(/[,:]/)
     .flatMap(findExactZones)
-    .find((id) => (findZoneGroup(id)?.rawOffsetInMinutes ?? getFixedOffsetMinutes(id)) === offsetMinutes);
+    .find(
+      (id) =>
+        (findZoneGroup(id)?.rawOffsetInMinutes ?? getFixedOffsetMinutes(id)) === offsetMinutes,
+    );
 }
 
 /** Returns the zones that a name other than an IANA id can mean, best first. */

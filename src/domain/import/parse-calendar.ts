@@ -71,7 +71,12 @@ function isUndated({ due }: CalendarEntry): boolean {
 function readMainEntry(group: EntryGroup, context: SeriesContext): ImportedDeadline | null {
   const { key, mainEntry } = group;
   if (!mainEntry?.due || isUndated(mainEntry)) return null;
-  return createDeadline(mainEntry, mainEntry, context.resolveTime(mainEntry.due), deriveTaskId(key));
+  return createDeadline(
+    mainEntry,
+    mainEntry,
+    context.resolveTime(mainEntry.due),
+    deriveTaskId(key),
+  );
 }
 
 function readNextOccurrence(group: EntryGroup, context: SeriesContext): ImportedDeadline | null {
