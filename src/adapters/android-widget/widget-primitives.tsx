@@ -1,4 +1,9 @@
-/** The library calls components as plain functions: no hooks, context, fragments or null. */
+/**
+ * The library calls components as plain functions: no hooks, context, fragments or null. React
+ * Compiler would add a hook, so every file with a widget component opts out of it.
+ */
+'use no memo';
+
 import type { ReactElement, ReactNode } from 'react';
 import {
   FlexWidget,
