@@ -2,13 +2,16 @@ import { expect } from '@playwright/test';
 
 import { launchApp } from '../support/launch-app';
 import { getButton } from '../support/locators';
+import { getDragHandle } from '../support/presets';
 import { test } from '../support/test';
 import { dragElement } from '../support/touch';
 
-test('a dragged preset keeps its position after a restart', async ({ page }) => {
+test('a preset dragged as soon as its handle appears keeps its position after a restart', async ({
+  page,
+}) => {
   await launchApp(page, { path: '/presets' });
 
-  await dragElement(page.getByTestId('drag-handle-starter-1-day'), 0, 75);
+  await dragElement(getDragHandle(page, '1 day before'), 0, 75);
   await page.waitForFunction(() =>
     localStorage.getItem('dueline/state/presets')?.includes('starter-1-day'),
   );

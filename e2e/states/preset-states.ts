@@ -5,6 +5,7 @@ import { formatOffset } from '@/domain/reminders/reminder-offset';
 import type { ScreenState } from './screen-state';
 import { createPresetFixture } from '../../test/support/fixtures';
 import { getButton, getInput } from '../support/locators';
+import { getDragHandle } from '../support/presets';
 import { startTouch } from '../support/touch';
 
 const PRESET_LIST = {
@@ -25,8 +26,7 @@ export const PRESET_STATES: readonly ScreenState[] = [
     isMidGesture: true,
     ...PRESET_LIST,
     async runSteps(page) {
-      const touch = await startTouch(page.getByTestId('drag-handle-starter-2-hours'));
-      await page.waitForTimeout(300);
+      const touch = await startTouch(getDragHandle(page, '2 hours before'));
       await touch.moveBy(0, 76);
     },
     expectedText: 'Start drafting',
@@ -62,5 +62,15 @@ export const PRESET_STATES: readonly ScreenState[] = [
       await getButton(page, 'Save').tap();
     },
     expectedText: /already reminds you/,
+  },
+  {
+    name: 'presets-duplicate-name',
+    ...PRESET_LIST,
+    async runSteps(page) {
+      await getButton(page, 'Add preset').tap();
+      await getInput(page, 'Name').fill('start drafting');
+      await getButton(page, 'Save').tap();
+    },
+    expectedText: /^You already have a preset named/,
   },
 ];

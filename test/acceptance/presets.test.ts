@@ -51,6 +51,46 @@ it('refuses a duplicate offset, naming the preset that has it', async () => {
   );
 });
 
+it('refuses a name that another preset has', async () => {
+  await renderPresets(1);
+
+  await pressButton('1 week before');
+  enterText('Name', 'preset 0');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'You already have a preset named “Preset 0”.',
+  );
+});
+
+it('refuses a default name that another preset has', async () => {
+  await renderPresets(1, { label: '3 days before' });
+
+  await pressButton('Add preset');
+  enterOffset('3', 'days');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/preset named “3 days before”/);
+});
+
+it('saves a preset whose name a merge has duplicated', async () => {
+  const { store } = await renderPresets(2, { label: 'Draft' });
+
+  await pressButton('Draft, 1 minute before');
+  enterOffset('10', 'minutes');
+  await pressButton('Save');
+
+  expect(selectPresets(store.getState())[4]).toMatchObject({ label: 'Draft', offsetMinutes: 10 });
+});
+
+it('says that a new offset leaves existing tasks alone', async () => {
+  await renderPresets();
+
+  await pressButton('1 week before');
+
+  expect(screen.getByText(/leaves existing tasks as they are/)).toBeOnTheScreen();
+});
+
 it('keeps a change that arrived while the form was open', async () => {
   const { store } = await renderPresets();
   await pressButton('1 week before');

@@ -5,6 +5,7 @@ import {
   validateDefaultCapacity,
   validatePresetCapacity,
   validatePresetOffset,
+  validateUniqueLabel,
 } from './presets';
 import { createPresetFixture } from '../../../test/support/fixtures';
 
@@ -31,7 +32,17 @@ it('resolvePresetIds keeps the reminder of a deleted preset, with a null presetI
 
 it('validatePresetOffset names the preset that already has the offset', () => {
   expect(validatePresetOffset(120, STARTER_PRESETS)).toContain('“2 hours before”');
+});
+
+it('validatePresetOffset accepts an offset that no preset has', () => {
   expect(validatePresetOffset(121, STARTER_PRESETS)).toBeNull();
+});
+
+it.each([
+  [' AT DEADLINE ', 'You already have a preset named “At deadline”.'],
+  ['At the deadline', null],
+])('validateUniqueLabel checks "%s" without regard to case', (label, expectedError) => {
+  expect(validateUniqueLabel(label, STARTER_PRESETS)).toBe(expectedError);
 });
 
 it.each([

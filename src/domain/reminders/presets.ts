@@ -44,6 +44,16 @@ export function validatePresetLabel(label: string): string | null {
   return validateLength(normalizeLine(label), MAX_PRESET_LABEL_LENGTH, 'name');
 }
 
+/** Names that differ only in case count as the same. */
+export function validateUniqueLabel(
+  label: string,
+  otherPresets: readonly ReminderPreset[],
+): string | null {
+  const getKey = (text: string): string => normalizeLine(text).normalize().toLowerCase();
+  const duplicate = otherPresets.find((preset) => getKey(preset.label) === getKey(label));
+  return duplicate ? `You already have a preset named “${duplicate.label}”.` : null;
+}
+
 export function validatePresetOffset(
   offsetMinutes: number,
   presets: readonly ReminderPreset[],

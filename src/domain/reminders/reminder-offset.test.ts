@@ -8,6 +8,8 @@ it.each([
   ['0.7', 'days', 1008],
   ['１５', 'minutes', 15],
   ['١٫٥', 'hours', 90],
+  ['๑๕', 'minutes', 15],
+  ['१.५', 'hours', 90],
   ['365', 'days', 525_600],
 ] as const)('parseOffset reads "%s" %s as %d minutes', (amountText, unit, offsetMinutes) => {
   expect(parseOffset({ amountText, unit })).toEqual({ offsetMinutes, error: null });

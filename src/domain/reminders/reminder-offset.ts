@@ -1,6 +1,7 @@
 import { formatDuration } from 'date-fns/formatDuration';
 
 import { MAX_OFFSET_MINUTES, MAX_REMINDER_COUNT } from '../limits';
+import { normalizeDigits } from '../text/digits';
 import { MINUTE_MS } from '../time/instant';
 import type { ReminderFields } from '../types';
 
@@ -48,10 +49,8 @@ export function getOffsetInput(offsetMinutes: number): OffsetInput {
 
 /** Converts the digits and decimal separators of other keypads to ASCII. */
 function normalizeNumber(text: string): string {
-  return text
-    .normalize('NFKC')
+  return normalizeDigits(text.normalize('NFKC'))
     .trim()
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[,\u066b]/g, '.');
 }
 

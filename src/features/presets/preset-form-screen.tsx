@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +6,7 @@ import { useOverlays } from '@/components/overlay/overlay-context';
 import { OffsetField } from '@/components/reminder/offset-field';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FieldError, FieldMessage } from '@/components/ui/field-message';
+import { FieldError, FieldMessage, HelpText } from '@/components/ui/field-message';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { SwitchRow } from '@/components/ui/list-row';
 import { BackButton, ModalHeader, SubmitButton } from '@/components/ui/modal-header';
@@ -15,13 +14,14 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { CardTextInput } from '@/components/ui/text-input';
 import { MAX_PRESET_LABEL_LENGTH } from '@/domain/limits';
+import { useRouteParams } from '@/hooks/navigation';
 import { SPACING } from '@/theme/metrics';
 
 import { usePresetForm } from './use-preset-form';
 
 export function PresetFormScreen(): ReactElement {
   const { showDialog } = useOverlays();
-  const { presetId } = useLocalSearchParams<{ presetId?: string }>();
+  const { presetId } = useRouteParams('presetForm');
   const { preset, input, status, defaultName, errors, updateInput, savePreset, deletePreset } =
     usePresetForm(presetId);
 
@@ -52,6 +52,7 @@ export function PresetFormScreen(): ReactElement {
           error={errors.offset}
           autoFocus={!preset}
         />
+        {preset && <HelpText>Changing this time leaves existing tasks as they are.</HelpText>}
         <SectionHeader title="Name" detail="Optional" />
         <CardTextInput
           label="Name"

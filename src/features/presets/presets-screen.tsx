@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -16,6 +15,7 @@ import { TextButton } from '@/components/ui/text-button';
 import { MAX_PRESET_COUNT } from '@/domain/limits';
 import { validatePresetCapacity } from '@/domain/reminders/presets';
 import type { ReminderPreset } from '@/domain/types';
+import { openRoute } from '@/hooks/navigation';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useActions, useAppState } from '@/hooks/use-runtime';
 import { useBottomInset } from '@/hooks/use-screen-metrics';
@@ -24,8 +24,11 @@ import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { PresetRow } from './preset-row';
 
+/** A drag starts a frame after the touch, and by default fails if the finger has moved 5 pt by then. */
+const DRAG_FAIL_OFFSET = Infinity;
+
 function openNewPresetForm(): void {
-  router.navigate('/presets/form');
+  openRoute('presetForm');
 }
 
 function renderPreset({ item }: SortableGridRenderItemInfo<ReminderPreset>): ReactElement {
@@ -76,6 +79,7 @@ function PresetList({ presets }: { presets: readonly ReminderPreset[] }): ReactE
             scrollableRef={scrollViewRef}
             customHandle
             dragActivationDelay={0}
+            dragActivationFailOffset={DRAG_FAIL_OFFSET}
             overDrag="none"
             enableActiveItemSnap={false}
             activeItemScale={1}

@@ -9,6 +9,7 @@ import {
   validatePresetCapacity,
   validatePresetLabel,
   validatePresetOffset,
+  validateUniqueLabel,
 } from '@/domain/reminders/presets';
 import {
   formatOffset,
@@ -59,6 +60,8 @@ export function usePresetForm(presetId: string | undefined): PresetForm {
   const [isFinished, setIsFinished] = useState(false);
 
   const { offsetMinutes, error: parseError } = parseOffset(input);
+  const defaultName = offsetMinutes === null ? null : formatOffset(offsetMinutes);
+  const label = normalizeLine(input.name) || defaultName;
 
   // Only changed values are checked, because a merge can leave duplicates or exceed a limit.
   function validateOffset(): string | null {
@@ -69,16 +72,24 @@ export function usePresetForm(presetId: string | undefined): PresetForm {
       (preset ? null : validatePresetCapacity(presets))
     );
   }
+  function validateLabel(): string | null {
+    if (label === null || label === preset?.label) return null;
+    const otherPresets = presets.filter(({ id }) => id !== presetId);
+    return validateUniqueLabel(label, otherPresets);
+  }
+  const offsetError = validateOffset();
+  const lengthError = validatePresetLabel(input.name);
   const errors = {
-    offset: validateOffset(),
-    name: validatePresetLabel(input.name),
+    offset: offsetError,
+    // A repeated offset also repeats the default name, and one message is enough for both.
+    name: lengthError ?? (offsetError === null ? validateLabel() : null),
     isDefault: input.isDefault && !preset?.isDefault ? validateDefaultCapacity(presets) : null,
   };
 
   function savePreset(): void {
     setHasAttemptedSave(true);
-    if (isFinished || offsetMinutes === null || Object.values(errors).some(Boolean)) return;
-    const label = normalizeLine(input.name) || formatOffset(offsetMinutes);
+    if (isFinished || offsetMinutes === null || label === null) return;
+    if (Object.values(errors).some(Boolean)) return;
     const fields = { label, offsetMinutes, isDefault: input.isDefault };
     // A preset that was deleted on another device meanwhile is saved as a new one.
     const isPresetActive = selectPresets(store.getState()).some(({ id }) => id === presetId);
@@ -92,8 +103,8 @@ export function usePresetForm(presetId: string | undefined): PresetForm {
     preset,
     input,
     status: { hasChanges: !shallow(input, createInput(preset)), isFinished },
-    defaultName: offsetMinutes === null ? null : formatOffset(offsetMinutes),
-    errors: { ...errors, offset: hasAttemptedSave ? errors.offset : null },
+    defaultName,
+    errors: hasAttemptedSave ? errors : { ...errors, offset: null, name: lengthError },
     updateInput: (changes) => setInput((currentInput) => ({ ...currentInput, ...changes })),
     savePreset,
     deletePreset() {
