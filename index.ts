@@ -20,7 +20,7 @@ import { iCloudSyncModule } from './modules/icloud-sync';
 
 const isAndroid = Platform.OS === 'android';
 
-if (isAndroid) registerAndroidWidgetHandler({ device, storage });
+if (isAndroid) registerAndroidWidgetHandler({ device, logger, storage });
 
 registerRootComponent(
   createApp({

@@ -62,6 +62,7 @@ export async function createDevServices(options: LaunchOptions): Promise<DevServ
   const notifier = new FakeNotifier({
     permission: options.permission ?? (options.scenario && 'granted'),
   });
+  if (options.notifier === 'failing') notifier.failingMethods.add('scheduleReminder');
   const device = createDevDevice(notifier);
 
   return {

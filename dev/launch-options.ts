@@ -5,6 +5,8 @@ const launchOptionsSchema = z.object({
   scenario: z.enum(['demo', 'large']).optional(),
   /** Defaults to granted with a scenario. Otherwise it is undetermined, and a request is granted. */
   permission: z.enum(['undetermined', 'granted', 'denied']).optional(),
+  /** `failing` refuses to schedule any notification. */
+  notifier: z.enum(['available', 'failing']).default('available'),
   /** `none` is a platform without iCloud. */
   cloud: z
     .enum(['available', 'slow', 'signed-out', 'full', 'unreachable', 'none'])

@@ -2,7 +2,7 @@ import { BrandMark } from '@/components/ui/brand-mark';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
-import type { ReminderNotification } from '@/domain/reminders/notification-plan';
+import type { ReminderNotification } from '@/domain/reminders/notification';
 import { createStylesHook } from '@/hooks/use-theme';
 import { NOTIFICATION_BUTTONS, type NotificationAction } from '@/services/notifier';
 import { RADIUS, SPACING } from '@/theme/metrics';

@@ -33,7 +33,7 @@ export function createRuntime(services: Services): Runtime {
   const { device, logger, storage, notifier, cloudSync, widgetHost, fileTransfer } = services;
   const store = createAppStore(device);
   const recovery = createRecoveryArchive({ store, storage, logger });
-  const reminders = createReminderController({ store, device, notifier });
+  const reminders = createReminderController({ store, device, logger, notifier });
   const sync = createSyncEngine({ store, device, storage, cloudSync });
   const subscriptions: Unsubscribe[] = [];
   let discardedKeys: readonly string[] = [];
@@ -66,7 +66,7 @@ export function createRuntime(services: Services): Runtime {
       device.subscribeToForeground(refreshFromDevice),
       startRepeatTimer(store, device),
       reminders.start(),
-      startSnapshotPublisher({ store, device, widgetHost }),
+      startSnapshotPublisher({ store, device, logger, widgetHost }),
       sync.start(),
     );
     fileTransfer.removeCachedFiles();

@@ -1,4 +1,4 @@
-import type { ReminderNotification } from '@/domain/reminders/notification-plan';
+import type { ReminderNotification } from '@/domain/reminders/notification';
 import type { Unsubscribe } from '@/services/device';
 import type {
   NotificationAction,
@@ -7,20 +7,22 @@ import type {
   Notifier,
 } from '@/services/notifier';
 
-/** iOS keeps the soonest 64 pending notifications. */
-const MAX_PENDING_COUNT = 64;
+const IOS_MAX_PENDING_COUNT = 64;
 /** A longer delay overflows, and `setTimeout` fires at once. */
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
-export type FailingMethod = Exclude<keyof Notifier, 'subscribeToResponses'>;
+export type FailingMethod = Exclude<keyof Notifier, 'maxPendingCount' | 'subscribeToResponses'>;
 
 export interface FakeNotifierOptions {
   permission?: NotificationPermission;
   permissionAfterRequest?: 'granted' | 'denied';
+  /** It defaults to the limit of iOS. Only the soonest notifications are kept. */
+  maxPendingCount?: number;
 }
 
 /** In-memory notifications on `Date.now` and `setTimeout`, so that a fake clock delivers them. */
 export class FakeNotifier implements Notifier {
+  readonly maxPendingCount: number;
   /** Methods that reject on every call. */
   readonly failingMethods = new Set<FailingMethod>();
   /** Notification ids for which `scheduleReminder` rejects. */
@@ -39,6 +41,7 @@ export class FakeNotifier implements Notifier {
   private launchResponse: NotificationResponse | null = null;
 
   constructor(options: FakeNotifierOptions = {}) {
+    this.maxPendingCount = options.maxPendingCount ?? IOS_MAX_PENDING_COUNT;
     this.permission = options.permission ?? 'undetermined';
     this.permissionAfterRequest = options.permissionAfterRequest ?? 'granted';
   }
@@ -66,8 +69,10 @@ export class FakeNotifier implements Notifier {
     this.pendingById.set(id, notification);
     this.scheduleDelivery(notification);
 
-    const excessNotification = this.getPendingNotifications()[MAX_PENDING_COUNT];
-    if (excessNotification) this.removePending(excessNotification.id);
+    if (this.pendingById.size <= this.maxPendingCount) return;
+    this.getPendingNotifications()
+      .slice(this.maxPendingCount)
+      .forEach((excessNotification) => this.removePending(excessNotification.id));
   }
 
   async cancelReminder(notificationId: string): Promise<void> {
@@ -103,6 +108,11 @@ export class FakeNotifier implements Notifier {
   /** Returns the soonest first. */
   getPendingNotifications(): ReminderNotification[] {
     return [...this.pendingById.values()].sort((left, right) => left.fireAtMs - right.fireAtMs);
+  }
+
+  /** Returns the pending notifications that belong to one task, which leaves out heads-ups. */
+  getPendingTaskNotifications(): ReminderNotification[] {
+    return this.getPendingNotifications().filter(({ taskId }) => taskId !== null);
   }
 
   /** Returns those still in the notification center, oldest first. */

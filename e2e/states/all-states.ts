@@ -4,6 +4,7 @@ import { EDITOR_STATES } from './editor-states';
 import { FOCUS_STATES } from './focus-states';
 import { LAUNCH_STATES } from './launch-states';
 import { PRESET_STATES } from './preset-states';
+import { REMINDER_STATES } from './reminder-states';
 import type { ScreenState } from './screen-state';
 import { SETTINGS_STATES } from './settings-states';
 import { TIMELINE_STATES } from './timeline-states';
@@ -18,6 +19,7 @@ export const SCREEN_STATES: readonly ScreenState[] = [
   ...EDITOR_STATES,
   ...FOCUS_STATES,
   ...PRESET_STATES,
+  ...REMINDER_STATES,
   ...SETTINGS_STATES,
 ];
 

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { z } from 'zod';
 
 import { instantSchema } from '@/domain/records/value-schemas';
-import type { ReminderNotification } from '@/domain/reminders/notification-plan';
+import type { ReminderNotification } from '@/domain/reminders/notification';
 import { formatInstant } from '@/domain/time/instant';
 
 /** Android fixes a channel's importance and sound at creation, so changing them needs a new id. */

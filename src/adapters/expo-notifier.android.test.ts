@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ExpoNotifications from 'expo-notifications';
 
-import { planNotifications } from '@/domain/reminders/notification-plan';
-
 import { createExpoNotifier } from './expo-notifier';
-import { createTaskFixture, NEW_YORK_REGION, NOW_MS } from '../../test/support/fixtures';
+import { createTaskFixture } from '../../test/support/fixtures';
+import { planFixtures } from '../../test/support/notification-fixtures';
 
 jest.mock('expo-notifications', () =>
   require('../../test/support/expo-notifications-mock').createExpoNotificationsMock(),
@@ -78,7 +77,7 @@ it('creates the channel before the prompt', async () => {
 
 it('schedules on a high-importance channel', async () => {
   const task = createTaskFixture({ reminderOffsetsMinutes: [120] });
-  const [reminder] = planNotifications([task], { nowMs: NOW_MS, region: NEW_YORK_REGION });
+  const [reminder] = planFixtures([task]);
 
   await createExpoNotifier().scheduleReminder(reminder);
 

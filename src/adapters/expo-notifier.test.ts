@@ -1,10 +1,9 @@
 import * as ExpoNotifications from 'expo-notifications';
 
-import { planNotifications } from '@/domain/reminders/notification-plan';
-
 import { buildRequest } from './expo-notification-request';
 import { createExpoNotifier } from './expo-notifier';
-import { createTaskFixture, NEW_YORK_REGION, NOW_MS } from '../../test/support/fixtures';
+import { createTaskFixture } from '../../test/support/fixtures';
+import { planFixtures } from '../../test/support/notification-fixtures';
 
 jest.mock('expo-notifications', () =>
   require('../../test/support/expo-notifications-mock').createExpoNotificationsMock(),
@@ -15,7 +14,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 const Notifications = jest.mocked(ExpoNotifications);
 const task = createTaskFixture({ id: 'report', reminderOffsetsMinutes: [120] });
-const [reminder] = planNotifications([task], { nowMs: NOW_MS, region: NEW_YORK_REGION });
+const [reminder] = planFixtures([task]);
 /** As iOS returns it, with the date trigger turned into an interval. */
 const request = { ...buildRequest(reminder), trigger: { type: 'timeInterval', seconds: 165_600 } };
 
@@ -49,7 +48,7 @@ describe('setup', () => {
     const options = { opensAppToForeground: true };
     expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('taskReminder', [
       { identifier: 'complete', buttonTitle: 'Mark done', options },
-      { identifier: 'postpone', buttonTitle: 'Postpone 1 hour', options },
+      { identifier: 'snooze', buttonTitle: 'Remind me in 1 hour', options },
     ]);
   });
 
@@ -114,7 +113,7 @@ describe('notifications', () => {
     });
   });
 
-  it('schedules the overflow notice without buttons or null values', async () => {
+  it('schedules a heads-up without buttons or null values', async () => {
     await createExpoNotifier().scheduleReminder({ ...reminder, taskId: null, deadlineUtc: null });
 
     const [{ content }] = Notifications.scheduleNotificationAsync.mock.lastCall;
@@ -153,7 +152,8 @@ describe('responses', () => {
   it.each([
     [Notifications.DEFAULT_ACTION_IDENTIFIER, 'open'],
     ['complete', 'complete'],
-    ['postpone', 'postpone'],
+    ['snooze', 'snooze'],
+    ['postpone', 'snooze'],
   ])('reports %s as %s', (actionIdentifier, expectedAction) => {
     createExpoNotifier().subscribeToResponses(listener);
 

@@ -25,12 +25,19 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
+/** iOS keeps the soonest 64 and silently drops the rest. */
+const IOS_MAX_PENDING_COUNT = 64;
+/** Android throws when an app has 500 alarms, and libraries set some of their own. */
+const ANDROID_MAX_PENDING_COUNT = 400;
+/** Notifications that version 1 delivered keep this button, which moved the deadline then. */
+const V1_POSTPONE_ACTION_ID = 'postpone';
+
 async function registerChannelAndCategory(): Promise<void> {
   if (Platform.OS === 'android') {
     // A channel's `sound` is a file name. Omitting it selects the system's default sound.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: 'Reminders',
-      description: 'The reminders you set for your deadlines.',
+      description: 'Your reminders and the morning heads-up.',
       importance: Notifications.AndroidImportance.HIGH,
       enableVibrate: true,
     });
@@ -48,6 +55,7 @@ async function registerChannelAndCategory(): Promise<void> {
 
 function parseAction(actionIdentifier: string): NotificationAction | undefined {
   if (actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER) return 'open';
+  if (actionIdentifier === V1_POSTPONE_ACTION_ID) return 'snooze';
   return NOTIFICATION_BUTTONS.find(({ action }) => action === actionIdentifier)?.action;
 }
 
@@ -81,6 +89,7 @@ export function createExpoNotifier(): Notifier {
   }
 
   return {
+    maxPendingCount: Platform.OS === 'android' ? ANDROID_MAX_PENDING_COUNT : IOS_MAX_PENDING_COUNT,
     getPermission,
     subscribeToResponses,
     cancelReminder: Notifications.cancelScheduledNotificationAsync,

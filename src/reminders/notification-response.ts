@@ -1,35 +1,56 @@
-import { shiftDeadline } from '@/domain/tasks/shift';
-import { HOUR_MS } from '@/domain/time/instant';
+import type { ReminderNotification } from '@/domain/reminders/notification';
+import { createSnooze, isSnoozed } from '@/domain/reminders/snoozes';
+import type { Snooze } from '@/domain/types';
+import type { Unsubscribe } from '@/services/device';
 import type { NotificationResponse } from '@/services/notifier';
-import type { AppStore } from '@/store/app-store';
 import { selectOpenTask } from '@/store/selectors';
 
-import type { ReminderStatus } from './reminder-status';
+import type { ReminderDependencies } from './reconciler';
 
-/** Returns a key that is equal for the same action on the same delivery. */
-export function getResponseKey({ notification, action }: NotificationResponse): string {
-  return `${notification.id}:${notification.fireAtMs}:${action}`;
+export interface ResponseHandler {
+  /**
+   * Passes `listener` each tap and button press once, the one that launched the app included. An
+   * occurrence that the notification named before it existed has been created by then. The store
+   * must have loaded.
+   */
+  subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;
+  /**
+   * Schedules `notification` once more. Returns null, and changes nothing, when it was already
+   * snoozed or its task is no longer open with the same deadline.
+   */
+  snoozeNotification(notification: ReminderNotification): Snooze | null;
 }
 
-/** Applies `response` to `store`. Returns the status changes, or null when it has no effect. */
-export function applyResponse(
-  store: AppStore,
-  { notification, action }: NotificationResponse,
-): Partial<ReminderStatus> | null {
-  const { taskId } = notification;
-  if (taskId === null) return null;
-  if (action === 'open') return { openedTaskId: taskId };
+export function createResponseHandler({
+  store,
+  device,
+  notifier,
+}: ReminderDependencies): ResponseHandler {
+  const handledResponseKeys = new Set<string>();
 
-  const task = selectOpenTask(store.getState(), taskId);
-  if (!task) return null;
-  if (action === 'complete') {
-    store.actions.completeTask(taskId);
-    return { actionResult: { type: 'completed', taskId } };
-  }
+  return {
+    subscribeToResponses: (listener) =>
+      notifier.subscribeToResponses((response) => {
+        // A response can arrive twice: as the launch response, and as an event.
+        const { id, fireAtMs, taskId } = response.notification;
+        const responseKey = `${id}:${fireAtMs}:${response.action}`;
+        if (handledResponseKeys.has(responseKey)) return;
+        handledResponseKeys.add(responseKey);
 
-  // Android can replay a response on a later launch, which must not postpone the task again.
-  if (task.deadlineUtc !== notification.deadlineUtc) return null;
-  const deadlineUtc = shiftDeadline(task, HOUR_MS, store.getState().region.timeZone);
-  store.actions.moveDeadline(taskId, deadlineUtc);
-  return { actionResult: { type: 'postponed', taskId, previousDeadlineUtc: task.deadlineUtc } };
+        if (taskId !== null) store.actions.ensureOccurrence(taskId);
+        listener(response);
+      }),
+
+    snoozeNotification(notification) {
+      const state = store.getState();
+      const task = selectOpenTask(state, notification.taskId);
+      if (!task || task.deadlineUtc !== notification.deadlineUtc) return null;
+      if (isSnoozed(notification, state.snoozes)) return null;
+
+      const snooze = createSnooze(task, notification.fireAtMs, device.getNowMs());
+      const otherSnoozes = state.snoozes.filter(({ taskId }) => taskId !== task.id);
+      store.actions.setSnoozes([...otherSnoozes, snooze]);
+      return snooze;
+    },
+  };
 }

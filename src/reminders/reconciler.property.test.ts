@@ -1,28 +1,38 @@
 import fc from 'fast-check';
 
-import { HOUR_MS } from '@/domain/time/instant';
+import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
 
-import { RETRY_DELAYS_MS } from './reminder-controller';
+import { RETRY_DELAYS_MS } from './reconciliation-job';
+import { FakeDevice } from '../../dev/fakes/fake-device';
 import {
   getExpectedNotifications,
   IMMINENT_DELIVERY_MS,
   indexNotifications,
-  SUPPORTED_OFFSETS_MINUTES,
   SUPPORTED_ZONES,
 } from '../../test/support/expected-notifications';
-import { createTaskFixture, getInstantFromNow, NOW_MS } from '../../test/support/fixtures';
+import {
+  createTaskFixture,
+  getInstantFromNow,
+  NEW_YORK_REGION,
+  NOW_MS,
+} from '../../test/support/fixtures';
 import { startReminders, waitForReconciliation } from '../../test/support/start-reminders';
 
 type App = Awaited<ReturnType<typeof startReminders>>;
 
 const MAX_TASK_COUNT = 45;
+const WEEKLY = { unit: 'week', interval: 1, endDate: null } as const;
 
-const taskId = fc.nat(MAX_TASK_COUNT - 1).map((index) => `task-${index}`);
-const offsetMinutes = fc.constantFrom(...SUPPORTED_OFFSETS_MINUTES);
+const taskId = fc
+  .tuple(fc.nat(MAX_TASK_COUNT - 1), fc.constantFrom('', '', '', '~1'))
+  .map(([index, occurrenceSuffix]) => `task-${index}${occurrenceSuffix}`);
+const offsetMinutes = fc.constantFrom(0, 5, 120, 1440, 4320);
 const fields = fc.record({
   title: fc.constantFrom('Report', 'Invoice', 'Essay'),
   deadlineUtc: fc.integer({ min: -2, max: 400 }).map((hours) => getInstantFromNow(hours * HOUR_MS)),
   reminderOffsetsMinutes: fc.uniqueArray(offsetMinutes, { maxLength: 5 }),
+  createdAt: fc.constantFrom(-1, -20).map((days) => getInstantFromNow(days * DAY_MS)),
+  repeatSchedule: fc.option(fc.constant(undefined), { nil: WEEKLY, freq: 8 }),
 });
 const stepArbitrary = fc.oneof(
   fc.record({ type: fc.constantFrom('create', 'edit', 'rename'), taskId, fields }),
@@ -39,6 +49,11 @@ const stepArbitrary = fc.oneof(
   fc.record({
     type: fc.constant('changeZone'),
     timeZone: fc.constantFrom(...SUPPORTED_ZONES),
+  }),
+  fc.record({ type: fc.constant('snooze'), notificationIndex: fc.nat(10) }),
+  fc.record({
+    type: fc.constant('setHeadsUpTime'),
+    headsUpTime: fc.constantFrom(null, '06:30', '08:00'),
   }),
   fc.record({ type: fc.constant('advanceClock'), durationMs: fc.nat(48 * HOUR_MS) }),
   fc.record({ type: fc.constant('restart'), isForceStop: fc.boolean() }),
@@ -70,15 +85,16 @@ async function expectSuccessfulReconciliation({ store, notifier, device }: App) 
 }
 
 /** Checks that no future notification is listed without an alarm, as after a force-stop. */
-function expectFutureDeliveries({ notifier }: App) {
+function expectFutureDeliveries({ notifier, stopApp }: App) {
   const cutoffMs = Date.now() + IMMINENT_DELIVERY_MS;
+  stopApp();
   jest.runAllTimers();
   const undeliveredNotifications = notifier.getPendingNotifications();
   expect(undeliveredNotifications.filter(({ fireAtMs }) => fireAtMs > cutoffMs)).toEqual([]);
 }
 
 async function applyStep(app: App, step: Step) {
-  const { store, notifier } = app;
+  const { store, notifier, controller } = app;
   const { actions } = store;
   switch (step.type) {
     case 'create':
@@ -96,6 +112,16 @@ async function applyStep(app: App, step: Step) {
     }
     case 'changeZone':
       return actions.setRegion({ ...store.getState().region, timeZone: step.timeZone });
+    case 'snooze': {
+      const notifications = [
+        ...notifier.getDeliveredNotifications(),
+        ...notifier.getPendingNotifications(),
+      ];
+      const notification = notifications[step.notificationIndex];
+      return notification && controller.snoozeNotification(notification);
+    }
+    case 'setHeadsUpTime':
+      return actions.updateSettings({ headsUpTime: step.headsUpTime });
     case 'advanceClock':
       return jest.advanceTimersByTimeAsync(step.durationMs);
     case 'restart':
@@ -128,7 +154,8 @@ it('leaves exactly the expected notifications pending after any sequence of step
       const tasks = fieldsList.map((taskFields, index) =>
         createTaskFixture({ ...taskFields, id: `task-${index}` }),
       );
-      const app = await startReminders({ tasks });
+      const device = new FakeDevice({ ...NEW_YORK_REGION, timeZone: SUPPORTED_ZONES[0] });
+      const app = await startReminders({ tasks, device });
 
       for (const [step, stepDelayMs] of steps) {
         await applyStep(app, step);

@@ -1,3 +1,5 @@
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
+
 import { FakeNotifier, type FakeNotifierOptions } from '../../dev/fakes/fake-notifier';
 import { createTaskFixture, NOW_MS } from '../../test/support/fixtures';
 import { startReminders, waitForReconciliation } from '../../test/support/start-reminders';
@@ -27,7 +29,7 @@ describe('permission', () => {
     expect(controller.statusStore.getState().permission).toBe(answer);
     await waitForReconciliation();
 
-    expect(notifier.getPendingNotifications()).toHaveLength(expectedCount);
+    expect(notifier.getPendingTaskNotifications()).toHaveLength(expectedCount);
   });
 
   it.each(['granted', 'denied'] as const)('is not requested when %s', async (permission) => {
@@ -55,6 +57,15 @@ describe('permission', () => {
     expect(controller.statusStore.getState().permission).toBe('undetermined');
   });
 
+  it('logs why the prompt failed', async () => {
+    const { controller, logger, notifier } = await startWithNotifier();
+    notifier.failingMethods.add('requestPermission');
+
+    await controller.requestPermission();
+
+    expect(logger.errors).toMatchObject([{ cause: expect.any(Error) }]);
+  });
+
   it('takes effect on foreground after it was granted in the system settings', async () => {
     const { controller, device, notifier } = await startWithNotifier({ permission: 'denied' });
 
@@ -63,7 +74,38 @@ describe('permission', () => {
     await waitForReconciliation();
 
     expect(controller.statusStore.getState().permission).toBe('granted');
-    expect(notifier.getPendingNotifications()).toHaveLength(1);
+    expect(notifier.getPendingTaskNotifications()).toHaveLength(1);
+  });
+});
+
+describe('hasSchedulingFailed', () => {
+  async function startWithFailure(durationMs: number) {
+    const notifier = new FakeNotifier({ permission: 'granted' });
+    notifier.failingMethods.add('scheduleReminder');
+    const app = await startReminders({ tasks: [task], notifier });
+    await jest.advanceTimersByTimeAsync(durationMs);
+    return app;
+  }
+
+  it('is false during the first retries', async () => {
+    const { controller } = await startWithFailure(5 * SECOND_MS);
+
+    expect(controller.statusStore.getState().hasSchedulingFailed).toBe(false);
+  });
+
+  it('is true once two retries have failed', async () => {
+    const { controller } = await startWithFailure(7 * SECOND_MS);
+
+    expect(controller.statusStore.getState().hasSchedulingFailed).toBe(true);
+  });
+
+  it('is false again when a later retry succeeds', async () => {
+    const { controller, notifier } = await startWithFailure(7 * SECOND_MS);
+
+    notifier.failingMethods.clear();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(controller.statusStore.getState().hasSchedulingFailed).toBe(false);
   });
 });
 
@@ -78,7 +120,7 @@ describe('a store change', () => {
     expect(getPermission).not.toHaveBeenCalled();
   });
 
-  it('is ignored when it affects neither tasks nor the region', async () => {
+  it('is ignored when it affects no notification', async () => {
     const { store, notifier } = await startReminders({ tasks: [task] });
     const getPermission = jest.spyOn(notifier, 'getPermission');
 
@@ -120,6 +162,14 @@ describe('unsubscribing', () => {
     stopApp();
 
     expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('clears the timer of the next refill', async () => {
+    const { notifier, stopApp } = await startReminders({ tasks: [task] });
+
+    stopApp();
+
+    expect(jest.getTimerCount()).toBe(notifier.getPendingNotifications().length);
   });
 
   it('prevents later events from starting a timer', async () => {

@@ -1,11 +1,11 @@
-import type { ReminderNotification } from '@/domain/reminders/notification-plan';
+import type { ReminderNotification } from '@/domain/reminders/notification';
 
 import type { Unsubscribe } from './device';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
 /** `open` is a tap on the notification itself. The others are its buttons. */
-export type NotificationAction = 'open' | 'complete' | 'postpone';
+export type NotificationAction = 'open' | 'complete' | 'snooze';
 
 export interface NotificationResponse {
   readonly notification: ReminderNotification;
@@ -15,11 +15,13 @@ export interface NotificationResponse {
 /** The buttons of every notification that has a `taskId`, in display order. */
 export const NOTIFICATION_BUTTONS: readonly { action: NotificationAction; label: string }[] = [
   { action: 'complete', label: 'Mark done' },
-  { action: 'postpone', label: 'Postpone 1 hour' },
+  { action: 'snooze', label: 'Remind me in 1 hour' },
 ];
 
 /** The system's local notifications. Every asynchronous method rejects on failure. */
 export interface Notifier {
+  /** How many notifications may be pending at once. */
+  readonly maxPendingCount: number;
   /** Never prompts. */
   getPermission(): Promise<NotificationPermission>;
   /** Shows the system prompt and returns the user's answer. */

@@ -1,6 +1,8 @@
-import { formatInstant, HOUR_MS } from '@/domain/time/instant';
+import { DAY_MS, formatInstant, HOUR_MS } from '@/domain/time/instant';
+import { createWidgetTimeline } from '@/domain/widgets/widget-timeline';
 
 import { PUBLISH_DELAY_MS, RETRY_DELAYS_MS, startSnapshotPublisher } from './snapshot-publisher';
+import { FakeLogger } from '../../dev/fakes/fake-logger';
 import { FileWidgetHost } from '../../dev/fakes/file-widget-host';
 import { MemoryFiles } from '../../dev/fakes/memory-files';
 import { createTaskFixture, NEW_YORK_REGION, NOW_MS } from '../../test/support/fixtures';
@@ -14,13 +16,14 @@ function waitForPublish() {
 }
 
 /** Resolves after the launch's publish, which `publishSpy` does not count. */
-async function startPublisher() {
-  const { store, device } = await startStore({ tasks: [task] });
+async function startPublisher(tasks = [task]) {
+  const { store, device } = await startStore({ tasks });
   const widgetHost = new FileWidgetHost(new MemoryFiles(), 'widget.json');
-  const stopPublisher = startSnapshotPublisher({ store, device, widgetHost });
+  const logger = new FakeLogger();
+  const stopPublisher = startSnapshotPublisher({ store, device, logger, widgetHost });
   await waitForPublish();
   const publishSpy = jest.spyOn(widgetHost, 'publishSnapshot');
-  return { store, device, widgetHost, publishSpy, stopPublisher };
+  return { store, device, logger, widgetHost, publishSpy, stopPublisher };
 }
 
 async function readTitles(widgetHost: FileWidgetHost) {
@@ -117,6 +120,16 @@ describe('startSnapshotPublisher', () => {
     expect(await readTitles(widgetHost)).toEqual(['Final']);
   });
 
+  it('logs the cause of a failed publish', async () => {
+    const { device, logger, publishSpy } = await startPublisher();
+    publishSpy.mockRejectedValueOnce(writeError);
+
+    device.enterForeground();
+    await waitForPublish();
+
+    expect(logger.errors).toMatchObject([{ cause: writeError }]);
+  });
+
   it('does not delay a change made during a publish that fails', async () => {
     const { store, device, widgetHost, publishSpy } = await startPublisher();
     publishSpy.mockImplementationOnce(() => rejectAfter(10));
@@ -148,5 +161,26 @@ describe('startSnapshotPublisher', () => {
     await jest.advanceTimersByTimeAsync(10);
 
     expect(jest.getTimerCount()).toBe(0);
+  });
+});
+
+describe('a weekly task with the app closed', () => {
+  const weeklyTask = createTaskFixture({
+    repeatSchedule: { unit: 'week', interval: 1, endDate: null },
+  });
+
+  it.each([
+    ['before its deadline', 1, ['Thu 14:20']],
+    ['just after its deadline', 2, ['Thu 14:20', 'Thu 21 Jan 14:20']],
+    ['over a day after its deadline', 4, ['Thu 14:20', 'Thu 14 Jan 14:20']],
+    ['five weeks later', 35, ['Thu 14:20', 'Thu 14 Jan 14:20']],
+  ])('has the right rows %s', async (_description, dayCount, expectedTexts) => {
+    const { widgetHost } = await startPublisher([weeklyTask]);
+
+    const entry = createWidgetTimeline(await widgetHost.readPayload()).findLast(
+      ({ startMs }) => startMs <= NOW_MS + dayCount * DAY_MS,
+    );
+
+    expect(entry.rows.map(({ deadlineText }) => deadlineText)).toEqual(expectedTexts);
   });
 });

@@ -1,11 +1,13 @@
+import { projectOccurrences } from '@/domain/repeat/occurrence-projection';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
 import { createWidgetPayload } from '@/domain/widgets/widget-snapshot';
 import type { Device, Unsubscribe } from '@/services/device';
+import type { Logger } from '@/services/logger';
 import type { WidgetHost } from '@/services/widget-host';
 import type { AppState } from '@/store/app-state';
 import type { AppStore } from '@/store/app-store';
 import { createDeferredJob } from '@/store/deferred-job';
-import { selectDisplayContext, selectOpenTasks } from '@/store/selectors';
+import { selectDisplayContext, selectOpenTasks, selectSeries } from '@/store/selectors';
 
 /** Lets the screen paint a change first, and merges a burst of changes into one write. */
 export const PUBLISH_DELAY_MS = 100;
@@ -14,6 +16,7 @@ export const RETRY_DELAYS_MS = [30 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS] as con
 interface SnapshotPublisherOptions {
   readonly store: AppStore;
   readonly device: Device;
+  readonly logger: Logger;
   readonly widgetHost: WidgetHost;
 }
 
@@ -32,12 +35,15 @@ function hasWidgetStateChanged(state: AppState, previousState: AppState): boolea
 export function startSnapshotPublisher({
   store,
   device,
+  logger,
   widgetHost,
 }: SnapshotPublisherOptions): Unsubscribe {
   async function publishSnapshot(): Promise<void> {
     const state = store.getState();
+    const nowMs = device.getNowMs();
+    const { occurrences } = projectOccurrences(selectSeries(state), nowMs);
     await widgetHost.publishSnapshot(
-      createWidgetPayload(selectOpenTasks(state), selectDisplayContext(state, device.getNowMs())),
+      createWidgetPayload(selectOpenTasks(state), occurrences, selectDisplayContext(state, nowMs)),
     );
   }
 
@@ -46,6 +52,7 @@ export function startSnapshotPublisher({
     startDelayMs: PUBLISH_DELAY_MS,
     retryDelaysMs: RETRY_DELAYS_MS,
     signal: abortController.signal,
+    onError: (error) => logger.logError('Publishing the widget snapshot failed', error),
   });
 
   const unsubscribeFromStore = store.subscribe((state, previousState) => {

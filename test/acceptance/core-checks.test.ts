@@ -97,11 +97,15 @@ it('6: postponing moves the deadline and its reminder, and Undo restores both', 
   await swipeRow(task.id, 100);
   await pressButton('+1h');
   expect(screen.getByText('Tue 15:30')).toBeOnTheScreen();
-  expect(notifier.getPendingNotifications()).toMatchObject([{ fireAtMs: NOW_MS + 65 * MINUTE_MS }]);
+  expect(notifier.getPendingTaskNotifications()).toMatchObject([
+    { fireAtMs: NOW_MS + 65 * MINUTE_MS },
+  ]);
 
   await pressButton('Undo');
   expect(screen.getByText('Tue 14:30')).toBeOnTheScreen();
-  expect(notifier.getPendingNotifications()).toMatchObject([{ fireAtMs: NOW_MS + 5 * MINUTE_MS }]);
+  expect(notifier.getPendingTaskNotifications()).toMatchObject([
+    { fireAtMs: NOW_MS + 5 * MINUTE_MS },
+  ]);
 });
 
 it('7: reminders made from a preset outlive it', async () => {

@@ -104,7 +104,9 @@ describe('a change on another device', () => {
       actions.updateTask(task.id, { deadlineUtc: newDeadlineUtc }),
     );
 
-    expect(notifier.getPendingNotifications()).toMatchObject([{ fireAtMs: NOW_MS + 9 * DAY_MS }]);
+    expect(notifier.getPendingTaskNotifications()).toMatchObject([
+      { fireAtMs: NOW_MS + 9 * DAY_MS },
+    ]);
   });
 
   it('cancels the reminders of a completed task', async () => {

@@ -14,12 +14,12 @@ export function createTaskDueIn(title: string, remainingMs: number, overrides: P
 /** Returns the payload for `openTasks`, published at `NOW_MS` in New York by default. */
 export function createPayloadFixture(
   openTasks: readonly Task[],
-  context: Partial<DisplayContext> = {},
+  overrides: Partial<DisplayContext> = {},
 ) {
-  return createWidgetPayload([...openTasks].sort(compareByDeadline), {
+  return createWidgetPayload([...openTasks].sort(compareByDeadline), [], {
     nowMs: NOW_MS,
     region: NEW_YORK_REGION,
     zoneDisplay: 'device',
-    ...context,
+    ...overrides,
   });
 }

@@ -6,6 +6,7 @@ import { PALETTES } from '@/theme/colors';
 import { createAndroidWidgetHost, registerAndroidWidgetHandler } from './android-widget-host';
 import appConfig from '../../../app.config';
 import { FakeDevice } from '../../../dev/fakes/fake-device';
+import { FakeLogger } from '../../../dev/fakes/fake-logger';
 import { MemoryStorage } from '../../../dev/fakes/memory-storage';
 import { NEW_YORK_REGION, NOW_MS } from '../../../test/support/fixtures';
 import { createPayloadFixture, createTaskDueIn } from '../../../test/support/widget-fixtures';
@@ -25,7 +26,11 @@ const drawWidgetMock = jest.mocked(NativeModules.AndroidWidget.drawWidgetById);
 const payload = createPayloadFixture([createTaskDueIn('Invoice', HOUR_MS)]);
 
 function createServices() {
-  return { device: new FakeDevice(NEW_YORK_REGION), storage: new MemoryStorage() };
+  return {
+    device: new FakeDevice(NEW_YORK_REGION),
+    logger: new FakeLogger(),
+    storage: new MemoryStorage(),
+  };
 }
 
 async function publishPayload() {
@@ -125,5 +130,14 @@ describe('registerAndroidWidgetHandler', () => {
     await runHeadlessTask(services);
 
     expect(listDrawnTexts()).toContain('Open Dueline');
+  });
+
+  it('logs why storage cannot be read', async () => {
+    const services = await publishPayload();
+    services.storage.shouldFailReads = true;
+
+    await runHeadlessTask(services);
+
+    expect(services.logger.errors).toMatchObject([{ cause: expect.any(Error) }]);
   });
 });

@@ -10,6 +10,7 @@ import { serializeDocument } from '@/domain/records/documents';
 import { parseWidgetPayload, type WidgetPayload } from '@/domain/widgets/widget-snapshot';
 import type { Device } from '@/services/device';
 import type { KeyValueStorage } from '@/services/key-value-storage';
+import type { Logger } from '@/services/logger';
 import type { WidgetHost } from '@/services/widget-host';
 
 import { ANDROID_WIDGET_NAMES, renderWidget } from './render-widget';
@@ -18,15 +19,20 @@ const PAYLOAD_KEY = 'dueline/widget/payload';
 
 interface AndroidWidgetServices {
   readonly device: Device;
+  readonly logger: Logger;
   readonly storage: KeyValueStorage;
 }
 
 /** Resolves to null when the payload is missing, invalid or unreadable. */
-async function readPayload(storage: KeyValueStorage): Promise<WidgetPayload | null> {
+async function readPayload({
+  storage,
+  logger,
+}: AndroidWidgetServices): Promise<WidgetPayload | null> {
   try {
     const text = new Map(await storage.readEntries(PAYLOAD_KEY)).get(PAYLOAD_KEY);
     return text === undefined ? null : parseWidgetPayload(text);
-  } catch {
+  } catch (error) {
+    logger.logError('Reading the widget payload failed', error);
     return null;
   }
 }
@@ -44,7 +50,10 @@ function renderCurrentWidget(
   });
 }
 
-export function createAndroidWidgetHost({ device, storage }: AndroidWidgetServices): WidgetHost {
+export function createAndroidWidgetHost({
+  device,
+  storage,
+}: Omit<AndroidWidgetServices, 'logger'>): WidgetHost {
   return {
     async publishSnapshot(payload) {
       await storage.writeEntries([[PAYLOAD_KEY, serializeDocument(payload)]]);
@@ -62,9 +71,10 @@ export function createAndroidWidgetHost({ device, storage }: AndroidWidgetServic
  * Registers the headless task that draws a widget when it is added, resized or due for its periodic
  * update. Call it at the top level of the entry file, because Android mounts no component for it.
  */
-export function registerAndroidWidgetHandler({ device, storage }: AndroidWidgetServices): void {
+export function registerAndroidWidgetHandler(services: AndroidWidgetServices): void {
   registerWidgetTaskHandler(async (event) => {
     if (event.widgetAction === 'WIDGET_DELETED') return;
-    event.renderWidget(renderCurrentWidget(await readPayload(storage), event.widgetInfo, device));
+    const payload = await readPayload(services);
+    event.renderWidget(renderCurrentWidget(payload, event.widgetInfo, services.device));
   });
 }

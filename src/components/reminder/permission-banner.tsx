@@ -1,22 +1,30 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useAppState, useRuntime } from '@/hooks/use-runtime';
 import { selectOpenTasks } from '@/store/selectors';
 
+import { useReminderStatus } from './use-reminder-status';
+import { showToast } from '../overlay/show-toast';
 import { Notice } from '../ui/notice';
 
-/** Shown while notification permission is denied, or is needed and has not been requested. */
+/** Says why reminders cannot arrive: permission is denied or not yet requested, or scheduling fails. */
 export function PermissionBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { reminders, device } = useRuntime();
-  const permission = useStore(reminders.statusStore, (status) => status.permission);
-  // Reminders that arrive by sync or restore were never saved here, so nothing has prompted.
-  const needsPrompt = useAppState(
-    (state) =>
-      permission === 'undetermined' &&
-      selectOpenTasks(state).some((task) => task.reminders.length > 0),
+  const { permission, hasSchedulingFailed } = useReminderStatus();
+  const hasReminders = useAppState((state) =>
+    selectOpenTasks(state).some((task) => task.reminders.length > 0),
   );
+
+  async function retryScheduling(): Promise<void> {
+    await reminders.retryScheduling();
+    if (!reminders.statusStore.getState().hasSchedulingFailed) return;
+    showToast({
+      title: 'Still can’t schedule reminders',
+      message: 'Restarting your device may help.',
+      isError: true,
+    });
+  }
 
   if (permission === 'denied') {
     return (
@@ -28,7 +36,20 @@ export function PermissionBanner({ style }: { style?: StyleProp<ViewStyle> }): R
       />
     );
   }
-  if (!needsPrompt) return null;
+  if (!hasReminders) return null;
+  if (hasSchedulingFailed) {
+    return (
+      <Notice
+        icon="reminderOff"
+        tone="overdue"
+        message="Some reminders couldn’t be scheduled."
+        action={{ label: 'Try again', onPress: retryScheduling }}
+        style={style}
+      />
+    );
+  }
+  if (permission === 'granted') return null;
+  // Reminders that arrive by sync or restore were never saved here, so nothing has prompted.
   return (
     <Notice
       icon="reminder"

@@ -47,6 +47,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Share from 'lucide-react-native/icons/share';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -86,6 +87,7 @@ const ICONS = {
   export: Share,
   focus: CircleDot,
   forward: ChevronRight,
+  headsUp: Sunrise,
   invalidFile: FileX,
   list: List,
   notes: TextAlignStart,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema, timeSchema } from './value-schemas';
 
+export const DEFAULT_HEADS_UP_TIME = '08:00';
 const MAX_ARCHIVE_DELAY_DAYS = 36_500;
 
 export const focusStateSchema = z.object({
@@ -18,7 +19,7 @@ export const settingsSchema = z.object({
   zoneDisplay: z.enum(['device', 'task']).default('device'),
   isGestureHintDismissed: z.boolean().default(false),
   /** A time in the device's zone. When null, there is no morning heads-up. */
-  headsUpTime: timeSchema.nullable().default('08:00'),
+  headsUpTime: timeSchema.nullable().default(DEFAULT_HEADS_UP_TIME),
 });
 
 export const syncMetadataSchema = z.object({
@@ -32,4 +33,6 @@ export const snoozeSchema = z.object({
   taskId: idSchema,
   deadlineUtc: instantSchema,
   fireAt: instantSchema,
+  /** The fire time of the notification that was snoozed. */
+  sourceFireAt: instantSchema,
 });

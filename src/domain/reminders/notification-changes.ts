@@ -1,11 +1,11 @@
 /** Compares the notifications that the system holds with those that it should hold. */
-import {
-  getNotificationId,
-  planNotifications,
-  type ReminderNotification,
-} from './notification-plan';
+import { formatSummaryId, type ReminderNotification } from './notification';
+import { type NotificationSources, planHeadsUps, planNotifications } from './notification-plan';
+import { listNextReminders } from './reminder-queue';
+import { isSnoozed } from './snoozes';
+import { findTaskWithDeadline } from './sorted-tasks';
 import type { FormatContext } from '../time/date-format';
-import { HOUR_MS, SECOND_MS } from '../time/instant';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../time/instant';
 import type { Task } from '../types';
 
 /** Android drops a notification whose fire time passes while it is being replaced. */
@@ -13,10 +13,10 @@ const IMMINENT_DELIVERY_MS = 2 * SECOND_MS;
 /** Android delivers an inexact alarm up to an hour after its fire time. */
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
-export interface NotificationState {
-  readonly openTasks: readonly Task[];
+export interface SystemNotifications {
   readonly pendingNotifications: readonly ReminderNotification[];
   readonly deliveredNotifications: readonly ReminderNotification[];
+  readonly maxPendingCount: number;
   /** Whether to schedule a notification again even though an identical one is listed as pending. */
   readonly shouldRescheduleAll: boolean;
 }
@@ -26,67 +26,94 @@ export interface NotificationChanges {
   readonly idsToCancel: readonly string[];
   readonly notificationsToSchedule: readonly ReminderNotification[];
   readonly idsToDismiss: readonly string[];
+  /** When the first planned notification fires and frees its slot. It is null when there is none. */
+  readonly nextFireAtMs: number | null;
 }
 
 /** Returns the task of `notification`, unless it is no longer open or its deadline has moved. */
 function findUnchangedTask(
   { taskId, deadlineUtc }: ReminderNotification,
-  openTasks: readonly Task[],
+  { tasks }: NotificationSources,
 ): Task | undefined {
-  return openTasks.find((task) => task.id === taskId && task.deadlineUtc === deadlineUtc);
+  if (taskId === null || deadlineUtc === null) return undefined;
+  return findTaskWithDeadline(tasks, taskId, deadlineUtc);
 }
 
 /** Returns whether `notification` is still correct and may be delivered at any moment. */
 function isAwaitingDelivery(
   notification: ReminderNotification,
-  openTasks: readonly Task[],
-  nowMs: number,
+  sources: NotificationSources,
+  { nowMs, region }: FormatContext,
 ): boolean {
   const remainingMs = notification.fireAtMs - nowMs;
   if (remainingMs > IMMINENT_DELIVERY_MS || remainingMs < -MAX_DELIVERY_DELAY_MS) return false;
-  const task = findUnchangedTask(notification, openTasks);
-  if (!task) return false;
-  return task.reminders.some(
-    ({ offsetMinutes }) => getNotificationId(task.id, offsetMinutes) === notification.id,
+  if (notification.id === formatSummaryId(notification.fireAtMs)) return true;
+
+  const earlierMs = notification.fireAtMs - 1;
+  const task = findUnchangedTask(notification, sources);
+  const candidates = task
+    ? listNextReminders({ tasks: [task], snoozes: sources.snoozes }, earlierMs, 1)
+    : planHeadsUps(sources, 1, { nowMs: earlierMs, region });
+  return candidates.some(
+    ({ id, fireAtMs }) => id === notification.id && fireAtMs === notification.fireAtMs,
   );
 }
 
-function hasSameTrigger(left: ReminderNotification, right: ReminderNotification): boolean {
-  return left.fireAtMs === right.fireAtMs && left.id === right.id;
+/** Android leaves a notification on screen after one of its buttons is pressed. */
+function isOutdated(
+  delivered: ReminderNotification,
+  sources: NotificationSources,
+  nowMs: number,
+): boolean {
+  if (delivered.taskId === null) return nowMs - delivered.fireAtMs >= DAY_MS;
+  return !findUnchangedTask(delivered, sources) || isSnoozed(delivered, sources.snoozes);
 }
 
-function isSameNotification(left: ReminderNotification, right: ReminderNotification): boolean {
-  return hasSameTrigger(left, right) && left.title === right.title && left.body === right.body;
+function isSameNotification(left: ReminderNotification, right?: ReminderNotification): boolean {
+  return (
+    left.fireAtMs === right?.fireAtMs &&
+    left.title === right.title &&
+    left.body === right.body &&
+    left.deadlineUtc === right.deadlineUtc
+  );
 }
 
-/** Returns what makes the system match the open tasks. One awaiting delivery is left untouched. */
+function indexById(
+  notifications: readonly ReminderNotification[],
+): Map<string, ReminderNotification> {
+  return new Map(notifications.map((notification) => [notification.id, notification]));
+}
+
+/** Returns what makes the system match `sources`. One awaiting delivery is left untouched. */
 export function getNotificationChanges(
-  state: NotificationState,
-  context: FormatContext,
+  sources: NotificationSources,
+  system: SystemNotifications,
+  formatContext: FormatContext,
 ): NotificationChanges {
-  const { openTasks, pendingNotifications, deliveredNotifications, shouldRescheduleAll } = state;
-  const plannedNotifications = planNotifications(openTasks, context);
-  const awaitingDeliveryIds = new Set(
-    pendingNotifications
-      .filter((pending) => isAwaitingDelivery(pending, openTasks, context.nowMs))
-      .map(({ id }) => id),
+  const { nowMs } = formatContext;
+  const { pendingNotifications, deliveredNotifications, maxPendingCount } = system;
+  const awaitingDelivery = pendingNotifications.filter((pending) =>
+    isAwaitingDelivery(pending, sources, formatContext),
   );
-  const reusableNotifications = shouldRescheduleAll ? [] : pendingNotifications;
+  const lateCount = awaitingDelivery.filter(({ fireAtMs }) => fireAtMs <= nowMs).length;
+  const plan = planNotifications(sources, maxPendingCount - lateCount, formatContext);
 
+  const awaitingById = indexById(awaitingDelivery);
+  const plannedById = indexById(plan);
+  const reusableById = indexById(system.shouldRescheduleAll ? [] : pendingNotifications);
   return {
     idsToCancel: pendingNotifications
-      .filter(({ id }) => !awaitingDeliveryIds.has(id))
       .filter(
-        (pending) => !plannedNotifications.some((planned) => hasSameTrigger(planned, pending)),
+        ({ id, fireAtMs }) => !awaitingById.has(id) && plannedById.get(id)?.fireAtMs !== fireAtMs,
       )
       .map(({ id }) => id),
-    notificationsToSchedule: plannedNotifications
-      .filter(({ id }) => !awaitingDeliveryIds.has(id))
-      .filter(
-        (planned) => !reusableNotifications.some((pending) => isSameNotification(planned, pending)),
-      ),
+    notificationsToSchedule: plan.filter(
+      (planned) =>
+        !awaitingById.has(planned.id) && !isSameNotification(planned, reusableById.get(planned.id)),
+    ),
     idsToDismiss: deliveredNotifications
-      .filter((delivered) => !findUnchangedTask(delivered, openTasks))
+      .filter((delivered) => isOutdated(delivered, sources, nowMs))
       .map(({ id }) => id),
+    nextFireAtMs: plan[0]?.fireAtMs ?? null,
   };
 }

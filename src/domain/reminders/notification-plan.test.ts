@@ -1,29 +1,38 @@
-import { OVERFLOW_NOTICE_ID, planNotifications } from './notification-plan';
 import {
   createTaskFixture,
   getInstantFromNow,
   NEW_YORK_REGION,
   NOW_MS,
 } from '../../../test/support/fixtures';
+import { planFixtures } from '../../../test/support/notification-fixtures';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/instant';
 import type { Region } from '../types';
 
-const context = { nowMs: NOW_MS, region: NEW_YORK_REGION };
+const REFILL_NOTICE = 'Open Dueline to keep reminders coming';
+
+function createTaskDueAfter(durationMs: number) {
+  return createTaskFixture({
+    deadlineUtc: getInstantFromNow(durationMs),
+    reminderOffsetsMinutes: [0],
+  });
+}
 
 function createHourlyTasks(taskCount: number) {
-  return Array.from({ length: taskCount }, (_, index) =>
-    createTaskFixture({
-      deadlineUtc: getInstantFromNow((index + 1) * HOUR_MS),
-      reminderOffsetsMinutes: [0],
-    }),
-  );
+  return Array.from({ length: taskCount }, (_, index) => createTaskDueAfter((index + 1) * HOUR_MS));
+}
+
+/** Returns the hours from now of the notifications that carry the notice. */
+function listNoticeHours(plan: ReturnType<typeof planFixtures>) {
+  return plan
+    .filter(({ body }) => body.includes(REFILL_NOTICE))
+    .map(({ fireAtMs }) => (fireAtMs - NOW_MS) / HOUR_MS);
 }
 
 it('fires at the deadline minus the offset', () => {
   const deadlineUtc = '2027-01-14T22:00:00.000Z';
   const task = createTaskFixture({ id: 'report', deadlineUtc, reminderOffsetsMinutes: [120] });
 
-  expect(planNotifications([task], context)).toEqual([
+  expect(planFixtures([task])).toEqual([
     {
       id: 'report:120',
       fireAtMs: Date.parse('2027-01-14T20:00:00.000Z'),
@@ -41,24 +50,63 @@ it('omits fire times that are not in the future', () => {
     reminderOffsetsMinutes: [59, 60, 61],
   });
 
-  expect(planNotifications([task], context)).toMatchObject([{ fireAtMs: NOW_MS + MINUTE_MS }]);
+  expect(planFixtures([task])).toMatchObject([{ fireAtMs: NOW_MS + MINUTE_MS }]);
 });
 
 it('plans a repeated offset once', () => {
   const task = createTaskFixture({ reminderOffsetsMinutes: [5, 5] });
 
-  expect(planNotifications([task], context)).toHaveLength(1);
+  expect(planFixtures([task])).toHaveLength(1);
 });
 
 describe('limit', () => {
-  it('adds no notice to exactly 60 reminders', () => {
-    expect(planNotifications(createHourlyTasks(60), context)).toHaveLength(60);
+  it('adds no notice when every reminder fits', () => {
+    expect(listNoticeHours(planFixtures(createHourlyTasks(64)))).toEqual([]);
   });
 
-  it('replaces the 61st reminder with the notice', () => {
-    expect(planNotifications(createHourlyTasks(61), context).slice(60)).toMatchObject([
-      { id: OVERFLOW_NOTICE_ID, fireAtMs: NOW_MS + 61 * HOUR_MS, taskId: null },
+  it.each([64, 400])('plans %i notifications, ten heads-ups included', (maxCount) => {
+    const plan = planFixtures(createHourlyTasks(500), { maxCount, headsUpTime: '08:00' });
+
+    expect(plan).toHaveLength(maxCount);
+    expect(plan.filter(({ taskId }) => taskId === null)).toHaveLength(10);
+  });
+
+  it('adds the notice throughout the 24 hours before the first omitted reminder', () => {
+    const expectedHours = Array.from({ length: 24 }, (_, index) => 41 + index);
+
+    expect(listNoticeHours(planFixtures(createHourlyTasks(65)))).toEqual(expectedHours);
+  });
+
+  it('adds the notice to the last notification when none falls in those hours', () => {
+    const tasks = [...createHourlyTasks(64), createTaskDueAfter(30 * DAY_MS)];
+
+    expect(listNoticeHours(planFixtures(tasks))).toEqual([64]);
+  });
+
+  it('adds the notice to a heads-up too', () => {
+    const plan = planFixtures(createHourlyTasks(70), { headsUpTime: '08:00' });
+
+    expect(plan.find(({ id }) => id === 'heads-up:2027-01-14').body).toContain(REFILL_NOTICE);
+  });
+
+  it('sums up the reminders that exceed the limit at one instant', () => {
+    const tasks = Array.from({ length: 70 }, () => createTaskDueAfter(HOUR_MS));
+
+    expect(planFixtures(tasks).slice(63)).toMatchObject([
+      {
+        fireAtMs: NOW_MS + HOUR_MS,
+        title: '7 more reminders',
+        body: 'Report, Report, Report and 4 more.',
+      },
     ]);
+  });
+
+  it('adds the notice to a summary that later reminders follow', () => {
+    const tasks = Array.from({ length: 70 }, () => createTaskDueAfter(HOUR_MS));
+
+    const plan = planFixtures([...tasks, createTaskDueAfter(9 * DAY_MS)]);
+
+    expect(plan.at(-1).body).toContain(REFILL_NOTICE);
   });
 
   it('keeps an early reminder of the furthest task', () => {
@@ -67,9 +115,39 @@ describe('limit', () => {
       reminderOffsetsMinutes: [525_600],
     });
 
-    const notifications = planNotifications([...createHourlyTasks(70), furthestTask], context);
+    const notifications = planFixtures([...createHourlyTasks(70), furthestTask]);
 
     expect(notifications[0].taskId).toBe(furthestTask.id);
+  });
+});
+
+describe('a weekly task', () => {
+  function createWeeklyTask(offsetMinutes: number, endDate: string | null = null) {
+    return createTaskFixture({
+      id: 'problems',
+      reminderOffsetsMinutes: [offsetMinutes],
+      repeatSchedule: { unit: 'week', interval: 1, endDate },
+    });
+  }
+
+  it('has reminders for its occurrences up to the last date', () => {
+    expect(planFixtures([createWeeklyTask(120, '2027-01-28')])).toMatchObject([
+      { taskId: 'problems', body: 'Due in 2 hours · 14:20' },
+      { taskId: 'problems~1', body: 'Due in 2 hours · 14:20' },
+      { taskId: 'problems~2', body: 'Due in 2 hours · 14:20' },
+    ]);
+  });
+
+  it('has the notice on its last planned reminder when it has no last date', () => {
+    const plan = planFixtures([createWeeklyTask(120)]);
+
+    expect(plan.filter(({ body }) => body.includes(REFILL_NOTICE))).toEqual([plan.at(-1)]);
+  });
+
+  it('has a reminder this week that belongs to an occurrence 20 weeks ahead', () => {
+    const [notification] = planFixtures([createWeeklyTask(20 * 7 * 24 * 60)]);
+
+    expect(notification.taskId).toBe('problems~20');
   });
 });
 
@@ -77,7 +155,7 @@ describe('body', () => {
   function getBody(deadlineUtc: string, offsetMinutes: number, regionChanges?: Partial<Region>) {
     const task = createTaskFixture({ deadlineUtc, reminderOffsetsMinutes: [offsetMinutes] });
     const region = { ...NEW_YORK_REGION, ...regionChanges };
-    return planNotifications([task], { nowMs: NOW_MS, region })[0].body;
+    return planFixtures([task], { region })[0].body;
   }
 
   it.each([

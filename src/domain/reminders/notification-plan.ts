@@ -1,99 +1,119 @@
-/** Decides which notifications the system should hold for the open tasks. */
-import { getFireAtMs } from './reminder-offset';
-import { describeDuration } from '../time/countdown';
-import { type FormatContext, formatTime, formatWallClock, getToday } from '../time/date-format';
-import { MINUTE_MS } from '../time/instant';
-import { getWallClock } from '../time/time-zone';
-import { getDatePart, getTimePart } from '../time/wall-clock';
-import type { Region, Task } from '../types';
+/** Decides which notifications the system should hold. */
+import { listHeadsUpDays } from './heads-up-days';
+import { buildHeadsUpNotification } from './heads-up-text';
+import type { ReminderNotification } from './notification';
+import { listNextReminders, type QueueSources } from './reminder-queue';
+import { buildReminderNotification, buildSummaryNotification } from './reminder-text';
+import { mergeByDeadline } from './sorted-tasks';
+import { projectOccurrences } from '../repeat/occurrence-projection';
+import type { Series } from '../repeat/series';
+import type { FormatContext } from '../time/date-format';
+import { DAY_MS } from '../time/instant';
+import type { Snooze, Task } from '../types';
 
-/** iOS keeps 64 pending notifications and silently drops the rest. */
-const MAX_SCHEDULED_REMINDER_COUNT = 60;
-export const OVERFLOW_NOTICE_ID = 'overflow-notice';
+const HEADS_UP_COUNT = 10;
+const REFILL_NOTICE = 'Open Dueline to keep reminders coming.';
+const REFILL_NOTICE_PERIOD_MS = DAY_MS;
 
-export interface ReminderNotification {
-  readonly id: string;
-  readonly fireAtMs: number;
-  readonly title: string;
-  readonly body: string;
-  /** Null for the overflow notice. */
-  readonly taskId: string | null;
-  /** The task's deadline when the notification was scheduled. Null for the overflow notice. */
-  readonly deadlineUtc: string | null;
+export interface NotificationSources extends QueueSources {
+  /** For each series that continues after `tasks`, the first occurrence left out. */
+  readonly omittedOccurrences: readonly Task[];
+  /** When null, there is no heads-up. */
+  readonly headsUpTime: string | null;
 }
 
-interface UpcomingReminder {
-  readonly task: Task;
-  readonly offsetMinutes: number;
-  readonly fireAtMs: number;
+interface ReminderPlan {
+  readonly notifications: readonly ReminderNotification[];
+  /** The fire time of the first reminder that did not fit. It is infinite when all did. */
+  readonly firstOmittedMs: number;
 }
 
-export function getNotificationId(taskId: string, offsetMinutes: number): string {
-  return `${taskId}:${offsetMinutes}`;
+/** `openTasks` must be in deadline order. */
+export function createNotificationSources(
+  values: {
+    readonly openTasks: readonly Task[];
+    readonly seriesList: readonly Series[];
+    readonly snoozes: readonly Snooze[];
+    readonly headsUpTime: string | null;
+  },
+  nowMs: number,
+): NotificationSources {
+  const { openTasks, seriesList, snoozes, headsUpTime } = values;
+  const { occurrences, omittedOccurrences } = projectOccurrences(seriesList, nowMs);
+  const tasks = mergeByDeadline(openTasks, occurrences);
+  return { tasks, omittedOccurrences, snoozes, headsUpTime };
 }
 
-/** Returns the reminders that fire after `nowMs`, soonest first. A tie keeps the task order. */
-function listUpcomingReminders(openTasks: readonly Task[], nowMs: number): UpcomingReminder[] {
-  const upcomingReminders: UpcomingReminder[] = [];
-  for (const task of openTasks) {
-    // Only the editor rejects a repeated offset, so a merged or restored task can have one.
-    for (const offsetMinutes of new Set(task.reminders.map((reminder) => reminder.offsetMinutes))) {
-      const fireAtMs = getFireAtMs(task.deadlineUtc, offsetMinutes);
-      if (fireAtMs > nowMs) upcomingReminders.push({ task, offsetMinutes, fireAtMs });
-    }
-  }
-  return upcomingReminders.sort((left, right) => left.fireAtMs - right.fireAtMs);
-}
-
-/** Returns "Due in 2 hours · 17:00", with the day when the deadline is not on the day of delivery. */
-function formatBody({ task, offsetMinutes, fireAtMs }: UpcomingReminder, region: Region): string {
-  const deliveryContext = { nowMs: fireAtMs, region };
-  const wallClock = getWallClock(task.deadlineUtc, region.timeZone);
-  const deadlineText =
-    getDatePart(wallClock) === getToday(deliveryContext)
-      ? formatTime(getTimePart(wallClock), region)
-      : formatWallClock(wallClock, deliveryContext);
-  const countdownText =
-    offsetMinutes === 0 ? 'Due now' : `Due in ${describeDuration(offsetMinutes * MINUTE_MS)}`;
-  return `${countdownText} · ${deadlineText}`;
-}
-
-function buildNotification(reminder: UpcomingReminder, region: Region): ReminderNotification {
-  const { task, offsetMinutes, fireAtMs } = reminder;
-  return {
-    id: getNotificationId(task.id, offsetMinutes),
-    fireAtMs,
-    title: task.title,
-    body: formatBody(reminder, region),
-    taskId: task.id,
-    deadlineUtc: task.deadlineUtc,
-  };
-}
-
-function buildOverflowNotice(fireAtMs: number): ReminderNotification {
-  return {
-    id: OVERFLOW_NOTICE_ID,
-    fireAtMs,
-    title: 'More reminders are waiting',
-    body: 'Open Dueline to keep them coming.',
-    taskId: null,
-    deadlineUtc: null,
-  };
-}
-
-/**
- * Returns notifications for the soonest 60 future reminders of `openTasks`. When there are more, a
- * notice at the 61st fire time asks the user to open the app.
- */
-export function planNotifications(
-  openTasks: readonly Task[],
-  { nowMs, region }: FormatContext,
+export function planHeadsUps(
+  { tasks, headsUpTime }: NotificationSources,
+  maxCount: number,
+  formatContext: FormatContext,
 ): ReminderNotification[] {
-  const upcomingReminders = listUpcomingReminders(openTasks, nowMs);
-  const notifications = upcomingReminders
-    .slice(0, MAX_SCHEDULED_REMINDER_COUNT)
-    .map((reminder) => buildNotification(reminder, region));
-  const firstOmittedReminder = upcomingReminders[MAX_SCHEDULED_REMINDER_COUNT];
-  if (firstOmittedReminder) notifications.push(buildOverflowNotice(firstOmittedReminder.fireAtMs));
-  return notifications;
+  if (headsUpTime === null) return [];
+  return listHeadsUpDays(tasks, { headsUpTime, maxCount }, formatContext).map((day) =>
+    buildHeadsUpNotification(day, formatContext.region),
+  );
+}
+
+function findNextFireAtMs(sources: QueueSources, afterMs: number): number {
+  return listNextReminders(sources, afterMs, 1)[0]?.fireAtMs ?? Infinity;
+}
+
+function planReminders(
+  sources: QueueSources,
+  maxCount: number,
+  { nowMs, region }: FormatContext,
+): ReminderPlan {
+  const queue = listNextReminders(sources, nowMs, maxCount + 1);
+  const buildNotifications = (count: number): ReminderNotification[] =>
+    queue.slice(0, count).map((reminder) => buildReminderNotification(reminder, region));
+  const firstOmittedMs = queue[maxCount]?.fireAtMs ?? Infinity;
+  if (firstOmittedMs !== queue[0]?.fireAtMs) {
+    return { notifications: buildNotifications(maxCount), firstOmittedMs };
+  }
+
+  // More reminders fire together than the system holds, so no refill could make room for them.
+  const excessReminders = queue
+    .slice(maxCount - 1)
+    .filter(({ fireAtMs }) => fireAtMs === firstOmittedMs);
+  const summary = buildSummaryNotification(excessReminders, firstOmittedMs);
+  return {
+    notifications: [...buildNotifications(maxCount - 1), summary],
+    firstOmittedMs: findNextFireAtMs(sources, firstOmittedMs),
+  };
+}
+
+/** Adds the notice to those in the 24 hours before `firstOmittedMs`, or else to the last before it. */
+function addRefillNotices(
+  notificationsByFireTime: readonly ReminderNotification[],
+  firstOmittedMs: number,
+): readonly ReminderNotification[] {
+  const lastNotification = notificationsByFireTime
+    .filter(({ fireAtMs }) => fireAtMs < firstOmittedMs)
+    .at(-1);
+  if (firstOmittedMs === Infinity || !lastNotification) return notificationsByFireTime;
+
+  const startMs = Math.min(firstOmittedMs - REFILL_NOTICE_PERIOD_MS, lastNotification.fireAtMs);
+  return notificationsByFireTime.map((notification) =>
+    notification.fireAtMs >= startMs && notification.fireAtMs < firstOmittedMs
+      ? { ...notification, body: `${notification.body}\n${REFILL_NOTICE}` }
+      : notification,
+  );
+}
+
+/** Returns the next ten heads-ups and the soonest reminders, `maxCount` in all, soonest first. */
+export function planNotifications(
+  sources: NotificationSources,
+  maxCount: number,
+  formatContext: FormatContext,
+): readonly ReminderNotification[] {
+  const headsUps = planHeadsUps(sources, HEADS_UP_COUNT, formatContext);
+  const reminders = planReminders(sources, Math.max(maxCount - headsUps.length, 1), formatContext);
+  const omittedSources = { tasks: sources.omittedOccurrences, snoozes: [] };
+  const firstUnprojectedMs = findNextFireAtMs(omittedSources, formatContext.nowMs);
+
+  return addRefillNotices(
+    [...reminders.notifications, ...headsUps].sort((left, right) => left.fireAtMs - right.fireAtMs),
+    Math.min(reminders.firstOmittedMs, firstUnprojectedMs),
+  );
 }

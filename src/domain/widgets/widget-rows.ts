@@ -1,12 +1,16 @@
 /** What the widgets of both platforms show at a given time. */
-import { MAX_WIDGET_ROW_COUNT, type WidgetItem, type WidgetPayload } from './widget-snapshot';
+import {
+  MAX_WIDGET_ROW_COUNT,
+  sortWidgetItems,
+  type WidgetItem,
+  type WidgetPayload,
+} from './widget-snapshot';
+import { formatAppUrl } from '../links';
 import { getBarFraction, getBarScaleMs } from '../tasks/bar-scale';
 import { formatDeadline, getDeadlineParts } from '../tasks/deadline-format';
 import { orderByNearest } from '../tasks/task-order';
-import { compareStrings } from '../text/strings';
 import { getRemainingMs, getUrgency, type Urgency } from '../time/countdown';
-
-const APP_URL = 'dueline://';
+import { DAY_MS } from '../time/instant';
 
 export interface WidgetRow {
   /** Opens the task in Focus. */
@@ -35,26 +39,31 @@ export interface WidgetMessage {
 export const EMPTY_WIDGET_MESSAGE: WidgetMessage = {
   title: 'No deadlines yet',
   hint: 'Tap to add one',
-  url: `${APP_URL}editor`,
+  url: formatAppUrl('editor'),
 };
 
 export const MISSING_PAYLOAD_MESSAGE: WidgetMessage = {
   title: 'Open Dueline',
   hint: 'to see what’s due',
-  url: APP_URL,
+  url: formatAppUrl('timeline'),
 };
 
-/** Returns every item of `payload` in deadline order. Equal deadlines keep their order. */
+/** Returns every item of `payload` in deadline order. */
 export function listWidgetItems({ snapshot, queuedItems }: WidgetPayload): WidgetItem[] {
-  return [...snapshot.items, ...queuedItems].sort((left, right) =>
-    compareStrings(left.deadlineUtc, right.deadlineUtc),
-  );
+  return sortWidgetItems([...snapshot.items, ...queuedItems]);
+}
+
+/** A future occurrence leaves a day after its deadline, since the app does not create missed ones. */
+function isVisible({ visibleFrom, deadlineUtc }: WidgetItem, nowMs: number): boolean {
+  if (visibleFrom === undefined) return true;
+  return Date.parse(visibleFrom) <= nowMs && getRemainingMs(deadlineUtc, nowMs) >= -DAY_MS;
 }
 
 /** Returns the nearest tasks at `nowMs`, which may be long after the payload was generated. */
 export function getWidgetRows(payload: WidgetPayload, nowMs: number): WidgetRow[] {
   const { region, zoneDisplay } = payload;
-  const items = orderByNearest(listWidgetItems(payload), nowMs).slice(0, MAX_WIDGET_ROW_COUNT);
+  const visibleItems = listWidgetItems(payload).filter((item) => isVisible(item, nowMs));
+  const items = orderByNearest(visibleItems, nowMs).slice(0, MAX_WIDGET_ROW_COUNT);
   const scaleMs = getWidgetScaleMs(items, nowMs);
 
   return items.map((item) => {
@@ -63,7 +72,7 @@ export function getWidgetRows(payload: WidgetPayload, nowMs: number): WidgetRow[
     const isOverdue = urgency === 'overdue';
     const deadlineText = formatDeadline(item, { nowMs, region, zoneDisplay });
     return {
-      url: `${APP_URL}focus?taskId=${encodeURIComponent(item.taskId)}`,
+      url: formatAppUrl('focus', { taskId: item.taskId }),
       overline: isOverdue ? 'PAST DEADLINE' : 'NEXT DEADLINE',
       title: item.title,
       deadlineUtc: item.deadlineUtc,

@@ -5,6 +5,7 @@ import { parseDocument } from '../records/documents';
 import { instantSchema } from '../records/value-schemas';
 import type { DisplayContext } from '../tasks/deadline-format';
 import { orderByNearest } from '../tasks/task-order';
+import { compareStrings } from '../text/strings';
 import { formatInstant } from '../time/instant';
 import type { Region, Task, ZoneDisplay } from '../types';
 
@@ -13,6 +14,8 @@ export const MAX_QUEUED_ITEM_COUNT = 12;
 
 export interface WidgetItem extends Pick<Task, 'title' | 'deadlineUtc' | 'timeZone'> {
   readonly taskId: string;
+  /** Only an occurrence that does not exist yet has this: the time at which its predecessor passes. */
+  readonly visibleFrom?: string;
 }
 
 export interface WidgetSnapshot {
@@ -23,7 +26,7 @@ export interface WidgetSnapshot {
 
 export interface WidgetPayload {
   readonly snapshot: WidgetSnapshot;
-  /** The next nearest tasks. They replace items that become a day overdue while the app is closed. */
+  /** The next nearest tasks and future occurrences, which take over while the app is closed. */
   readonly queuedItems: readonly WidgetItem[];
   readonly region: Region;
   readonly zoneDisplay: ZoneDisplay;
@@ -35,6 +38,7 @@ const itemListSchema = z.array(
     title: z.string(),
     deadlineUtc: instantSchema,
     timeZone: z.string(),
+    visibleFrom: instantSchema.optional(),
   }),
 );
 
@@ -50,17 +54,31 @@ const payloadSchema: z.ZodType<WidgetPayload> = z.object({
   zoneDisplay: z.enum(['device', 'task']),
 });
 
-/** `openTasks` must be in deadline order. */
+/** Returns `items` in deadline order. Equal deadlines keep their order. */
+export function sortWidgetItems(items: readonly WidgetItem[]): WidgetItem[] {
+  return [...items].sort((left, right) => compareStrings(left.deadlineUtc, right.deadlineUtc));
+}
+
+function createItem({ id, title, deadlineUtc, timeZone }: Task): WidgetItem {
+  return { taskId: id, title, deadlineUtc, timeZone };
+}
+
+/** `openTasks` and `futureOccurrences` must be in deadline order. */
 export function createWidgetPayload(
   openTasks: readonly Task[],
+  futureOccurrences: readonly Task[],
   { nowMs, region, zoneDisplay }: DisplayContext,
 ): WidgetPayload {
   const items = orderByNearest(openTasks, nowMs)
     .slice(0, MAX_WIDGET_ROW_COUNT + MAX_QUEUED_ITEM_COUNT)
-    .map(({ id, title, deadlineUtc, timeZone }) => ({ taskId: id, title, deadlineUtc, timeZone }));
+    .map(createItem);
+  const futureItems = futureOccurrences
+    .slice(0, MAX_QUEUED_ITEM_COUNT)
+    .map((occurrence) => ({ ...createItem(occurrence), visibleFrom: occurrence.createdAt }));
+  const otherItems = sortWidgetItems([...items.slice(MAX_WIDGET_ROW_COUNT), ...futureItems]);
   return {
     snapshot: { generatedAt: formatInstant(nowMs), items: items.slice(0, MAX_WIDGET_ROW_COUNT) },
-    queuedItems: items.slice(MAX_WIDGET_ROW_COUNT),
+    queuedItems: orderByNearest(otherItems, nowMs).slice(0, MAX_QUEUED_ITEM_COUNT),
     region,
     zoneDisplay,
   };

@@ -5,7 +5,7 @@ import { DAY_MS, MINUTE_MS, truncateToMinute, WEEK_MS } from '../time/instant';
 import { getDayStartUtc, getUsableZone, getZonedDate } from '../time/time-zone';
 import { addDays, getMonthIndex, getMonthStart } from '../time/wall-clock';
 
-/** With at most 8 state changes for each of 15 items, a timeline stays under 200 entries. */
+/** With at most 9 changes for each of 15 items, a timeline stays under 200 entries. */
 const BAR_UPDATE_COUNT = 60;
 /** The share of the bar scale that elapses between two bar updates. */
 const BAR_UPDATE_FRACTION = 0.05;
@@ -19,10 +19,11 @@ export interface WidgetTimelineEntry {
   readonly rows: readonly WidgetRow[];
 }
 
-/** Returns when `item` becomes near, urgent, overdue, and more than a day overdue. */
+/** Returns when `item` becomes visible, near, urgent, overdue, and more than a day overdue. */
 function listStateChangesMs(item: WidgetItem): number[] {
   const deadlineMs = truncateToMinute(Date.parse(item.deadlineUtc));
   return [
+    ...(item.visibleFrom === undefined ? [] : [Date.parse(item.visibleFrom)]),
     deadlineMs - WEEK_MS + MINUTE_MS,
     deadlineMs - DAY_MS + MINUTE_MS,
     deadlineMs,

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +8,7 @@ import { CardSegment } from '@/components/ui/card';
 import { ChoiceRow } from '@/components/ui/list-row';
 import { getOffsetCaption, validateDefaultCapacity } from '@/domain/reminders/presets';
 import type { ReminderPreset } from '@/domain/types';
+import { openRoute } from '@/hooks/navigation';
 import { useActions, useAppState } from '@/hooks/use-runtime';
 import { selectPresets } from '@/store/selectors';
 import { SPACING } from '@/theme/metrics';
@@ -61,7 +61,7 @@ function DefaultRemindersSheet(): ReactElement {
           label="Add a preset first"
           icon="add"
           variant="secondary"
-          onPress={() => closeSheet(() => router.navigate('/presets'))}
+          onPress={() => closeSheet(() => openRoute('presets'))}
         />
       )}
     </SheetScrollView>

@@ -1,16 +1,18 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useOverlays } from '@/components/overlay/overlay-context';
+import { useReminderStatus } from '@/components/reminder/use-reminder-status';
 import { Card, Divider } from '@/components/ui/card';
 import { ActionRow, NavigationRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { getDefaultReminders } from '@/domain/reminders/presets';
+import { formatTime } from '@/domain/time/date-format';
+import { openRoute } from '@/hooks/navigation';
 import { useAppState, useRuntime } from '@/hooks/use-runtime';
 import { selectPresets } from '@/store/selectors';
 
 import { createDefaultRemindersSheet } from './default-reminders-sheet';
+import { createHeadsUpSheet, HEADS_UP_TITLE } from './heads-up-sheet';
 
 const PERMISSION_LABELS = {
   undetermined: 'Not asked yet',
@@ -21,7 +23,9 @@ const PERMISSION_LABELS = {
 export function RemindersSection(): ReactElement {
   const { reminders, device } = useRuntime();
   const { openSheet } = useOverlays();
-  const permission = useStore(reminders.statusStore, (status) => status.permission);
+  const { permission } = useReminderStatus();
+  const headsUpTime = useAppState((state) => state.settings.headsUpTime);
+  const region = useAppState((state) => state.region);
   const presets = useAppState(selectPresets);
   // The system settings have no notification switch until the app has asked once.
   const canPrompt = permission === 'undetermined';
@@ -43,7 +47,7 @@ export function RemindersSection(): ReactElement {
           icon="list"
           title="Reminder presets"
           value={String(presets.length || 'None')}
-          onPress={() => router.navigate('/presets')}
+          onPress={() => openRoute('presets')}
         />
         <Divider />
         <NavigationRow
@@ -51,6 +55,13 @@ export function RemindersSection(): ReactElement {
           title="Default reminders"
           value={String(getDefaultReminders(presets).length || 'None')}
           onPress={() => openSheet(createDefaultRemindersSheet())}
+        />
+        <Divider />
+        <NavigationRow
+          icon="headsUp"
+          title={HEADS_UP_TITLE}
+          value={headsUpTime === null ? 'Off' : formatTime(headsUpTime, region)}
+          onPress={() => openSheet(createHeadsUpSheet())}
         />
       </Card>
     </>

@@ -1,30 +1,46 @@
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
-import { useTaskCommands } from '@/components/task/use-task-commands';
-import { openFocus } from '@/hooks/navigation';
-import { useRuntime } from '@/hooks/use-runtime';
-import { selectTask } from '@/store/selectors';
+import { showToast } from '@/components/overlay/show-toast';
+import { createTaskCommands } from '@/components/task/use-task-commands';
+import type { ReminderNotification } from '@/domain/reminders/notification';
+import { formatTime } from '@/domain/time/date-format';
+import { getWallClock } from '@/domain/time/time-zone';
+import { getTimePart } from '@/domain/time/wall-clock';
+import { openRoute } from '@/hooks/navigation';
+import { type Runtime, useRuntime } from '@/hooks/use-runtime';
+import type { NotificationResponse } from '@/services/notifier';
 
-/** Opens Focus after a tap on a notification, and offers Undo after one of its actions. */
+function snoozeWithToast({ reminders, store }: Runtime, notification: ReminderNotification): void {
+  const snooze = reminders.snoozeNotification(notification);
+  if (!snooze) return;
+  const { region } = store.getState();
+  const time = getTimePart(getWallClock(snooze.fireAt, region.timeZone));
+  showToast({
+    title: `You’ll be reminded at ${formatTime(time, region)}`,
+    taskTitle: notification.title,
+  });
+}
+
+function applyResponse(runtime: Runtime, { notification, action }: NotificationResponse): void {
+  const { taskId } = notification;
+  const commands = createTaskCommands(runtime);
+  if (taskId === null) {
+    openRoute('timeline');
+  } else if (action === 'open') {
+    commands.focusLinkedTask(taskId);
+    openRoute('focus');
+  } else if (action === 'complete') {
+    commands.completeTask(taskId);
+  } else {
+    snoozeWithToast(runtime, notification);
+  }
+}
+
+/** Applies each tap on a notification or its buttons. The system holds one that precedes the mount. */
 export function useNotificationResponses(): void {
-  const { reminders, store } = useRuntime();
-  const commands = useTaskCommands();
-  const openedTaskId = useStore(reminders.statusStore, (status) => status.openedTaskId);
-  const actionResult = useStore(reminders.statusStore, (status) => status.actionResult);
-
-  useEffect(() => {
-    if (openedTaskId === null) return;
-    reminders.clearOpenedTask();
-    openFocus(openedTaskId);
-  }, [openedTaskId, reminders]);
-
-  useEffect(() => {
-    if (actionResult === null) return;
-    reminders.clearActionResult();
-    const task = selectTask(store.getState(), actionResult.taskId);
-    if (!task) return;
-    if (actionResult.type === 'completed') commands.showCompletedToast([task]);
-    else commands.showMovedToast(task, actionResult.previousDeadlineUtc, 'Postponed 1 hour');
-  }, [actionResult, commands, reminders, store]);
+  const runtime = useRuntime();
+  useEffect(
+    () => runtime.reminders.subscribeToResponses((response) => applyResponse(runtime, response)),
+    [runtime],
+  );
 }
