@@ -7,14 +7,14 @@ import { PRESET_STATES } from './preset-states';
 import { REMINDER_STATES } from './reminder-states';
 import type { ScreenState } from './screen-state';
 import { SETTINGS_STATES } from './settings-states';
+import { SHELL_STATES } from './shell-states';
 import { TIMELINE_STATES } from './timeline-states';
+import { waitForAnimations } from '../support/animations';
 import { launchApp } from '../support/launch-app';
-
-/** Longer than the app's longest animation. */
-const ANIMATION_TIMEOUT_MS = 750;
 
 export const SCREEN_STATES: readonly ScreenState[] = [
   ...LAUNCH_STATES,
+  ...SHELL_STATES,
   ...TIMELINE_STATES,
   ...EDITOR_STATES,
   ...FOCUS_STATES,
@@ -28,6 +28,6 @@ export async function enterState(page: Page, state: ScreenState): Promise<void> 
   await state.runSteps?.(page);
   const expectedElement = page.getByText(state.expectedText, { exact: true }).last();
   await expectedElement.waitFor();
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await waitForAnimations(page);
   await expect(expectedElement).toBeVisible();
 }
