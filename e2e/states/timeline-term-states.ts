@@ -94,7 +94,7 @@ export const TIMELINE_TERM_STATES: readonly ScreenState[] = [
   {
     name: 'timeline-beyond-30-days',
     ...DEMO_DATA,
-    runSteps: (page) => scrollList(page, 905),
+    runSteps: (page) => scrollList(page, 866),
     expectedText: '4 weeks free',
   },
   {

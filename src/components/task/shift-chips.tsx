@@ -53,7 +53,7 @@ export function ShiftChips({
             style={[styles.chip, isPrimary && styles.primaryChip]}
           >
             <Text
-              weight="bold"
+              weight="semibold"
               color={isPrimary ? 'accent' : 'text'}
               isCentered
               style={styles.label}
@@ -87,6 +87,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.fill,
   },
   primaryChip: { backgroundColor: colors.accent.tint },
-  label: { letterSpacing: -0.3 },
+  label: { letterSpacing: -0.1 },
   result: { fontSize: 12 },
 }));

@@ -1,16 +1,16 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { PinnedFooter } from '@/components/overlay/pinned-footer';
+import { ContentFade } from '@/components/ui/content-fade';
 import { Icon } from '@/components/ui/icon';
 import { TabList } from '@/components/ui/tab-list';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { openEditor } from '@/hooks/navigation';
 import { useBottomInset } from '@/hooks/use-screen-metrics';
-import { createStylesHook, useTheme } from '@/hooks/use-theme';
+import { createStylesHook } from '@/hooks/use-theme';
 import {
   ADD_BUTTON_SIZE,
   MAX_CONTENT_WIDTH,
@@ -43,7 +43,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
   return (
     <PinnedFooter style={[styles.bar, { paddingBottom: bottomInset }]}>
-      <ContentFade />
+      <ContentFade edge="bottom" style={styles.fade} />
       <View style={styles.controls}>
         <TabList style={styles.capsule}>
           {TABS.map(({ routeName, label, icon }) => {
@@ -75,35 +75,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   );
 }
 
-/** Fades scrolling content into the background just above the bar. */
-function ContentFade(): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  return (
-    <View aria-hidden style={styles.fade}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id="tab-bar-fade" x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
-            <Stop offset={1} stopColor={colors.background} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#tab-bar-fade)" />
-      </Svg>
-    </View>
-  );
-}
-
 const useStyles = createStylesHook((colors) => ({
   bar: { alignItems: 'center', paddingTop: SPACING.xs, backgroundColor: colors.background },
-  fade: {
-    position: 'absolute',
-    top: -FADE_HEIGHT,
-    left: 0,
-    right: 0,
-    height: FADE_HEIGHT,
-    pointerEvents: 'none',
-  },
+  fade: { top: -FADE_HEIGHT, height: FADE_HEIGHT },
   controls: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

@@ -41,8 +41,7 @@ const useStyles = createStylesHook((colors) => ({
     left: AXIS_CENTER_X - AXIS_WIDTH / 2,
     width: AXIS_WIDTH,
   },
-  // The line starts under the ruler's "Now".
-  solidLine: { top: -SPACING.sm, backgroundColor: colors.border },
+  solidLine: { backgroundColor: colors.border },
   dottedLine: {
     bottom: -SPACING.sm,
     justifyContent: 'space-evenly',

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: 6,
   },
-  titles: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  titles: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 7 },
 });

@@ -66,5 +66,5 @@ export function RowMarkers({ markers }: { markers: readonly RowMarker[] }): Reac
 
 const styles = StyleSheet.create({
   markers: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  marker: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  marker: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

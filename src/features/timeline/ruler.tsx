@@ -15,7 +15,7 @@ import { createStylesHook } from '@/hooks/use-theme';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { RulerDots } from './ruler-dots';
-import { BAR_LEFT, useBarWidth } from './timeline-layout';
+import { AXIS_CENTER_X, AXIS_WIDTH, BAR_LEFT, useBarWidth } from './timeline-layout';
 
 const PILL_LEFT = 10;
 const PILL_HEIGHT = 24;
@@ -50,6 +50,7 @@ export function Ruler({ tasks, scaleMs, formatContext, onPress }: RulerProps): R
         </Text>
         {onPress && <Icon name="zoom" size={11} color="accent" strokeWidth={2.5} />}
       </View>
+      <View style={styles.stem} />
       <View style={[styles.line, { width }]} />
       <View style={styles.dots}>
         <RulerDots dots={listRulerDots(tasks, scaleMs, formatContext)} scaleWidth={width} />
@@ -99,7 +100,16 @@ export function Ruler({ tasks, scaleMs, formatContext, onPress }: RulerProps): R
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // The pill is drawn over the top of the list's axis.
+  // Continues the list's axis from the pill, over the fade at the top of the list.
+  stem: {
+    position: 'absolute',
+    top: LINE_Y,
+    bottom: -SPACING.md,
+    left: AXIS_CENTER_X - AXIS_WIDTH / 2,
+    width: AXIS_WIDTH,
+    backgroundColor: colors.border,
+    pointerEvents: 'none',
+  },
   container: { zIndex: 1 },
   overlay: { position: 'absolute', inset: 0, paddingHorizontal: SPACING.xs },
   surface: { flex: 1, borderRadius: RADIUS.control },

@@ -1,8 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ContentFade } from '@/components/ui/content-fade';
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
 import { getItemKey, isTaskItem, type TimelineItem } from '@/domain/tasks/timeline-items';
 import { SPACING } from '@/theme/metrics';
@@ -82,6 +84,9 @@ export function TaskList<Item extends TimelineItem>({
           </>
         }
       />
+      <ContentFade edge="top" style={styles.fade} />
     </CellAnimationProvider>
   );
 }
+
+const styles = StyleSheet.create({ fade: { top: 0, height: SPACING.md } });

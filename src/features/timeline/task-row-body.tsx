@@ -84,7 +84,7 @@ function RowCountdown({
       {countdown}
     </Text>
   ) : (
-    <Text color="mutedText" isTabular>
+    <Text color="mutedText" isTabular style={styles.distantCountdown}>
       {countdown}
     </Text>
   );
@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   // With no width of its own, an unbroken title cannot push the countdown out of the row.
   inlineTitle: { flexGrow: 1, width: 0 },
+  distantCountdown: { letterSpacing: -0.3 },
   nextCountdown: { marginVertical: 2 },
   deadlineLine: {
     flexDirection: 'row',
