@@ -18,8 +18,10 @@ export interface Candidate extends Phrase {
   readonly role: Exclude<PhraseRole, 'none'>;
   /** The words that leave the title. There are several when the parts stand apart. */
   readonly spans: readonly Span[];
-  /** True when it is one of several ways to read the same words, or its parts stand apart. */
+  /** True when it is one of several ways to read the same words. */
   readonly isGuess: boolean;
+  /** True when its time stands apart from its day. */
+  readonly hasDetachedTime: boolean;
 }
 
 /** Candidates beyond this count are ignored, which bounds the work of resolving them. */
@@ -34,7 +36,9 @@ function listJudgedPhrases(scan: ScanText, parts: readonly Part[]): Candidate[] 
   return groupPhrases(scan, parts).flatMap((phrase) => {
     const role = judgePhrase(scan, phrase);
     const isGuess = phrase.parts.some(hasOtherReading);
-    return role === 'none' ? [] : [{ ...phrase, role, spans: [phrase], isGuess }];
+    return role === 'none'
+      ? []
+      : [{ ...phrase, role, spans: [phrase], isGuess, hasDetachedTime: false }];
   });
 }
 
@@ -63,7 +67,15 @@ function mergeDetachedTime(candidates: readonly Candidate[]): Candidate[] {
   return datedCandidates.flatMap((candidate) => {
     if (hasTime(candidate.parts)) return [{ ...candidate, isGuess: true }];
     const parts = [...candidate.parts, ...detachedTime.parts];
-    const merged = { ...candidate, parts, spans: [candidate, detachedTime], isGuess: true };
+    const isTimeDoubtful = detachedTime.isGuess || !['due', 'plain'].includes(detachedTime.role);
+    const isGuess = candidate.isGuess || isTimeDoubtful || datedCandidates.length > 1;
+    const merged = {
+      ...candidate,
+      parts,
+      spans: [candidate, detachedTime],
+      isGuess,
+      hasDetachedTime: true,
+    };
     return detachedTime.role === 'descriptive'
       ? [merged, { ...candidate, isGuess: true }]
       : [merged];

@@ -27,7 +27,7 @@ export function createParserSettings({
     uses24HourClock,
     currentYear: getYear(getZonedDate(nowMs, timeZone)),
     isMonthFirst: isMonthFirst(locale),
-    isOrderKnown: false,
+    dayOrderSource: 'device',
     earliestDate: null,
   };
 }

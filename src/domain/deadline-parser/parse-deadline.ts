@@ -91,6 +91,7 @@ function isCertainReading(
   return (
     (candidate.role === 'due' || candidate.role === 'plain') &&
     !candidate.isGuess &&
+    !candidate.hasDetachedTime &&
     !mayHaveForeignDay &&
     !losesEndDate &&
     !hasImplausibleYear(reading, context.nowMs) &&

@@ -72,5 +72,5 @@ export function removePhrases(scan: ScanText, spans: readonly Span[]): string {
     title = joinAroundPhrase(source.slice(0, startIndex), phraseText, title.slice(endIndex));
     unchangedLength = startIndex;
   }
-  return title.trim();
+  return spans.length > 0 ? title.trim() : removeLabel(title).trim();
 }

@@ -15,8 +15,8 @@ export interface DateContext {
   /** A date without a year is the first such date from this one on. */
   readonly earliestDate: string;
   readonly isMonthFirst: boolean;
-  /** True when the text itself has shown its order of day and month. */
-  readonly isOrderKnown: boolean;
+  /** Where `isMonthFirst` comes from. It is `conflict` when the text uses both orders. */
+  readonly dayOrderSource: 'device' | 'text' | 'conflict';
 }
 
 const FRIDAY_INDEX = 5;
@@ -45,12 +45,12 @@ function listNumericDates(
   const monthFirstDates = listCalendarDates(year, first, second, context.earliestDate);
   const dayFirstDates = listCalendarDates(year, second, first, context.earliestDate);
   // Dotted dates come from countries that write the day first.
-  if (isDotted && context.isMonthFirst && !context.isOrderKnown)
+  if (isDotted && context.isMonthFirst && context.dayOrderSource === 'device')
     return [...dayFirstDates, ...monthFirstDates];
   const dates = context.isMonthFirst
     ? [...monthFirstDates, ...dayFirstDates]
     : [...dayFirstDates, ...monthFirstDates];
-  return dates.slice(0, 1);
+  return context.dayOrderSource === 'conflict' ? dates : dates.slice(0, 1);
 }
 
 function findWeekdayFrom(date: string, weekdayIndex: number): string {

@@ -13,7 +13,7 @@ import {
   joinWallClock,
 } from '../time/wall-clock';
 
-export interface ResolveContext extends Pick<DateContext, 'isMonthFirst' | 'isOrderKnown'> {
+export interface ResolveContext extends Pick<DateContext, 'isMonthFirst' | 'dayOrderSource'> {
   readonly nowMs: number;
   /** The zone of a phrase that names none. */
   readonly timeZone: string;
@@ -38,7 +38,7 @@ export function createDateContext(
     today,
     earliestDate,
     isMonthFirst: context.isMonthFirst,
-    isOrderKnown: context.isOrderKnown,
+    dayOrderSource: context.dayOrderSource,
   };
 }
 

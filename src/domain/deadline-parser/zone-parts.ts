@@ -40,7 +40,11 @@ function createZonePart(span: Span, query: string): ZonePart | null {
 }
 
 /** Returns the longest zone that starts at `startIndex`. */
-function readZone(scan: ScanText, startIndex: number, allowsPlace: boolean): ZonePart | null {
+export function readZone(
+  scan: ScanText,
+  startIndex: number,
+  allowsPlace: boolean,
+): ZonePart | null {
   const text = getTextAfter(scan.text, { startIndex, endIndex: startIndex });
   const offsetText = OFFSET_PATTERN.exec(text)?.[0];
   if (offsetText) {

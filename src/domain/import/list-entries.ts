@@ -1,0 +1,81 @@
+/** Classifies each line of a list as a row with a date, a heading, or other text. */
+import { completeDefaults, type ListDefaults, NO_DEFAULTS, readDefaults } from './list-heading';
+import { hasLetter, iterateLines, type ListLine, splitCells } from './list-lines';
+import { readTableHeader, type TableHeader } from './list-table';
+import { type Candidate, findCandidates } from '../deadline-parser/find-candidates';
+import type { ScanOptions } from '../deadline-parser/find-parts';
+import { hasDate } from '../deadline-parser/phrase';
+import { removePhrases } from '../deadline-parser/remove-phrases';
+import { createScanText, type ScanText } from '../deadline-parser/scan-text';
+import { findSharedPhrase } from '../deadline-parser/shared-phrase';
+
+export interface ScannedLine {
+  readonly scan: ScanText;
+  readonly candidates: readonly Candidate[];
+  /** The title of a line that Share wrote. */
+  readonly sharedTitle: string | null;
+}
+
+export interface RowEntry extends ListLine, ScannedLine {
+  readonly kind: 'row';
+  readonly header: TableHeader | null;
+  /** What the headings above it have set. */
+  readonly defaults: ListDefaults;
+  /** True when its title could also be the line on its other side. */
+  readonly hasDoubtfulTitle: boolean;
+}
+
+export type ListEntry =
+  | RowEntry
+  | (ListLine & { readonly kind: 'text' })
+  /** A line with only a time, which may continue the row above it. */
+  | (ListLine & { readonly kind: 'time' })
+  | (ListLine & { readonly kind: 'heading'; readonly defaults: ListDefaults });
+
+/** Lines whose date says when an email or a page was written. */
+const METADATA_PATTERN = /^(?:sent:|(?:last )?(?:updated|modified)\b|on .{1,200} wrote:$)/i;
+
+export function scanLine(text: string, options: ScanOptions): ScannedLine {
+  const scan = createScanText(text);
+  const sharedPhrase = findSharedPhrase(scan, options);
+  return sharedPhrase
+    ? { scan, candidates: [sharedPhrase.candidate], sharedTitle: sharedPhrase.title }
+    : { scan, candidates: findCandidates(scan, options), sharedTitle: null };
+}
+
+/** Yields an entry for each line. It is lazy, so that a caller can stop early. */
+export function* iterateEntries(text: string, options: ScanOptions): Generator<ListEntry> {
+  let header: TableHeader | null = null;
+  let defaults = NO_DEFAULTS;
+  let followsTableRow = false;
+  for (const line of iterateLines(text)) {
+    const scannedLine = scanLine(line.text, options);
+    const [candidate] = scannedLine.candidates;
+    const isTableRow = splitCells(line.text).length > 1;
+    const canBeHeader = !followsTableRow || line.followsBlankLine;
+    followsTableRow = isTableRow;
+
+    if (candidate && hasDate(candidate.parts) && !METADATA_PATTERN.test(line.text)) {
+      const rowHeader: TableHeader | null = isTableRow ? header : null;
+      yield {
+        ...line,
+        ...scannedLine,
+        kind: 'row',
+        header: rowHeader,
+        defaults,
+        hasDoubtfulTitle: false,
+      };
+      continue;
+    }
+    const lineHeader = canBeHeader ? readTableHeader(line.text) : null;
+    const lineDefaults = readDefaults(scannedLine.scan, candidate, lineHeader !== null);
+    header = lineHeader ?? header;
+    defaults = lineDefaults ? completeDefaults(lineDefaults, defaults) : defaults;
+    if (lineHeader || lineDefaults) {
+      yield { ...line, kind: 'heading', defaults };
+    } else {
+      const isTime = candidate && !hasLetter(removePhrases(scannedLine.scan, candidate.spans));
+      yield { ...line, kind: isTime ? 'time' : 'text' };
+    }
+  }
+}

@@ -1,0 +1,108 @@
+/** Chooses which of the dates in a row is its deadline, and what remains as its title. */
+import { type RowEntry, scanLine } from './list-entries';
+import { hasLetter, joinCells, splitCells } from './list-lines';
+import type { Candidate } from '../deadline-parser/find-candidates';
+import type { ParserSettings } from '../deadline-parser/parse-context';
+import { findMainDate, isAbsoluteDate } from '../deadline-parser/phrase';
+import { removePhrases } from '../deadline-parser/remove-phrases';
+import { resolvePhrase } from '../deadline-parser/resolve-phrase';
+import { getTextBefore, type Span } from '../deadline-parser/scan-text';
+import { WEEKDAY } from '../deadline-parser/vocabulary';
+import { compareStrings } from '../text/strings';
+
+export interface RowChoice {
+  readonly candidate: Candidate;
+  /** Other ways to read the words of `candidate`. */
+  readonly rivals: readonly Candidate[];
+  readonly title: string;
+  /** True when the row says that something is due on a day that was not chosen. */
+  readonly mayBeOtherDate: boolean;
+}
+
+const DUE_LABEL_PATTERN = /\b(?:due|deadline)\b[a-z ]{0,8}[ :(|-]*$/;
+const START_LABEL_PATTERN = /[\s,:(-]{1,4}(?:out|released|assigned|posted|opens?)$/i;
+const EMPTY_CELL_PATTERN = new RegExp(
+  `^(?:${WEEKDAY}|tb[acd]|none|n/a|[\\d./]+ (?:pts|points|marks))$`,
+  'i',
+);
+
+function preferMatching(
+  candidates: readonly Candidate[],
+  isMatch: (candidate: Candidate) => boolean,
+): readonly Candidate[] {
+  const matches = candidates.filter(isMatch);
+  return matches.length > 0 ? matches : candidates;
+}
+
+function isOverlapping(left: Span, right: Span): boolean {
+  return left.startIndex < right.endIndex && right.startIndex < left.endIndex;
+}
+
+function isInDueColumn({ scan, header }: RowEntry, candidate: Candidate): boolean {
+  const [firstColumn = 0, lastColumn = 0] = [candidate.startIndex, candidate.endIndex].map(
+    (index) => scan.text.slice(0, index).split('|').length - 1,
+  );
+  return (
+    header?.dueColumnIndexes.some((column) => column >= firstColumn && column <= lastColumn) ??
+    false
+  );
+}
+
+function isTitleCell(cell: string): boolean {
+  return hasLetter(cell) && !EMPTY_CELL_PATTERN.test(cell.trim());
+}
+
+/** Returns the work that a class schedule names in its "Due" column, or an empty string. */
+function readDueCells({ text, header }: RowEntry, settings: ParserSettings): string {
+  if (!header?.hasDateColumn) return '';
+  const cells = splitCells(text).filter((_cell, index) => header.dueColumnIndexes.includes(index));
+  const titles = cells.map((cell) => {
+    const { scan, candidates } = scanLine(cell, settings);
+    return removePhrases(scan, candidates[0]?.spans ?? []);
+  });
+  return joinCells(titles.filter(isTitleCell));
+}
+
+function readTitle(row: RowEntry, candidates: readonly Candidate[]): string {
+  const remainder = removePhrases(
+    row.scan,
+    candidates.flatMap(({ spans }) => spans),
+  );
+  const title = joinCells(splitCells(remainder).filter(isTitleCell));
+  return candidates.length > 1 ? title.replace(START_LABEL_PATTERN, '') : title;
+}
+
+/** A date under "Due" wins, then one after "due", and then the latest. Returns null if none exists. */
+export function chooseRowDeadline(row: RowEntry, settings: ParserSettings): RowChoice | null {
+  const dates = preferMatching(row.candidates, ({ parts }) => isAbsoluteDate(findMainDate(parts)));
+  const distinctDates = dates.filter(
+    (candidate, index) => !dates.slice(0, index).some((other) => isOverlapping(candidate, other)),
+  );
+  const finalists = preferMatching(
+    preferMatching(distinctDates, (candidate) => isInDueColumn(row, candidate)),
+    (candidate) => DUE_LABEL_PATTERN.test(getTextBefore(row.scan.text, candidate)),
+  );
+  const [latest] = finalists
+    .map((candidate) => ({
+      candidate,
+      deadlineUtc: resolvePhrase(candidate.parts, settings)[0]?.deadlineUtc,
+    }))
+    .sort((left, right) => compareStrings(right.deadlineUtc ?? '~', left.deadlineUtc ?? '~'));
+  if (!latest?.deadlineUtc) return null;
+
+  const { candidate } = latest;
+  const dueCellTitle = readDueCells(row, settings);
+  const missesDueColumn =
+    (row.header?.dueColumnIndexes.length ?? 0) > 0 &&
+    !isInDueColumn(row, candidate) &&
+    dueCellTitle === '';
+  const missesDueDay = row.candidates.some(
+    (other) => !dates.includes(other) && (other.role === 'due' || isInDueColumn(row, other)),
+  );
+  return {
+    candidate,
+    rivals: dates.filter((other) => other !== candidate && isOverlapping(other, candidate)),
+    title: row.sharedTitle ?? (dueCellTitle || readTitle(row, distinctDates)),
+    mayBeOtherDate: missesDueColumn || missesDueDay,
+  };
+}
