@@ -20,10 +20,10 @@ export interface RecurrenceRule {
   readonly until: CalendarTime | null;
 }
 
-const MAX_FILE_STEP_COUNT = 150_000;
+const MAX_FILE_STEP_COUNT = 100_000;
 const MAX_RULE_STEP_COUNT = 5000;
-/** Entering a month or a year can make the iterator examine each of its days. */
-const STEP_COUNTS = { candidate: 1, month: 3, year: 20 } as const;
+/** On entering a month or a year, the iterator can test each of its days against each rule value. */
+const STEP_COUNTS = { candidate: 1, start: 5, month: 5, year: 15 } as const;
 /** These limits bound the work that a single step can take. */
 const MAX_INTERVAL = 1000;
 const MAX_RULE_VALUE_COUNT = 60;
@@ -33,6 +33,8 @@ const FIXED_PERIODS_MS: Readonly<Record<string, number>> = {
   DAILY: DAY_MS,
   WEEKLY: WEEK_MS,
 };
+
+type StepKind = keyof typeof STEP_COUNTS;
 
 export function createStepBudget(): StepBudget {
   return { remainingStepCount: MAX_FILE_STEP_COUNT };
@@ -45,13 +47,16 @@ export function consumeSteps(budget: StepBudget, stepCount: number): void {
     throw new RangeError(`budget has fewer than ${stepCount} steps left`);
 }
 
+function countRuleValues(pattern: ICAL.Recur): number {
+  return Object.values(pattern.parts).flat().length;
+}
+
 /** Throws when the rule is malformed or exceeds the limits. */
 export function parseRecurrenceRule({ values: [value] }: CalendarProperty): RecurrenceRule {
   if (typeof value !== 'object' || value === null) throw new TypeError('RRULE must have a value');
   const { until, ...patternData } = { until: undefined, ...value };
   const pattern = ICAL.Recur.fromData(patternData);
-  const valueCount = Object.values(pattern.parts).flat().length;
-  if (pattern.interval > MAX_INTERVAL || valueCount > MAX_RULE_VALUE_COUNT) {
+  if (pattern.interval > MAX_INTERVAL || countRuleValues(pattern) > MAX_RULE_VALUE_COUNT) {
     throw new RangeError(
       `RRULE must have an INTERVAL up to ${MAX_INTERVAL} and up to ${MAX_RULE_VALUE_COUNT} values`,
     );
@@ -81,32 +86,42 @@ function skipElapsedPeriods(pattern: ICAL.Recur, startWallClock: string, fromDat
   return isValidWallClock(movedWallClock) ? movedWallClock : startWallClock;
 }
 
+/** The iterator's constructor already takes steps, before a field of a subclass could be set. */
+const stepCountersByPattern = new WeakMap<ICAL.Recur, (stepKind: StepKind) => void>();
+
+/** Every unbounded loop of the iterator calls one of these methods. */
+class BoundedIterator extends ICAL.RecurIterator {
+  override check_contracting_rules(): boolean {
+    stepCountersByPattern.get(this.rule)?.('candidate');
+    return super.check_contracting_rules();
+  }
+
+  override increment_month(): void {
+    stepCountersByPattern.get(this.rule)?.('month');
+    super.increment_month();
+  }
+
+  override increment_year(yearCount: number): void {
+    stepCountersByPattern.get(this.rule)?.('year');
+    super.increment_year(yearCount);
+  }
+}
+
 function createIterator(
   pattern: ICAL.Recur,
   startWallClock: string,
   fileBudget: StepBudget,
 ): ICAL.RecurIterator {
   const ruleBudget = { remainingStepCount: MAX_RULE_STEP_COUNT };
-  function countSteps(stepCount: number): void {
+  const periodWeight = 1 + countRuleValues(pattern);
+  function countStep(stepKind: StepKind): void {
+    const stepCount = STEP_COUNTS[stepKind] * (stepKind === 'candidate' ? 1 : periodWeight);
     consumeSteps(ruleBudget, stepCount);
     consumeSteps(fileBudget, stepCount);
   }
 
-  // Every unbounded loop of the iterator, also in its constructor, calls one of these methods.
-  class BoundedIterator extends ICAL.RecurIterator {
-    override check_contracting_rules(): boolean {
-      countSteps(STEP_COUNTS.candidate);
-      return super.check_contracting_rules();
-    }
-    override increment_month(): void {
-      countSteps(STEP_COUNTS.month);
-      super.increment_month();
-    }
-    override increment_year(yearCount: number): void {
-      countSteps(STEP_COUNTS.year);
-      super.increment_year(yearCount);
-    }
-  }
+  countStep('start');
+  stepCountersByPattern.set(pattern, countStep);
   const dtstart = ICAL.Time.fromDateTimeString(`${startWallClock}:00`);
   return new BoundedIterator({ rule: pattern, dtstart });
 }
