@@ -1,7 +1,9 @@
 /** Hands text or a file to the review screen, because neither fits in a route's query. */
-import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import type { PickResult } from '@/services/file-transfer';
+
+import { openRoute } from './navigation';
 
 export type ImportSource =
   | { readonly kind: 'list'; readonly text: string }
@@ -18,7 +20,8 @@ let pendingRequest: ImportRequest | null = null;
 /** Opens the review screen above the current screen, to which Cancel returns. */
 export function openReview(request: ImportRequest): void {
   pendingRequest = request;
-  router.navigate('/import');
+  Keyboard.dismiss();
+  openRoute('import');
 }
 
 /** Returns null when the review screen was opened by a link. */

@@ -24,6 +24,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
 import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -71,6 +72,7 @@ const ICONS = {
   calendarImport: CalendarArrowDown,
   check: Check,
   clear: CircleX,
+  clock: Clock,
   clockChange: ClockArrowUp,
   close: X,
   cloud: Cloud,

@@ -44,6 +44,7 @@ export function RootLayout(): ReactElement | null {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="editor" options={MODAL_OPTIONS} />
+          <Stack.Screen name="import" options={MODAL_OPTIONS} />
           <Stack.Screen name="presets" options={MODAL_OPTIONS} />
           <Stack.Screen name="deleted" options={MODAL_OPTIONS} />
         </Stack>

@@ -1,0 +1,1 @@
+export { RowTimeZoneScreen as default } from '@/features/import/time-zone-screens';

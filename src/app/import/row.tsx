@@ -1,0 +1,1 @@
+export { RowScreen as default } from '@/features/import/row-screen';

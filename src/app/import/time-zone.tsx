@@ -1,0 +1,1 @@
+export { DefaultTimeZoneScreen as default } from '@/features/import/time-zone-screens';
