@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/time/instant';
 
@@ -11,6 +12,7 @@ import {
   listRowTitles,
   longPressRow,
   pressButton,
+  runAccessibilityAction,
 } from '../support/user-actions';
 
 const berlinTask = createTaskFixture({
@@ -110,6 +112,23 @@ describe('search', () => {
     await pressButton('Cancel');
 
     expect(listRowTitles()).toHaveLength(3);
+  });
+});
+
+describe('Share', () => {
+  it.each([
+    ['the task menu', () => longPressRow('Report').then(() => pressButton('Share'))],
+    ['a screen-reader action', () => runAccessibilityAction(getTaskRow('Report'), 'Share')],
+  ])('sends the deadline from %s', async (_source, shareTask) => {
+    const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+    shareSpy.mockClear();
+    await renderApp({ tasks: [berlinTask] });
+
+    await shareTask();
+
+    expect(shareSpy.mock.calls).toEqual([
+      [{ message: expect.stringMatching(/^Report due Thu 14 Jan 2027, 23:00/) }],
+    ]);
   });
 });
 

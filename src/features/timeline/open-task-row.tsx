@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOverlays } from '@/components/overlay/overlay-context';
 import { createShiftSheet } from '@/components/task/shift-sheet';
+import { useShareTask } from '@/components/task/use-share-task';
 import { createAccessibilityActions } from '@/components/ui/accessibility-actions';
 import { playLongPressHaptic } from '@/components/ui/haptics';
 import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
@@ -56,6 +57,7 @@ export function OpenTaskRow({
   const { colors } = useTheme();
   const { openSheet } = useOverlays();
   const actions = useActions();
+  const shareTask = useShareTask();
 
   const remainingMs = getRemainingMs(task.deadlineUtc, displayContext.nowMs);
   const emphasis = getRowEmphasis(remainingMs, isNext);
@@ -111,6 +113,7 @@ export function OpenTaskRow({
                 Advance: () => openShiftSheet('advance'),
                 Focus: () => openFocus(task.id),
                 Duplicate: () => openEditor({ sourceTaskId: task.id }),
+                Share: () => shareTask(task),
               })}
             >
               <TaskRowBody

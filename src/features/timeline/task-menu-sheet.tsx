@@ -5,6 +5,7 @@ import { type SheetOptions, useOverlays } from '@/components/overlay/overlay-con
 import { SheetScrollView } from '@/components/overlay/sheet-content';
 import { createShiftSheet } from '@/components/task/shift-sheet';
 import { TaskSummary } from '@/components/task/task-summary';
+import { useShareTask } from '@/components/task/use-share-task';
 import { useSheetTask } from '@/components/task/use-sheet-task';
 import { useTaskCommands } from '@/components/task/use-task-commands';
 import { Card, Divider } from '@/components/ui/card';
@@ -20,6 +21,7 @@ export function createTaskMenuSheet(taskId: string): SheetOptions {
 function TaskMenuSheet({ taskId }: { taskId: string }): ReactElement | null {
   const { openSheet, closeSheet } = useOverlays();
   const commands = useTaskCommands();
+  const shareTask = useShareTask();
   const task = useSheetTask(taskId);
   if (!task) return null;
 
@@ -48,6 +50,8 @@ function TaskMenuSheet({ taskId }: { taskId: string }): ReactElement | null {
           title="Duplicate"
           onPress={() => closeSheet(() => openEditor({ sourceTaskId: taskId }))}
         />
+        <Divider />
+        <ActionRow icon="export" title="Share" onPress={() => closeSheet(() => shareTask(task))} />
       </Card>
     </SheetScrollView>
   );
