@@ -128,8 +128,6 @@ module.exports = {
       foregroundImage: './assets/adaptive-foreground.png',
       monochromeImage: './assets/adaptive-monochrome.png',
     },
-    // Without these, expo-notifications falls back to inexact alarms, which Android may delay.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     // Expo's template and the dependencies of expo-notifications declare these.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -144,7 +142,13 @@ module.exports = {
     './plugins/without-unused-capabilities',
     './plugins/with-widget-privacy-manifest',
     './plugins/with-offline-release',
+    './plugins/with-exact-alarms',
+    './plugins/with-current-intent',
+    './plugins/with-private-widget-images',
+    './plugins/with-release-source-map',
     ['./plugins/with-async-storage-size', { sizeMegabytes: 256 }],
+    // An app built with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', splashOptions],
     ['expo-localization', { supportsRTL: false }],

@@ -83,6 +83,16 @@ class NativeProject {
 
   /**
    * @param {string} targetName
+   * @returns {Record<string, string>}
+   */
+  readReleaseSettings(targetName) {
+    const xcodeProject = IOSConfig.XcodeUtils.getPbxproj(this.#directory);
+    const options = { targetName, buildConfiguration: 'Release' };
+    return IOSConfig.Target.getXCBuildConfigurationFromPbxproj(xcodeProject, options).buildSettings;
+  }
+
+  /**
+   * @param {string} targetName
    * @param {string} phaseType An Xcode object type, such as `PBXResourcesBuildPhase`.
    * @returns {string[]} Entries in the form "<file name> in <phase name>".
    */

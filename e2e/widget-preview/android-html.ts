@@ -89,6 +89,13 @@ export function convertAndroidTree(node: WidgetNode): string {
         { ...boxStyle, ...getLinearLayoutStyle(props) },
         node.children.map(convertAndroidTree).join(''),
       );
+    case 'FrameLayoutWidget':
+      return createDiv(
+        { ...boxStyle, display: 'grid', 'grid-template': '100% / 100%' },
+        node.children
+          .map((child) => createDiv({ 'grid-area': '1 / 1' }, convertAndroidTree(child)))
+          .join(''),
+      );
     case 'ListWidget':
       return createDiv(boxStyle, node.children.map(convertAndroidTree).join(''));
     case 'TextWidget':

@@ -109,13 +109,12 @@ export function renderMediumWidgetRows(
 ): { title: string | undefined; url: string }[] {
   if (!payload) throw new Error('payload is null: advance the clock by PUBLISH_DELAY_MS first');
   const nowMs = Date.parse(payload.snapshot.generatedAt);
+  const tree = renderWidgetTree(platform, payload, { family: 'medium', nowMs });
 
-  return listNodes(renderWidgetTree(platform, payload, { family: 'medium', nowMs })).flatMap(
-    (node) => {
-      const url = getLinkUrl(node);
-      if (url === undefined) return [];
-      const [label] = listAccessibilityLabels(node);
-      return { title: listTexts(node).find((text) => label?.startsWith(`${text}, `)), url };
-    },
-  );
+  return listNodes(tree).flatMap((node) => {
+    const url = getLinkUrl(node);
+    if (url === undefined) return [];
+    const [label] = listAccessibilityLabels(node);
+    return { title: listTexts(tree).find((text) => label?.startsWith(`${text}, `)), url };
+  });
 }

@@ -42,6 +42,21 @@ describe('renderWidget', () => {
     expect(items.map(({ children }) => children.flatMap(listUrls).length)).toEqual([1, 1, 1]);
   });
 
+  it('draws nothing in a ListWidget item, whose picture any app can read', () => {
+    const nodeTypes = getListItems(renderLayout())
+      .flatMap(listNodes)
+      .map(({ type }) => type);
+
+    expect(new Set(nodeTypes)).toEqual(new Set(['LinearLayoutWidget']));
+  });
+
+  it('gives each drawn row the height of the link that lies over it', () => {
+    const [drawnRows, links] = renderLayout().children[0].children;
+    const listHeights = (node: WidgetNode) => node.children.map(({ props }) => props.height);
+
+    expect(listHeights(drawnRows)).toEqual(listHeights(links));
+  });
+
   it('rounds the item height down so that the list does not scroll', () => {
     const items = getListItems(renderLayout({ size: { width: 332, height: 192 } }));
 

@@ -1,7 +1,7 @@
 'use no memo';
 
 import type { ReactElement } from 'react';
-import { FlexWidget, ListWidget, SvgWidget } from 'react-native-android-widget';
+import { FlexWidget, ListWidget, OverlapWidget, SvgWidget } from 'react-native-android-widget';
 
 import type { CoarseWidgetRow } from '@/domain/widgets/widget-coarse-rows';
 import { BAR_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
@@ -17,24 +17,18 @@ const FULL_ROW_HEIGHT = 52;
 interface TaskRowProps {
   readonly row: CoarseWidgetRow;
   readonly canvas: WidgetCanvas;
-  readonly isCompact: boolean;
+  readonly height: number;
 }
 
-function TaskRow({ row, canvas, isCompact }: TaskRowProps): ReactElement {
+function TaskRow({ row, canvas, height }: TaskRowProps): ReactElement {
+  const isCompact = height < FULL_ROW_HEIGHT * canvas.fontScale;
   const trackWidth = Math.max(canvas.width - 4 * INSET, BAR_HEIGHT);
   // A distant or past deadline includes its date, which would leave no room for the title.
   const hasInlineDeadline = isCompact && (row.urgency === 'urgent' || row.urgency === 'near');
 
   return (
-    <WidgetLink
-      url={row.url}
-      label={row.accessibilityLabel}
-      style={{
-        ...FILL_PARENT,
-        justifyContent: 'center',
-        paddingHorizontal: INSET,
-        borderRadius: RADIUS.card,
-      }}
+    <FlexWidget
+      style={{ width: 'match_parent', height, justifyContent: 'center', paddingHorizontal: INSET }}
     >
       <FlexWidget
         style={{
@@ -62,7 +56,23 @@ function TaskRow({ row, canvas, isCompact }: TaskRowProps): ReactElement {
         svg={createBarSvg(row, trackWidth, canvas.palette)}
         style={{ width: trackWidth, height: BAR_HEIGHT, marginVertical: 3 }}
       />
-    </WidgetLink>
+    </FlexWidget>
+  );
+}
+
+/**
+ * The link is nested in its list item, because an item's own label and click action go to different
+ * views, which separates them for TalkBack.
+ */
+function TaskLink({ row, height }: Omit<TaskRowProps, 'canvas'>): ReactElement {
+  return (
+    <FlexWidget style={{ width: 'match_parent', height }}>
+      <WidgetLink
+        url={row.url}
+        label={row.accessibilityLabel}
+        style={{ ...FILL_PARENT, borderRadius: RADIUS.card }}
+      />
+    </FlexWidget>
   );
 }
 
@@ -73,22 +83,24 @@ interface TaskListLayoutProps {
 
 /**
  * Outside a `ListWidget`, the library keys click intents by the current millisecond, so one row's
- * link can cancel another's. Each link is nested in its list item, because an item's own label and
- * click action go to different views, which separates them for TalkBack.
+ * link can cancel another's. Any app can read a list item's picture, so the items are empty links
+ * that lie over the rows. See `PrivateWidgetImageProvider.java`.
  */
 export function TaskListLayout({ rows, canvas }: TaskListLayoutProps): ReactElement {
   const rowHeight = Math.floor((canvas.height - 2 * INSET) / rows.length);
-  const isCompact = rowHeight < FULL_ROW_HEIGHT * canvas.fontScale;
 
   return (
-    <FlexWidget style={{ ...FILL_PARENT, padding: INSET }}>
+    <OverlapWidget style={{ ...FILL_PARENT, padding: INSET }}>
+      <FlexWidget style={FILL_PARENT}>
+        {rows.map((row) => (
+          <TaskRow key={row.url} row={row} canvas={canvas} height={rowHeight} />
+        ))}
+      </FlexWidget>
       <ListWidget>
         {rows.map((row) => (
-          <FlexWidget key={row.url} style={{ width: 'match_parent', height: rowHeight }}>
-            <TaskRow row={row} canvas={canvas} isCompact={isCompact} />
-          </FlexWidget>
+          <TaskLink key={row.url} row={row} height={rowHeight} />
         ))}
       </ListWidget>
-    </FlexWidget>
+    </OverlapWidget>
   );
 }

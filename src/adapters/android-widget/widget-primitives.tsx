@@ -72,7 +72,7 @@ interface WidgetLinkProps {
   /** All that TalkBack reads, because the children are drawn into a bitmap. */
   readonly label: string;
   readonly style: FlexWidgetStyle;
-  readonly children: ReactNode;
+  readonly children?: ReactNode;
 }
 
 export function WidgetLink({ url, label, style, children }: WidgetLinkProps): ReactElement {
