@@ -1,5 +1,5 @@
 /** What a phone provides and react-native-web does not. */
-import { AccessibilityInfo, Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions, TextInput, type TextInputProps } from 'react-native';
 
 /** A browser ends a long press with a click on the sheet that it opened under the finger. */
 function suppressClickAfterLongPress(): void {
@@ -11,29 +11,22 @@ function suppressClickAfterLongPress(): void {
   });
 }
 
-/** react-native-web ignores `submitBehavior`, so Enter would add a line to the title. */
-function blurOnEnter(): void {
-  document.addEventListener(
-    'keydown',
-    (event) => {
-      if (
-        event.key !== 'Enter' ||
-        event.isComposing ||
-        !(event.target instanceof HTMLTextAreaElement)
-      )
-        return;
-      if (event.target.enterKeyHint === '') return;
-      event.preventDefault();
-      event.target.blur();
-    },
-    { capture: true },
-  );
+/** react-native-web ignores `submitBehavior`, and knows only `blurOnSubmit`, which it replaced. */
+function supportSubmitBehavior(): void {
+  const component = TextInput as unknown as {
+    render: (props: TextInputProps, ref: unknown) => unknown;
+  };
+  const renderInput = component.render;
+  component.render = (props, ref) => {
+    const isSubmitting = props.multiline && (props.submitBehavior ?? 'newline') !== 'newline';
+    return renderInput(isSubmitting ? { ...props, blurOnSubmit: true } : props, ref);
+  };
 }
 
 export function installBrowserPolyfills(fontScale = 1): void {
   AccessibilityInfo.sendAccessibilityEvent = () => {};
   suppressClickAfterLongPress();
-  blurOnEnter();
+  supportSubmitBehavior();
 
   if (fontScale !== 1) {
     const getDimensions = Dimensions.get;

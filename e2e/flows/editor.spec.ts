@@ -1,11 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { createTaskFixture } from '../../test/support/fixtures';
+import { DEMO_DATA } from '../states/screen-state';
 import { launchApp } from '../support/launch-app';
 import { getButton, getInput, getTaskRow } from '../support/locators';
+import { enlargeText } from '../support/phone-emulation';
 import { tapInSheet } from '../support/sheet';
 import { test } from '../support/test';
 
+const SMALL_PHONE = { width: 320, height: 568 };
 const ZONE_SPELLINGS = [
   ['AoE', 'Sat 16 Jan 06:59'],
   ['UTC-8', 'Sat 16 Jan 02:59'],
@@ -22,7 +25,7 @@ for (const [spelling, expectedDeviceTime] of ZONE_SPELLINGS) {
     await getButton(page, /^Time zone/).tap();
     await page.getByRole('searchbox').fill(spelling);
     await page.getByRole('radio').first().tap();
-    await getButton(page, /^Date/).tap();
+    await getButton(page, 'Choose a date').tap();
     await tapInSheet(page.getByRole('radio', { name: '15 January' }));
     await page.getByRole('radio', { name: '23:59' }).tap();
     await getButton(page, 'Set deadline').tap();
@@ -47,13 +50,80 @@ test('a deletion in the editor can be undone on the Timeline', async ({ page }) 
   await expect(getTaskRow(page, 'Report')).toBeVisible();
 });
 
-test('Save scrolls to the first error', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+for (const [label, expectedError] of [
+  ['Title', /^Shorten the title/],
+  ['Notes', /^Shorten the notes/],
+  ['Detail 1 value', /^Shorten the value/],
+] as const) {
+  test(`Save shows the error after a long paste into ${label}`, async ({ page }) => {
+    await page.setViewportSize(SMALL_PHONE);
+    await launchApp(page, { path: '/editor' });
+    await getInput(page, 'Title').fill('Essay');
+    await getButton(page, 'Add detail').tap();
+    await getInput(page, label).fill('Lorem ipsum. '.repeat(400));
+    await getInput(page, 'Title').evaluate((input) => input.scrollIntoView());
+
+    await getButton(page, 'Save').tap();
+
+    await expect(page.getByText(expectedError)).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('long notes do not scroll inside their field', async ({ page }) => {
   await launchApp(page, { path: '/editor' });
-  await getInput(page, 'Notes').fill('x'.repeat(5001));
-  await getInput(page, 'Title').fill('Essay');
+  const notes = getInput(page, 'Notes');
+
+  await notes.fill('Line\n'.repeat(60));
+
+  expect(await notes.evaluate((input) => input.scrollHeight - input.clientHeight)).toBe(0);
+});
+
+test('steps are typed in the middle of the notes with Return', async ({ page }) => {
+  const tasks = [createTaskFixture({ id: 'lab', notes: '- [x] Plot\nTen pages' })];
+  await launchApp(page, { path: '/editor?taskId=lab', tasks });
+
+  await getButton(page, 'Add step').tap();
+  await page.keyboard.type('Write\nCheck\n\nNote');
+
+  await expect(getInput(page, 'Notes')).toHaveValue(
+    '- [x] Plot\n- [ ] Write\n- [ ] Check\nNote\nTen pages',
+  );
+});
+
+test('Return takes a typed deadline out of the title', async ({ page }) => {
+  await launchApp(page, { path: '/editor' });
+  await getInput(page, 'Title').fill('Essay fri 5pm');
+
+  await page.keyboard.press('Enter');
+
+  await expect(getInput(page, 'Title')).toHaveValue('Essay');
+});
+
+test('Save scrolls the Timeline to a distant task', async ({ page }) => {
+  await launchApp(page, DEMO_DATA);
+  await getButton(page, 'Add deadline').tap();
+  await getInput(page, 'Title').fill('Renew permit June 30');
 
   await getButton(page, 'Save').tap();
 
-  await expect(page.getByText(/^Shorten the notes/)).toBeInViewport();
+  await expect(getTaskRow(page, 'Renew permit')).toBeInViewport();
+});
+
+test('the last week of a month is in view on a small phone', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await launchApp(page, { path: '/editor' });
+
+  await getButton(page, 'Choose a date').tap();
+
+  await expect(page.getByRole('radio', { name: '31 January' })).toBeInViewport({ ratio: 1 });
+});
+
+test('the date pill shows its year with 200% text on a small phone', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await enlargeText(page, 2);
+  const tasks = [createTaskFixture({ id: 'visa', deadlineUtc: '2028-09-20T21:00:00.000Z' })];
+
+  await launchApp(page, { path: '/editor?taskId=visa', tasks, options: { fontScale: 2 } });
+
+  await expect(page.getByText('Wed 20 Sep 2028', { exact: true })).toBeInViewport({ ratio: 1 });
 });

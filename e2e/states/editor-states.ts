@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import type { Task } from '@/domain/types';
+
 import { DEMO_DATA, LONGEST_TITLE, type ScreenState } from './screen-state';
-import {
-  createTaskFixture,
-  createTombstoneFixture,
-  getInstantFromNow,
-} from '../../test/support/fixtures';
+import { addSampleConflict } from '../../dev/sample-data/sample-task';
+import { createTaskFixture, createTombstoneFixture } from '../../test/support/fixtures';
+import type { AppLaunch } from '../support/launch-app';
 import { getButton, getInput } from '../support/locators';
 import { pushFromOtherDevice } from '../support/other-device';
 import { tapInSheet } from '../support/sheet';
@@ -26,9 +26,43 @@ const FULL_TASK = {
   ],
 };
 
-async function applyTypedDeadline(page: Page, title: string): Promise<void> {
-  await getInput(page, 'Title').fill(title);
-  await getButton(page, /use as deadline$/).tap();
+const WEEKLY = { unit: 'week', interval: 1, endDate: null } as const;
+const LAB_REPORT = createTaskFixture({
+  id: 'lab',
+  title: 'Lab report',
+  notes:
+    '- [x] Plot the calibration curve\n- [x] Error analysis\n- [ ] Write the discussion\n- [ ] Check the references\nTen pages at most.',
+  details: [
+    { label: 'Upload', value: 'https://example.org/labs/4' },
+    { label: 'Group code', value: 'B-2041' },
+    {
+      label: 'Room for the printed copy',
+      value: 'Science building, second floor, the box beside room 214',
+    },
+  ],
+});
+const CONFLICT_WRITTEN_AT_MS = Date.parse('2027-01-11T23:04:00Z');
+
+function openTask(task: Task): AppLaunch {
+  return { path: `/editor?taskId=${task.id}`, tasks: [task] };
+}
+
+function openProblemSet(endDate: string | null): AppLaunch {
+  return openTask(
+    createTaskFixture({
+      title: 'Problem set',
+      deadlineUtc: '2027-01-15T04:59:00.000Z',
+      repeatSchedule: { ...WEEKLY, endDate },
+    }),
+  );
+}
+
+function typeTitle(page: Page, title: string): Promise<void> {
+  return getInput(page, 'Title').fill(title);
+}
+
+function scrollToEnd(page: Page): Promise<void> {
+  return getButton(page, 'Delete').evaluate((button) => button.scrollIntoView());
 }
 
 async function searchZones(page: Page, query: string): Promise<void> {
@@ -48,8 +82,125 @@ export const EDITOR_STATES: readonly ScreenState[] = [
   {
     name: 'editor-typed-deadline',
     ...NEW_TASK,
-    runSteps: (page) => getInput(page, 'Title').fill('Grant report fri 5pm Berlin'),
-    expectedText: 'Fri 15 Jan, 17:00 Berlin',
+    runSteps: (page) => typeTitle(page, 'Grant report fri 5pm Berlin'),
+    expectedText: 'Fri 11:00 your time',
+    isCapturedAtEverySize: true,
+  },
+  {
+    name: 'editor-offered-deadline',
+    ...NEW_TASK,
+    runSteps: (page) => typeTitle(page, 'Call next Saturday'),
+    expectedText: 'Which?',
+  },
+  {
+    name: 'editor-offered-deadline-chosen',
+    ...NEW_TASK,
+    async runSteps(page) {
+      await typeTitle(page, 'Bid fri 5pm CST');
+      await page.getByRole('radio', { name: 'Shanghai' }).tap();
+    },
+    expectedText: 'Fri 04:00 your time',
+  },
+  {
+    name: 'editor-offered-on-saved-task',
+    ...openTask(LAB_REPORT),
+    runSteps: (page) => typeTitle(page, 'Lab report monday 9am'),
+    expectedText: 'Mon 09:00',
+  },
+  {
+    name: 'editor-long-paste',
+    ...NEW_TASK,
+    runSteps: (page) =>
+      typeTitle(
+        page,
+        'Hello everyone, thank you for the lively discussion in the seminar. Please send me your revised essay, with the bibliography attached, by Friday 5pm.',
+      ),
+    expectedText: /^The pasted text/,
+  },
+  {
+    name: 'editor-save-without-date',
+    ...NEW_TASK,
+    async runSteps(page) {
+      await typeTitle(page, 'Grant report');
+      await getButton(page, 'Save').tap();
+    },
+    expectedText: 'Choose a day',
+  },
+  {
+    name: 'editor-repeat',
+    ...openProblemSet(null),
+    runSteps: (page) => getButton(page, /^Repeat/).tap(),
+    expectedText: 'Every 3 months',
+  },
+  {
+    name: 'editor-repeat-with-last-date',
+    ...openProblemSet('2027-04-29'),
+    expectedText: 'Thu 29 Apr',
+    isCapturedAtEverySize: true,
+  },
+  {
+    name: 'editor-last-date',
+    ...openProblemSet(null),
+    runSteps: (page) => getButton(page, /^Last date/).tap(),
+    expectedText: 'Set last date',
+  },
+  {
+    name: 'editor-skip-or-stop',
+    ...openProblemSet(null),
+    runSteps: (page) => getButton(page, 'Delete').tap(),
+    expectedText: 'Skip this one',
+  },
+  {
+    name: 'editor-steps',
+    ...openTask(LAB_REPORT),
+    runSteps: (page) => getButton(page, 'Add step').tap(),
+    expectedText: 'Add step',
+  },
+  {
+    name: 'editor-detail-inputs',
+    ...openTask(LAB_REPORT),
+    async runSteps(page) {
+      await getButton(page, /^Upload/).tap();
+      await scrollToEnd(page);
+    },
+    expectedText: 'B-2041',
+  },
+  {
+    name: 'editor-notes-conflict',
+    ...openTask(
+      addSampleConflict(
+        LAB_REPORT,
+        { notes: 'Ask whether the appendix counts.' },
+        CONFLICT_WRITTEN_AT_MS,
+      ),
+    ),
+    runSteps: scrollToEnd,
+    expectedText: 'Add to notes',
+    isCapturedAtEverySize: true,
+  },
+  {
+    name: 'editor-details-conflict',
+    ...openTask(
+      addSampleConflict(
+        LAB_REPORT,
+        {
+          details: [
+            { label: 'Tutor', value: 'ana@example.org' },
+            { label: 'Group code', value: 'B-2047' },
+          ],
+        },
+        CONFLICT_WRITTEN_AT_MS,
+      ),
+    ),
+    runSteps: scrollToEnd,
+    expectedText: 'Add to details',
+  },
+  {
+    name: 'editor-time',
+    ...SAVED_TASK,
+    runSteps: (page) => getButton(page, /^Time,/).tap(),
+    expectedText: 'Time in Berlin',
+    isCapturedAtEverySize: true,
   },
   {
     name: 'editor-date-and-time',
@@ -82,18 +233,20 @@ export const EDITOR_STATES: readonly ScreenState[] = [
   {
     name: 'editor-notes-too-long',
     ...SAVED_TASK,
-    runSteps: (page) =>
-      getInput(page, 'Notes').fill('Check every figure against the source. '.repeat(130)),
+    async runSteps(page) {
+      await getInput(page, 'Notes').fill('Check every figure against the source. '.repeat(130));
+      await getButton(page, 'Save').tap();
+    },
     expectedText: /^Shorten the notes/,
   },
   {
     name: 'editor-detail-too-long',
-    ...SAVED_TASK,
+    ...NEW_TASK,
     async runSteps(page) {
-      await getInput(page, 'Detail 1 label').fill(
-        'Purchase order number as printed on the second page of the contract',
-      );
-      await getInput(page, 'Detail 2 value').fill('PDF/X-4 with 3 mm bleed. '.repeat(21));
+      await typeTitle(page, 'Poster');
+      await getButton(page, 'Add detail').tap();
+      await getInput(page, 'Detail 1 label').fill('Format');
+      await getInput(page, 'Detail 1 value').fill('PDF/X-4 with 3 mm bleed. '.repeat(21));
       await getButton(page, 'Save').tap();
     },
     expectedText: /^Shorten the value/,
@@ -101,26 +254,17 @@ export const EDITOR_STATES: readonly ScreenState[] = [
   {
     name: 'editor-dst-notice',
     ...NEW_TASK,
-    runSteps: (page) => applyTypedDeadline(page, 'Server migration mar 14 2:30am'),
+    runSteps: (page) => typeTitle(page, 'Server migration mar 14 2:30am'),
     expectedText: /^Clocks skip 02:30/,
   },
   {
     name: 'editor-past-dialog',
     ...NEW_TASK,
     async runSteps(page) {
-      await applyTypedDeadline(page, 'Expense claim 8 January 2027');
+      await typeTitle(page, 'Expense claim 8 January 2027');
       await getButton(page, 'Save').tap();
     },
     expectedText: 'This deadline has passed',
-  },
-  {
-    name: 'editor-unused-suggestion-dialog',
-    ...NEW_TASK,
-    async runSteps(page) {
-      await getInput(page, 'Title').fill('Grant report fri 5pm Berlin');
-      await getButton(page, 'Save').tap();
-    },
-    expectedText: 'Which deadline?',
   },
   {
     name: 'editor-discard-dialog',

@@ -96,7 +96,7 @@ export async function submitDateSheet({ month, day, time }: DateAndTime) {
 }
 
 async function setDeadline(dateAndTime: DateAndTime) {
-  await pressButton(/^Date, /);
+  await pressButton(/^Date, |^Choose a date$/);
   await submitDateSheet(dateAndTime);
 }
 
@@ -106,13 +106,14 @@ export async function selectTimeZone(query: string) {
   await pressControl('radio', new RegExp(query));
 }
 
-/** Opens a new task and fills it in, without saving. */
+/** Opens a new task and fills it in, without saving. Without a `day`, it is due tomorrow. */
 export async function fillNewTask({
   title,
   zone,
   ...dateAndTime
 }: DateAndTime & { title: string; zone?: string }) {
   await pressButton('Add deadline');
+  if (!dateAndTime.day) await pressControl('radio', 'Tomorrow');
   enterText('Title', title);
   if (zone) await selectTimeZone(zone);
   if (Object.keys(dateAndTime).length > 0) await setDeadline(dateAndTime);

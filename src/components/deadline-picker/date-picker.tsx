@@ -73,12 +73,14 @@ export function DatePicker({
           label={`Previous ${pageName}`}
           icon="back"
           iconSize={22}
+          isRepeatable
           onPress={() => shiftVisibleMonth(-1)}
         />
         <IconButton
           label={`Next ${pageName}`}
           icon="forward"
           iconSize={22}
+          isRepeatable
           onPress={() => shiftVisibleMonth(1)}
         />
       </View>

@@ -28,6 +28,11 @@ export type DeadlineSheetPage = (typeof PAGES)[number];
 interface DeadlineSheetProps {
   /** When null, no day is selected and the button waits for one. */
   readonly initialWallClock: string | null;
+  /**
+   * The time to start from, which defaults to that of `initialWallClock`. When null, it follows
+   * the default time of the selected day.
+   */
+  readonly initialTime?: string | null;
   readonly timeZone: string;
   readonly submitLabel?: string;
   /** The page that a short screen shows first. */
@@ -46,6 +51,7 @@ export function createDeadlineSheet(props: DeadlineSheetProps): SheetOptions {
 
 function DeadlineSheet({
   initialWallClock,
+  initialTime = initialWallClock && getTimePart(initialWallClock),
   timeZone,
   submitLabel = 'Set deadline',
   initialPage = 'date',
@@ -58,9 +64,7 @@ function DeadlineSheet({
   const [date, setDate] = useState(initialWallClock && getDatePart(initialWallClock));
   const [editedTime, setEditedTime] = useState<string | null>(null);
 
-  const uneditedTime = initialWallClock
-    ? getTimePart(initialWallClock)
-    : getDefaultTime(date, timeZone, nowMs);
+  const uneditedTime = initialTime ?? getDefaultTime(date, timeZone, nowMs);
   const time = editedTime ?? uneditedTime;
   const wallClock = date && joinWallClock(date, time);
   const deadline = wallClock

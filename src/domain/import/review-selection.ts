@@ -8,7 +8,7 @@ import {
   type TaskIndex,
 } from './review-status';
 import { hasContent, isDeletedByUser } from '../records/deletion';
-import { normalizeTaskFields } from '../tasks/task-validation';
+import { normalizeTaskText, sortReminders } from '../tasks/task-validation';
 import type { ReminderFields, TaskFields } from '../types';
 
 export interface ImportedTask {
@@ -60,7 +60,13 @@ export function buildImportedTask(
   const { origin, reading, repeat } = row;
   return {
     id: getTaskId(row, taskIndex),
-    fields: { ...normalizeTaskFields({ ...row, ...reading, reminders }), repeat },
+    fields: {
+      ...normalizeTaskText(row),
+      deadlineUtc: reading.deadlineUtc,
+      timeZone: reading.timeZone,
+      reminders: sortReminders(reminders),
+      repeat,
+    },
     importedDeadlineUtc: origin?.kind === 'calendar' ? origin.deadlineUtc : null,
   };
 }

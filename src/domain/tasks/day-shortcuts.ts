@@ -12,23 +12,25 @@ import { ANYWHERE_ON_EARTH_ZONE } from '../zones/zone-ids';
 
 export interface DayShortcut {
   readonly label: string;
-  readonly wallClock: string;
+  readonly date: string;
+  /** When null, the default time applies. */
+  readonly time: string | null;
 }
 
 const MONDAY_INDEX = 1;
 const FRIDAY_INDEX = 5;
 
-/** Returns tomorrow at the default time. */
-export function getDefaultWallClock(nowMs: number, timeZone: string): string {
-  return joinWallClock(addDays(getZonedDate(nowMs, timeZone), 1), DEFAULT_DEADLINE_TIME);
+function hasPassed(date: string, time: string, timeZone: string, nowMs: number): boolean {
+  return isPastDeadline(resolveWallClock(joinWallClock(date, time), timeZone).deadlineUtc, nowMs);
 }
 
 /** Returns 17:00, or the end of the day in AoE and once 17:00 has passed today. */
 export function getDefaultTime(date: string | null, timeZone: string, nowMs: number): string {
   if (timeZone === ANYWHERE_ON_EARTH_ZONE) return END_OF_DAY_TIME;
   if (date !== getZonedDate(nowMs, timeZone)) return DEFAULT_DEADLINE_TIME;
-  const { deadlineUtc } = resolveWallClock(joinWallClock(date, DEFAULT_DEADLINE_TIME), timeZone);
-  return isPastDeadline(deadlineUtc, nowMs) ? END_OF_DAY_TIME : DEFAULT_DEADLINE_TIME;
+  return hasPassed(date, DEFAULT_DEADLINE_TIME, timeZone, nowMs)
+    ? END_OF_DAY_TIME
+    : DEFAULT_DEADLINE_TIME;
 }
 
 function countDaysUntilWeekday(date: string, weekdayIndex: number): number {
@@ -36,21 +38,23 @@ function countDaysUntilWeekday(date: string, weekdayIndex: number): number {
 }
 
 /**
- * Returns Today, Tomorrow, Friday and In a week, at `time` in `timeZone`. Today takes the end of
- * the day once `time` has passed, and Monday replaces a Friday that is today or tomorrow.
+ * Returns Today, Tomorrow, Friday and In a week in `timeZone`. Each keeps `time`, except Today once
+ * it has passed. Monday replaces a Friday that is today or tomorrow.
  */
-export function listDayShortcuts(time: string, timeZone: string, nowMs: number): DayShortcut[] {
+export function listDayShortcuts(
+  time: string | null,
+  timeZone: string,
+  nowMs: number,
+): DayShortcut[] {
   const today = getZonedDate(nowMs, timeZone);
-  const { deadlineUtc } = resolveWallClock(joinWallClock(today, time), timeZone);
-  const todayTime = isPastDeadline(deadlineUtc, nowMs) ? END_OF_DAY_TIME : time;
-
+  const hasTimePassed = time !== null && hasPassed(today, time, timeZone, nowMs);
   const weekdayIndex = countDaysUntilWeekday(today, FRIDAY_INDEX) > 1 ? FRIDAY_INDEX : MONDAY_INDEX;
   const weekdayDate = addDays(today, countDaysUntilWeekday(today, weekdayIndex));
 
   return [
-    { label: 'Today', wallClock: joinWallClock(today, todayTime) },
-    { label: 'Tomorrow', wallClock: joinWallClock(addDays(today, 1), time) },
-    { label: getWeekdayName(weekdayDate), wallClock: joinWallClock(weekdayDate, time) },
-    { label: 'In a week', wallClock: joinWallClock(addDays(today, 7), time) },
+    { label: 'Today', date: today, time: hasTimePassed ? null : time },
+    { label: 'Tomorrow', date: addDays(today, 1), time },
+    { label: getWeekdayName(weekdayDate), date: weekdayDate, time },
+    { label: 'In a week', date: addDays(today, 7), time },
   ];
 }

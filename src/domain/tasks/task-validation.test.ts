@@ -1,9 +1,4 @@
-import {
-  normalizeTaskFields,
-  validateDetail,
-  validateNotes,
-  validateTitle,
-} from './task-validation';
+import { normalizeTaskText, validateDetail, validateNotes, validateTitle } from './task-validation';
 import { createTaskFixture } from '../../../test/support/fixtures';
 
 it.each([
@@ -34,19 +29,19 @@ it('validateDetail measures a pasted label as it will be saved', () => {
   expect(validateDetail({ label: `${'a'.repeat(58)}\r\n  b`, value: '' })).toBeNull();
 });
 
-it('normalizeTaskFields drops only the details with both fields empty', () => {
+it('normalizeTaskText drops only the details with both fields empty', () => {
   const expectedDetails = [
     { label: 'Room', value: '' },
     { label: '', value: '4471' },
   ];
   const task = createTaskFixture({ details: [{ label: ' ', value: '\n' }, ...expectedDetails] });
 
-  expect(normalizeTaskFields(task).details).toEqual(expectedDetails);
+  expect(normalizeTaskText(task).details).toEqual(expectedDetails);
 });
 
-it('normalizeTaskFields trims text without cutting it', () => {
+it('normalizeTaskText trims text without cutting it', () => {
   const title = 'a'.repeat(200);
   const task = createTaskFixture({ title: ` ${title}\n`, notes: '\nOne\n\nTwo ' });
 
-  expect(normalizeTaskFields(task)).toMatchObject({ title, notes: 'One\n\nTwo' });
+  expect(normalizeTaskText(task)).toMatchObject({ title, notes: 'One\n\nTwo' });
 });

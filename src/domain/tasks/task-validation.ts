@@ -1,5 +1,6 @@
 /** Each `validate` function returns a message for the user, or null when the input is valid. */
 import {
+  MAX_DETAIL_COUNT,
   MAX_DETAIL_LABEL_LENGTH,
   MAX_DETAIL_VALUE_LENGTH,
   MAX_NOTES_LENGTH,
@@ -7,7 +8,9 @@ import {
 } from '../limits';
 import { formatInteger } from '../text/number-format';
 import { countCodePoints, isBlank, normalizeLine } from '../text/strings';
-import type { Detail, TaskFields } from '../types';
+import type { Detail, ReminderFields, TaskFields } from '../types';
+
+type TaskText = Pick<TaskFields, 'title' | 'notes' | 'details'>;
 
 export function validateLength(text: string, maxLength: number, fieldName: string): string | null {
   const length = countCodePoints(text.trim());
@@ -32,18 +35,31 @@ export function validateDetail({ label, value }: Detail): string | null {
   );
 }
 
+/** Adding the details of a conflict can exceed the limit. Empty pairs are not saved or counted. */
+export function validateDetailCount(details: readonly Detail[]): string | null {
+  const excessCount = normalizeDetails(details).length - MAX_DETAIL_COUNT;
+  if (excessCount <= 0) return null;
+  return `A task can have ${MAX_DETAIL_COUNT} details. Remove ${excessCount} to save.`;
+}
+
+export function validateEndDate(endDate: string, deadlineDate: string): string | null {
+  return endDate < deadlineDate ? 'Choose a last date on or after the deadline.' : null;
+}
+
+function normalizeDetails(details: readonly Detail[]): Detail[] {
+  return details
+    .map(({ label, value }) => ({ label: normalizeLine(label), value: value.trim() }))
+    .filter(({ label, value }) => label !== '' || value !== '');
+}
+
 /** Trims every text and drops detail pairs with both fields empty. It never cuts text. */
-export function normalizeTaskFields(fields: TaskFields): TaskFields {
-  return {
-    title: normalizeLine(fields.title),
-    deadlineUtc: fields.deadlineUtc,
-    timeZone: fields.timeZone,
-    notes: fields.notes.trim(),
-    details: fields.details
-      .map(({ label, value }) => ({ label: normalizeLine(label), value: value.trim() }))
-      .filter(({ label, value }) => label !== '' || value !== ''),
-    reminders: fields.reminders
-      .map(({ offsetMinutes, presetId }) => ({ offsetMinutes, presetId }))
-      .sort((left, right) => right.offsetMinutes - left.offsetMinutes),
-  };
+export function normalizeTaskText({ title, notes, details }: TaskText): TaskText {
+  return { title: normalizeLine(title), notes: notes.trim(), details: normalizeDetails(details) };
+}
+
+/** Returns only the entered fields of `reminders`, largest offset first. */
+export function sortReminders(reminders: readonly ReminderFields[]): ReminderFields[] {
+  return reminders
+    .map(({ offsetMinutes, presetId }) => ({ offsetMinutes, presetId }))
+    .sort((left, right) => right.offsetMinutes - left.offsetMinutes);
 }

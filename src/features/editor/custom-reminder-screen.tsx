@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { OffsetField } from '@/components/reminder/offset-field';
+import { useAreRemindersBlocked } from '@/components/reminder/use-reminder-status';
 import { HelpText } from '@/components/ui/field-message';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { BackButton, ModalHeader, SubmitButton } from '@/components/ui/modal-header';
@@ -12,24 +13,23 @@ import {
   validateNewReminder,
 } from '@/domain/reminders/reminder-offset';
 import { isPastDeadline } from '@/domain/time/countdown';
-import { type FormatContext, formatWallClock } from '@/domain/time/date-format';
+import type { FormatContext } from '@/domain/time/date-format';
 import { formatInstant } from '@/domain/time/instant';
-import { getWallClock } from '@/domain/time/time-zone';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDisplayContext } from '@/hooks/use-display-context';
 
+import { getEntryDeadline } from './deadline-entry';
+import { formatInDeviceZone } from './deadline-text';
 import { useEditorState, useEditorStore } from './editor-store';
 
 function describeFireTime(
-  deadlineUtc: string,
+  deadlineUtc: string | undefined,
   offsetMinutes: number,
   displayContext: FormatContext,
 ): string {
+  if (deadlineUtc === undefined) return 'The reminder is set once the task has a date.';
   const fireUtc = formatInstant(getFireAtMs(deadlineUtc, offsetMinutes));
-  const fireTime = formatWallClock(
-    getWallClock(fireUtc, displayContext.region.timeZone),
-    displayContext,
-  );
+  const fireTime = formatInDeviceZone(fireUtc, displayContext);
   return isPastDeadline(fireUtc, displayContext.nowMs)
     ? `That is ${fireTime}, which has already passed.`
     : `You’ll be reminded ${fireTime}.`;
@@ -39,8 +39,9 @@ export function CustomReminderScreen(): ReactElement {
   const editorStore = useEditorStore();
   const closeScreen = useCloseScreen();
   const displayContext = useDisplayContext();
-  const deadlineUtc = useEditorState((state) => state.deadline.deadlineUtc);
-  // Read once, so that the added reminder is not reported as its own duplicate.
+  const deadlineUtc = useEditorState((state) => getEntryDeadline(state.deadlineEntry)?.deadlineUtc);
+  const areRemindersBlocked = useAreRemindersBlocked();
+  // The list is read once, so that the added reminder is not reported as its own duplicate.
   const [reminders] = useState(editorStore.getState().reminders);
   const [input, setInput] = useState<OffsetInput>({ amountText: '30', unit: 'minutes' });
   const [hasAttemptedAdd, setHasAttemptedAdd] = useState(false);
@@ -70,7 +71,11 @@ export function CustomReminderScreen(): ReactElement {
           autoFocus
         />
         {offsetMinutes !== null && error === null && (
-          <HelpText>{describeFireTime(deadlineUtc, offsetMinutes, displayContext)}</HelpText>
+          <HelpText>
+            {areRemindersBlocked
+              ? 'Reminders can’t reach you right now. Settings shows how to fix that.'
+              : describeFireTime(deadlineUtc, offsetMinutes, displayContext)}
+          </HelpText>
         )}
       </FormScrollView>
     </Screen>

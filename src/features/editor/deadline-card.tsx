@@ -1,15 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClockChangeNotice } from '@/components/deadline-picker/clock-change-notice';
-import { createDeadlineSheet } from '@/components/deadline-picker/deadline-sheet';
-import { useOverlays } from '@/components/overlay/overlay-context';
 import { CountdownText } from '@/components/task/countdown-text';
+import { formatZoneAt } from '@/components/time-zone/zone-format';
 import { Card, Divider } from '@/components/ui/card';
-import { IconTile, NavigationRow } from '@/components/ui/list-row';
+import { FieldError } from '@/components/ui/field-message';
+import { NavigationRow } from '@/components/ui/list-row';
+import { PillRow, ValuePill } from '@/components/ui/pill-row';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { getRemainingMs, getUrgency } from '@/domain/time/countdown';
 import {
   type FormatContext,
@@ -17,96 +16,71 @@ import {
   formatTime,
   formatWallClock,
 } from '@/domain/time/date-format';
-import { getOffsetMinutes, getWallClock } from '@/domain/time/time-zone';
+import { getWallClock } from '@/domain/time/time-zone';
 import { getDatePart, getTimePart } from '@/domain/time/wall-clock';
 import type { Deadline } from '@/domain/types';
-import { formatUtcOffset, getZoneName } from '@/domain/zones/zone-ids';
+import { openRoute } from '@/hooks/navigation';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useAppState } from '@/hooks/use-runtime';
-import { createStylesHook, useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/use-theme';
 import { selectTask } from '@/store/selectors';
-import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
+import { CARD_PADDING, SPACING } from '@/theme/metrics';
 
-import { setWallClock, useEditorState, useEditorStore } from './editor-store';
-
-/** Returns "Berlin, UTC+1", with the offset in force at the deadline. */
-function formatZone({ deadlineUtc, timeZone }: Deadline): string {
-  const zoneName = getZoneName(timeZone);
-  if (zoneName.startsWith('UTC')) return zoneName;
-  return `${zoneName}, ${formatUtcOffset(getOffsetMinutes(Date.parse(deadlineUtc), timeZone))}`;
-}
+import { getEntryDeadline, getEntryParts } from './deadline-entry';
+import { selectEndDateError } from './draft-validation';
+import { useEditorState } from './editor-store';
+import { ErrorAnchor } from './error-scroll';
+import { RepeatRows } from './repeat-rows';
+import { useDeadlineSheet } from './use-deadline-sheet';
 
 export function DeadlineCard(): ReactElement {
-  const styles = useStyles();
-  const { isLargeText } = useTheme();
-  const editorStore = useEditorStore();
   const displayContext = useDisplayContext();
-  const { openSheet, closeSheet } = useOverlays();
-  const deadline = useEditorState((state) => state.deadline);
+  const openDeadlineSheet = useDeadlineSheet();
+  const deadlineEntry = useEditorState((state) => state.deadlineEntry);
+  const endDateError = useEditorState(selectEndDateError);
   const taskId = useEditorState((state) => state.taskId);
   const isDone = useAppState((state) => selectTask(state, taskId)?.status === 'done');
-  const wallClock = getWallClock(deadline.deadlineUtc, deadline.timeZone);
-
-  function openDeadlineSheet(): void {
-    const onSubmit = (selectedWallClock: string): void => {
-      setWallClock(editorStore, selectedWallClock);
-      closeSheet();
-    };
-    openSheet(
-      createDeadlineSheet({
-        initialWallClock: deadline.wallClock,
-        timeZone: deadline.timeZone,
-        onSubmit,
-      }),
-    );
-  }
+  const { timeZone } = getEntryParts(deadlineEntry);
+  const deadline = getEntryDeadline(deadlineEntry);
+  const wallClock = deadline && getWallClock(deadline.deadlineUtc, timeZone);
 
   return (
     <>
       <Card style={styles.card}>
-        <View style={styles.dueRow}>
-          <IconTile icon="calendar" />
-          <View style={styles.dueContent}>
-            <Text weight="medium" style={isLargeText ? styles.dueLabelStacked : styles.dueLabel}>
-              Due
-            </Text>
-            <ValuePill
-              name="Date"
-              value={formatDate(getDatePart(wallClock), displayContext)}
-              onPress={openDeadlineSheet}
-            />
-            <ValuePill
-              name="Time"
-              value={formatTime(getTimePart(wallClock), displayContext.region)}
-              onPress={openDeadlineSheet}
-            />
-          </View>
-        </View>
+        <PillRow icon="calendar" title="Due">
+          {wallClock ? (
+            <>
+              <ValuePill
+                name="Date"
+                value={formatDate(getDatePart(wallClock), displayContext)}
+                onPress={openDeadlineSheet}
+              />
+              <ValuePill
+                name="Time"
+                value={formatTime(getTimePart(wallClock), displayContext.region)}
+                onPress={() => openDeadlineSheet({ initialPage: 'time' })}
+              />
+            </>
+          ) : (
+            <ValuePill value="Choose a date" onPress={openDeadlineSheet} />
+          )}
+        </PillRow>
         <Divider />
         <NavigationRow
           icon="timeZone"
           title="Time zone"
-          value={formatZone(deadline)}
-          onPress={() => router.navigate('/editor/time-zone')}
+          value={formatZoneAt(timeZone, wallClock, displayContext.nowMs)}
+          onPress={() => openRoute('timeZone')}
         />
-        {!isDone && <TimeLeftRow deadline={deadline} displayContext={displayContext} />}
+        <Divider />
+        <RepeatRows displayContext={displayContext} />
+        {deadline && !isDone && <TimeLeftRow deadline={deadline} displayContext={displayContext} />}
       </Card>
-      <ClockChangeNotice deadline={deadline} />
+      <ErrorAnchor fieldKey="endDate">
+        {endDateError !== null && <FieldError message={endDateError} />}
+      </ErrorAnchor>
+      {deadline && <ClockChangeNotice deadline={deadline} />}
     </>
-  );
-}
-
-interface ValuePillProps {
-  readonly name: string;
-  readonly value: string;
-  readonly onPress: () => void;
-}
-
-function ValuePill({ name, value, onPress }: ValuePillProps): ReactElement {
-  return (
-    <Touchable label={`${name}, ${value}`} onPress={onPress} style={useStyles().pill}>
-      <Text weight="semibold">{value}</Text>
-    </Touchable>
   );
 }
 
@@ -118,13 +92,11 @@ function TimeLeftRow({
   deadline: Deadline;
   displayContext: FormatContext;
 }): ReactElement {
-  const styles = useStyles();
   const { colors, isLargeText } = useTheme();
-  const deviceZone = displayContext.region.timeZone;
   const remainingMs = getRemainingMs(deadline.deadlineUtc, displayContext.nowMs);
   const urgency = getUrgency(remainingMs);
   const countdownLabel = urgency === 'overdue' ? 'Deadline passed' : 'Time left';
-  const deviceWallClock = getWallClock(deadline.deadlineUtc, deviceZone);
+  const deviceWallClock = getWallClock(deadline.deadlineUtc, displayContext.region.timeZone);
   const isDeviceTime = deviceWallClock === getWallClock(deadline.deadlineUtc, deadline.timeZone);
 
   return (
@@ -144,39 +116,16 @@ function TimeLeftRow({
       >
         {isDeviceTime
           ? countdownLabel
-          : `${formatWallClock(deviceWallClock, displayContext)} your time (${getZoneName(deviceZone)})`}
+          : `${formatWallClock(deviceWallClock, displayContext)} your time`}
       </Text>
       <CountdownText remainingMs={remainingMs} />
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  card: { marginTop: 10 },
-  dueRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: CARD_PADDING,
-    paddingVertical: SPACING.xs,
-  },
-  dueContent: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-  },
-  dueLabel: { flexGrow: 1 },
-  dueLabelStacked: { width: '100%' },
-  pill: {
-    marginVertical: 2,
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.fill,
-  },
+const styles = StyleSheet.create({
+  card: { marginTop: SPACING.md },
   timeLeft: { paddingHorizontal: CARD_PADDING, paddingVertical: 11 },
   timeLeftInline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   timeLeftLabel: { flex: 1 },
-}));
+});

@@ -1,9 +1,8 @@
-import { useGlobalSearchParams } from 'expo-router';
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 
 import { DiscardGuard } from '@/components/overlay/discard-guard';
 import { ModalStack } from '@/components/overlay/modal-stack';
-import type { EditorParams } from '@/hooks/navigation';
+import { openRoute, useGlobalRouteParams } from '@/hooks/navigation';
 import { useRuntime } from '@/hooks/use-runtime';
 
 import {
@@ -12,6 +11,7 @@ import {
   selectHasChanges,
   useEditorState,
 } from './editor-store';
+import { followSavedTask } from './follow-saved-task';
 
 export function EditorLayout(): ReactElement {
   return (
@@ -24,18 +24,25 @@ export function EditorLayout(): ReactElement {
 }
 
 function EditorStoreProvider({ children }: PropsWithChildren): ReactElement {
-  const { store, device } = useRuntime();
+  const runtime = useRuntime();
   // At launch, only the leaf route receives a link's query.
-  const params = useGlobalSearchParams<EditorParams>();
+  const params = useGlobalRouteParams('editor');
   const [editorStore] = useState(() =>
-    createEditorStore(params, store.getState(), device.getNowMs()),
+    createEditorStore(params, runtime.store.getState(), runtime.device.getNowMs()),
   );
+  useEffect(() => followSavedTask(editorStore, runtime), [editorStore, runtime]);
 
   return <EditorStoreContext value={editorStore}>{children}</EditorStoreContext>;
 }
 
+/** A new task can be started on any tab, and is shown on the Timeline once it is saved. */
 function EditorDiscardGuard(): ReactElement {
   const hasChanges = useEditorState(selectHasChanges);
   const isFinished = useEditorState((state) => state.isFinished);
-  return <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />;
+  const isAdded = useEditorState((state) => state.isFinished && state.taskId === null);
+  useEffect(() => {
+    if (isAdded) openRoute('timeline');
+  }, [isAdded]);
+
+  return <DiscardGuard hasChanges={hasChanges && !isAdded} isFinished={isFinished && !isAdded} />;
 }

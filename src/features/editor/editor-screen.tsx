@@ -1,28 +1,26 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { DeferredContent } from '@/components/ui/deferred-content';
-import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { ModalHeader, SubmitButton } from '@/components/ui/modal-header';
 import { Screen } from '@/components/ui/screen';
 import { TextButton } from '@/components/ui/text-button';
+import { revealTask } from '@/hooks/reveal-task';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 
 import { DeadlineCard } from './deadline-card';
-import { DeadlineShortcuts } from './deadline-shortcuts';
+import { DeadlineSuggestions } from './deadline-suggestions';
 import { DetailsField } from './details-field';
 import { useEditorState } from './editor-store';
+import { EditorScrollView } from './error-scroll';
+import { NotesField } from './notes-field';
 import { RemindersField } from './reminders-field';
 import { SavedTaskButtons, SavedTaskNotice } from './saved-task-controls';
-import { NotesField, TitleField } from './text-fields';
-import { useFieldScroll } from './use-field-scroll';
+import { TitleField } from './title-field';
 import { useSaveTask } from './use-save-task';
 
 export function EditorScreen(): ReactElement {
   const taskId = useEditorState((state) => state.taskId);
   const closeScreen = useCloseScreen();
-  const { scrollViewRef, recordLayout, scrollToField } = useFieldScroll();
-  const saveTask = useSaveTask(scrollToField);
+  const saveTask = useSaveTask();
 
   return (
     <Screen>
@@ -38,24 +36,18 @@ export function EditorScreen(): ReactElement {
             onPress={closeScreen}
           />
         }
-        trailing={<SubmitButton label="Save" onPress={saveTask} />}
+        trailing={<SubmitButton label="Save" onPress={() => saveTask(revealTask)} />}
       />
-      <FormScrollView ref={scrollViewRef}>
+      <EditorScrollView>
         {taskId !== null && <SavedTaskNotice taskId={taskId} />}
         <TitleField />
-        {taskId === null && <DeadlineShortcuts />}
+        <DeadlineSuggestions />
         <DeadlineCard />
-        <DeferredContent>
-          <RemindersField />
-          <View onLayout={(event) => recordLayout('notes', event)}>
-            <NotesField />
-          </View>
-          <View onLayout={(event) => recordLayout('details', event)}>
-            <DetailsField onRowLayout={recordLayout} />
-          </View>
-          {taskId !== null && <SavedTaskButtons taskId={taskId} saveTask={saveTask} />}
-        </DeferredContent>
-      </FormScrollView>
+        <RemindersField />
+        <NotesField />
+        <DetailsField />
+        {taskId !== null && <SavedTaskButtons taskId={taskId} />}
+      </EditorScrollView>
     </Screen>
   );
 }

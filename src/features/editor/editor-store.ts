@@ -1,28 +1,36 @@
 import { createContext, use } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import type { ParsedDeadline } from '@/domain/deadline-parser/parse-deadline';
 import type { EditorParams } from '@/hooks/navigation';
+import { useRuntime } from '@/hooks/use-runtime';
 import type { AppState } from '@/store/app-state';
 import { selectPresets, selectTask } from '@/store/selectors';
 
+import { type DeadlineParts, pickParts } from './deadline-entry';
 import {
   createDraftFromTask,
+  createDuplicateDraft,
   createEmptyDraft,
-  createEnteredDeadline,
-  getChangedFields,
+  type DraftContext,
+  getDraftChanges,
   type TaskDraft,
 } from './task-draft';
+import { createParseContext, ignoreExistingPhrase, ignorePhrase } from './typed-deadline';
+
+/** A field that can hold an error. A number is the `key` of a detail. */
+export type FieldKey = 'title' | 'endDate' | 'notes' | 'details' | number;
 
 /** The state that the screens of one editor stack share. */
 export interface EditorState extends TaskDraft {
-  /** Null for a new task. */
+  /** This is null for a new task. */
   readonly taskId: string | null;
-  readonly initialDraft: TaskDraft;
-  /** Whether the user set the date or time after last typing in the title. */
-  readonly isDateSetAfterTitle: boolean;
-  readonly hasAttemptedSave: boolean;
-  /** Set once the task is saved or deleted, which closes the editor. */
+  /** Each field as it was last shown before the user changed it. */
+  readonly baseDraft: TaskDraft;
+  /** The conflicts that were added or discarded. Their text stays on the task until Save. */
+  readonly resolvedConflictIds: readonly string[];
+  /** Each refused Save sets a new object, which scrolls the field's error into view. */
+  readonly refusedSave: { readonly fieldKey: FieldKey } | null;
+  /** This is set once the task is saved or deleted, which closes the editor. */
   readonly isFinished: boolean;
 }
 
@@ -30,25 +38,33 @@ export type EditorStore = StoreApi<EditorState>;
 
 export const EditorStoreContext = createContext<EditorStore | null>(null);
 
+export function selectDraftContext(appState: AppState, nowMs: number): DraftContext {
+  return { presets: selectPresets(appState), deviceZone: appState.region.timeZone, nowMs };
+}
+
+function createInitialDraft(params: EditorParams, appState: AppState, nowMs: number): TaskDraft {
+  const draftContext = selectDraftContext(appState, nowMs);
+  const editedTask = selectTask(appState, params.taskId ?? null);
+  if (editedTask) return createDraftFromTask(editedTask, draftContext);
+  const sourceTask = selectTask(appState, params.sourceTaskId ?? null);
+  return sourceTask
+    ? createDuplicateDraft(sourceTask, draftContext)
+    : createEmptyDraft(draftContext);
+}
+
 export function createEditorStore(
   params: EditorParams,
   appState: AppState,
   nowMs: number,
 ): EditorStore {
-  const presets = selectPresets(appState);
-  const deviceZone = appState.region.timeZone;
-  const editedTask = selectTask(appState, params.taskId ?? null);
-  const sourceTask = editedTask ?? selectTask(appState, params.sourceTaskId ?? null);
-  const draft = sourceTask
-    ? createDraftFromTask(sourceTask, presets, deviceZone)
-    : createEmptyDraft(presets, deviceZone, nowMs);
-
+  const draft = createInitialDraft(params, appState, nowMs);
   return createStore<EditorState>(() => ({
     ...draft,
-    taskId: editedTask?.id ?? null,
-    initialDraft: draft,
-    isDateSetAfterTitle: false,
-    hasAttemptedSave: false,
+    ...ignoreExistingPhrase(draft.title, createParseContext(draft, appState.region, nowMs)),
+    taskId: selectTask(appState, params.taskId ?? null)?.id ?? null,
+    baseDraft: draft,
+    resolvedConflictIds: [],
+    refusedSave: null,
     isFinished: false,
   }));
 }
@@ -64,30 +80,22 @@ export function useEditorState<T>(selector: (state: EditorState) => T): T {
 }
 
 export function selectHasChanges(state: EditorState): boolean {
-  return Object.keys(getChangedFields(state, state.initialDraft)).length > 0;
+  return (
+    state.resolvedConflictIds.length > 0 ||
+    Object.keys(getDraftChanges(state, state.baseDraft)).length > 0
+  );
 }
 
-export function setWallClock(editorStore: EditorStore, wallClock: string): void {
-  editorStore.setState(({ deadline }) => ({
-    deadline:
-      wallClock === deadline.wallClock
-        ? deadline
-        : createEnteredDeadline(wallClock, deadline.timeZone),
-    isDateSetAfterTitle: true,
-  }));
-}
+/** Returns a function that sets parts of the deadline by hand. */
+export function usePickParts(): (parts: Partial<DeadlineParts>) => void {
+  const { device } = useRuntime();
+  const editorStore = useEditorStore();
 
-/** Keeps the entered wall-clock time. */
-export function setTimeZone(editorStore: EditorStore, timeZone: string): void {
-  const { deadline } = editorStore.getState();
-  if (timeZone === deadline.timeZone) return;
-  editorStore.setState({ deadline: createEnteredDeadline(deadline.wallClock, timeZone) });
-}
-
-export function applySuggestion(editorStore: EditorStore, suggestion: ParsedDeadline): void {
-  const { title, wallClock, timeZone, deadlineUtc } = suggestion;
-  const resolved = createEnteredDeadline(wallClock, timeZone);
-  // "In 3 hours" can name the later occurrence of a repeated time.
-  const adjustment = resolved.deadlineUtc === deadlineUtc ? resolved.adjustment : 'none';
-  editorStore.setState({ title, deadline: { wallClock, timeZone, deadlineUtc, adjustment } });
+  return (parts) =>
+    editorStore.setState((state) => {
+      const deadlineEntry = pickParts(state.deadlineEntry, parts, device.getNowMs());
+      // A phrase whose every value was replaced is an ordinary part of the title again.
+      const isPhraseReplaced = state.deadlineEntry.appliedReading && !deadlineEntry.appliedReading;
+      return isPhraseReplaced ? { ...ignorePhrase(state), deadlineEntry } : { deadlineEntry };
+    });
 }

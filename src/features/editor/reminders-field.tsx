@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,12 +11,15 @@ import {
   getFireAtMs,
   validateReminderCapacity,
 } from '@/domain/reminders/reminder-offset';
+import { sortReminders } from '@/domain/tasks/task-validation';
 import type { ReminderFields, ReminderPreset } from '@/domain/types';
+import { openRoute } from '@/hooks/navigation';
 import { useCurrentMinute } from '@/hooks/use-current-time';
 import { useAppState } from '@/hooks/use-runtime';
 import { selectPresets } from '@/store/selectors';
 import { SPACING } from '@/theme/metrics';
 
+import { getEntryDeadline } from './deadline-entry';
 import { useEditorState, useEditorStore } from './editor-store';
 
 const CHIP_ICONS = { unselected: undefined, selected: 'check', inactive: 'reminderOff' } as const;
@@ -27,7 +29,7 @@ interface ReminderOption {
   readonly reminder: ReminderFields;
 }
 
-/** Returns every preset, then each of `reminders` that matches none. */
+/** Returns every preset, then each distinct offset of `reminders` that matches none. */
 function listOptions(
   presets: readonly ReminderPreset[],
   reminders: readonly ReminderFields[],
@@ -37,7 +39,10 @@ function listOptions(
       label,
       reminder: { offsetMinutes, presetId: id },
     })),
-    ...reminders
+    ...sortReminders(reminders)
+      .filter(
+        (reminder, index, sorted) => reminder.offsetMinutes !== sorted[index - 1]?.offsetMinutes,
+      )
       .filter((reminder) => !findPresetByOffset(presets, reminder.offsetMinutes))
       .map((reminder) => ({ label: formatOffset(reminder.offsetMinutes), reminder })),
   ];
@@ -47,13 +52,15 @@ export function RemindersField(): ReactElement {
   const editorStore = useEditorStore();
   const presets = useAppState(selectPresets);
   const reminders = useEditorState((state) => state.reminders);
-  const deadlineUtc = useEditorState((state) => state.deadline.deadlineUtc);
+  const deadlineUtc = useEditorState((state) => getEntryDeadline(state.deadlineEntry)?.deadlineUtc);
   const nowMs = useCurrentMinute();
   const [isCapacityErrorShown, setIsCapacityErrorShown] = useState(false);
+  // An unticked reminder keeps its chip, so that no other chip moves under the finger.
+  const [untickedReminders, setUntickedReminders] = useState<readonly ReminderFields[]>([]);
 
   const capacityError = validateReminderCapacity(reminders);
   const hasPassed = ({ offsetMinutes }: ReminderFields): boolean =>
-    getFireAtMs(deadlineUtc, offsetMinutes) <= nowMs;
+    deadlineUtc !== undefined && getFireAtMs(deadlineUtc, offsetMinutes) <= nowMs;
   const passedCount = reminders.filter(hasPassed).length;
 
   function getChipState(reminder: ReminderFields): ChipState {
@@ -69,12 +76,13 @@ export function RemindersField(): ReactElement {
     const isAdding = otherReminders.length === reminders.length;
     const exceedsCapacity = isAdding && capacityError !== null;
     setIsCapacityErrorShown(exceedsCapacity);
+    if (!isAdding) setUntickedReminders([...untickedReminders, reminder]);
     if (!exceedsCapacity)
       editorStore.setState({ reminders: isAdding ? [...reminders, reminder] : otherReminders });
   }
 
   function openCustomReminder(): void {
-    if (capacityError === null) router.navigate('/editor/reminder');
+    if (capacityError === null) openRoute('customReminder');
     else setIsCapacityErrorShown(true);
   }
 
@@ -86,7 +94,7 @@ export function RemindersField(): ReactElement {
         style={styles.header}
       />
       <ChipGroup>
-        {listOptions(presets, reminders).map(({ label, reminder }) => {
+        {listOptions(presets, [...reminders, ...untickedReminders]).map(({ label, reminder }) => {
           const state = getChipState(reminder);
           return (
             <Chip
@@ -109,7 +117,11 @@ export function RemindersField(): ReactElement {
       </ChipGroup>
       {isCapacityErrorShown && capacityError !== null && <FieldError message={capacityError} />}
       {passedCount > 0 && (
-        <HelpText>{`${passedCount === 1 ? '1 reminder has' : `${passedCount} reminders have`} already passed.`}</HelpText>
+        <HelpText>
+          {passedCount === 1
+            ? '1 reminder has already passed.'
+            : `${passedCount} reminders have already passed.`}
+        </HelpText>
       )}
     </>
   );

@@ -1,88 +1,135 @@
 /** The editor's unsaved copy of a task. */
 import { getChangedValues } from '@/domain/changed-values';
+import type { ParsedDeadline } from '@/domain/deadline-parser/parse-deadline';
 import { getDefaultReminders, resolvePresetIds } from '@/domain/reminders/presets';
-import { getDefaultWallClock } from '@/domain/tasks/day-shortcuts';
+import { getRepeatSchedule } from '@/domain/repeat/repeat-rule';
+import { resetSteps } from '@/domain/tasks/note-steps';
+import { normalizeTaskText, sortReminders } from '@/domain/tasks/task-validation';
+import { getUsableZone, getWallClock } from '@/domain/time/time-zone';
+import { getDatePart, getTimePart } from '@/domain/time/wall-clock';
+import type {
+  Deadline,
+  Detail,
+  ReminderFields,
+  ReminderPreset,
+  Task,
+  TaskFields,
+} from '@/domain/types';
+
 import {
-  normalizeTaskFields,
-  validateDetail,
-  validateNotes,
-  validateTitle,
-} from '@/domain/tasks/task-validation';
-import {
-  type EnteredDeadline,
-  getUsableZone,
-  getWallClock,
-  resolveWallClock,
-} from '@/domain/time/time-zone';
-import type { Detail, ReminderFields, ReminderPreset, Task, TaskFields } from '@/domain/types';
+  createEmptyEntry,
+  type DeadlineEntry,
+  getEntryDeadline,
+  getEntryRepeat,
+} from './deadline-entry';
+import { removeEmptySteps } from './step-editing';
 
 export interface DraftDetail extends Detail {
-  /** Identifies the row while others are added and removed. */
+  /** This identifies the row while others are added and removed. */
   readonly key: number;
+}
+
+/** A deadline that was found in the title, or in a paste that went into the notes. */
+export interface TypedDeadline extends ParsedDeadline {
+  readonly source: 'title' | 'notes';
+  /** An ignored phrase is neither applied nor offered. */
+  readonly isIgnored: boolean;
 }
 
 export interface TaskDraft {
   readonly title: string;
-  readonly deadline: EnteredDeadline;
+  readonly typedDeadline: TypedDeadline | null;
+  readonly deadlineEntry: DeadlineEntry;
   readonly reminders: readonly ReminderFields[];
   readonly notes: string;
   readonly details: readonly DraftDetail[];
 }
 
-/** A field that can hold an error. A number is the `key` of a detail. */
-export type FieldKey = 'title' | 'notes' | number;
-
-export function createEnteredDeadline(wallClock: string, timeZone: string): EnteredDeadline {
-  return { wallClock, timeZone, ...resolveWallClock(wallClock, timeZone) };
+export interface DraftContext {
+  readonly presets: readonly ReminderPreset[];
+  readonly deviceZone: string;
+  readonly nowMs: number;
 }
 
-export function createEmptyDraft(
-  presets: readonly ReminderPreset[],
-  deviceZone: string,
-  nowMs: number,
-): TaskDraft {
+/** The values that Save writes. The deadline and its zone change together. */
+export interface DraftValues extends Omit<TaskFields, keyof Deadline> {
+  readonly deadline: Deadline | null;
+}
+
+export function createEmptyDraft({ presets, deviceZone, nowMs }: DraftContext): TaskDraft {
   return {
     title: '',
-    deadline: createEnteredDeadline(getDefaultWallClock(nowMs, deviceZone), deviceZone),
+    typedDeadline: null,
+    deadlineEntry: createEmptyEntry(deviceZone, nowMs),
     reminders: getDefaultReminders(presets),
     notes: '',
     details: [],
   };
 }
 
-/** Keeps the stored instant, which may be the later occurrence of a repeated wall-clock time. */
 export function createDraftFromTask(
   task: Task,
-  presets: readonly ReminderPreset[],
-  deviceZone: string,
+  { presets, deviceZone, nowMs }: DraftContext,
 ): TaskDraft {
-  const { title, deadlineUtc, notes } = task;
   const timeZone = getUsableZone(task.timeZone, deviceZone);
+  const wallClock = getWallClock(task.deadlineUtc, timeZone);
+  const repeat = getRepeatSchedule(task);
   return {
-    title,
-    deadline: {
-      wallClock: getWallClock(deadlineUtc, timeZone),
-      timeZone,
-      deadlineUtc,
-      adjustment: 'none',
+    title: task.title,
+    typedDeadline: null,
+    deadlineEntry: {
+      ...createEmptyEntry(timeZone, nowMs),
+      pickedParts: {
+        date: getDatePart(wallClock),
+        time: getTimePart(wallClock),
+        timeZone,
+        exactUtc: task.deadlineUtc,
+        repeatInterval: repeat,
+        endDate: repeat?.endDate ?? null,
+      },
     },
     reminders: resolvePresetIds(task.reminders, presets),
-    notes,
-    details: task.details.map((detail, key) => ({ ...detail, key })),
+    notes: task.notes,
+    details: appendDetails([], task.details),
   };
 }
 
-export function getDraftFields(draft: TaskDraft): TaskFields {
-  return normalizeTaskFields({ ...draft, ...draft.deadline });
+/** A copy is one new piece of work: it starts no second series, and its steps are open. */
+export function createDuplicateDraft(task: Task, draftContext: DraftContext): TaskDraft {
+  return createDraftFromTask(
+    { ...task, repeat: null, notes: resetSteps(task.notes) },
+    draftContext,
+  );
 }
 
-export function getChangedFields(draft: TaskDraft, initialDraft: TaskDraft): Partial<TaskFields> {
-  return getChangedValues(getDraftFields(draft), getDraftFields(initialDraft));
+export function appendDetails(
+  details: readonly DraftDetail[],
+  newDetails: readonly Detail[],
+): DraftDetail[] {
+  const firstKey = (details.at(-1)?.key ?? -1) + 1;
+  return [...details, ...newDetails.map((detail, index) => ({ ...detail, key: firstKey + index }))];
 }
 
-/** Returns the first invalid field in screen order. */
-export function findInvalidField(draft: TaskDraft): FieldKey | undefined {
-  if (validateTitle(draft.title) !== null) return 'title';
-  if (validateNotes(draft.notes) !== null) return 'notes';
-  return draft.details.find((detail) => validateDetail(detail) !== null)?.key;
+/** Returns the title without the words of an applied deadline. */
+export function getSavedTitle({ title, typedDeadline, deadlineEntry }: TaskDraft): string {
+  const { appliedReading } = deadlineEntry;
+  return appliedReading && typedDeadline?.source === 'title' ? appliedReading.reading.title : title;
+}
+
+export function getDraftValues(draft: TaskDraft): DraftValues {
+  const deadline = getEntryDeadline(draft.deadlineEntry);
+  return {
+    ...normalizeTaskText({
+      title: getSavedTitle(draft),
+      notes: removeEmptySteps(draft.notes),
+      details: draft.details,
+    }),
+    deadline: deadline && { deadlineUtc: deadline.deadlineUtc, timeZone: deadline.timeZone },
+    repeat: getEntryRepeat(draft.deadlineEntry),
+    reminders: sortReminders(draft.reminders),
+  };
+}
+
+export function getDraftChanges(draft: TaskDraft, baseDraft: TaskDraft): Partial<DraftValues> {
+  return getChangedValues(getDraftValues(draft), getDraftValues(baseDraft));
 }

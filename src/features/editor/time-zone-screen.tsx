@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 
 import { TimeZonePicker } from '@/components/time-zone/time-zone-picker';
 
-import { setTimeZone, useEditorState, useEditorStore } from './editor-store';
+import { getEntryDeadline, getEntryParts } from './deadline-entry';
+import { useEditorState, usePickParts } from './editor-store';
 
+/** Selecting a zone keeps the entered wall-clock time. */
 export function TimeZoneScreen(): ReactElement {
-  const editorStore = useEditorStore();
-  const deadline = useEditorState((state) => state.deadline);
+  const pickParts = usePickParts();
+  const deadlineEntry = useEditorState((state) => state.deadlineEntry);
 
   return (
     <TimeZonePicker
-      selectedZone={deadline.timeZone}
-      wallClock={deadline.wallClock}
-      onSelect={(timeZone) => setTimeZone(editorStore, timeZone)}
+      selectedZone={getEntryParts(deadlineEntry).timeZone}
+      wallClock={getEntryDeadline(deadlineEntry)?.wallClock ?? null}
+      onSelect={(timeZone) => pickParts({ timeZone })}
     />
   );
 }

@@ -1,63 +1,34 @@
 import { useOverlays } from '@/components/overlay/overlay-context';
 import { useTaskCommands } from '@/components/task/use-task-commands';
 import { isPastDeadline } from '@/domain/time/countdown';
-import type { FormatContext } from '@/domain/time/date-format';
-import type { Task } from '@/domain/types';
+import type { Deadline, TaskFields } from '@/domain/types';
 import { useRuntime } from '@/hooks/use-runtime';
 import { selectDisplayContext, selectTask } from '@/store/selectors';
 
-import { acceptSuggestion, findSuggestion, formatInOwnZone } from './deadline-suggestion';
+import { formatInOwnZone } from './deadline-text';
+import { findInvalidField } from './draft-validation';
 import { useEditorStore } from './editor-store';
-import { type FieldKey, findInvalidField, getChangedFields, getDraftFields } from './task-draft';
+import { getDraftChanges, getDraftValues } from './task-draft';
+import { useDeadlineSheet } from './use-deadline-sheet';
 
-/** Resolves to the saved task, or to undefined when the user stays in the editor. */
-export type SaveTask = () => Promise<Task | undefined>;
+type OnSaved = (taskId: string) => void;
 
-/** Saves the draft after three checks, each of which reports whether saving may continue. */
-export function useSaveTask(onInvalidField: (fieldKey: FieldKey) => void): SaveTask {
+/**
+ * Returns a function that checks the fields, asks for a missing date, warns of a past one and then
+ * saves. It calls `onSaved` unless the user stays in the editor.
+ */
+export function useSaveTask(): (onSaved: OnSaved) => Promise<void> {
   const { store, device, reminders } = useRuntime();
   const editorStore = useEditorStore();
   const commands = useTaskCommands();
+  const openDeadlineSheet = useDeadlineSheet();
   const { showDialog } = useOverlays();
 
-  async function resolveUnusedSuggestion(displayContext: FormatContext): Promise<boolean> {
-    const { taskId, title, deadline, isDateSetAfterTitle } = editorStore.getState();
-    if (taskId !== null || isDateSetAfterTitle) return true;
-    const suggestion = findSuggestion(title, deadline.timeZone, displayContext);
-    if (!suggestion) return true;
-    if (
-      suggestion.deadlineUtc === deadline.deadlineUtc &&
-      suggestion.timeZone === deadline.timeZone
-    )
-      return true;
-
-    const result = await showDialog({
-      icon: 'calendarCheck',
-      title: 'Which deadline?',
-      message: `You typed ${formatInOwnZone(suggestion, displayContext)}, but the date is set to ${formatInOwnZone(deadline, displayContext)}.`,
-      cancelLabel: 'Keep as set',
-      confirmLabel: 'Use typed',
-    });
-    if (result !== 'confirm') return result === 'cancel';
-    acceptSuggestion(editorStore, suggestion);
-    // An ambiguous zone or a clock change needs the user's attention first.
-    return (
-      suggestion.ambiguousZoneQuery === null &&
-      editorStore.getState().deadline.adjustment === 'none'
-    );
-  }
-
-  function validateFields(): boolean {
-    editorStore.setState({ hasAttemptedSave: true });
-    const invalidField = findInvalidField(editorStore.getState());
-    if (invalidField !== undefined) onInvalidField(invalidField);
-    return invalidField === undefined;
-  }
-
-  async function confirmPastDeadline(displayContext: FormatContext): Promise<boolean> {
-    const { taskId, deadline, initialDraft } = editorStore.getState();
+  async function confirmPastDeadline(deadline: Deadline): Promise<boolean> {
+    const { taskId, baseDraft } = editorStore.getState();
+    const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
     const isUnchanged =
-      taskId !== null && deadline.deadlineUtc === initialDraft.deadline.deadlineUtc;
+      taskId !== null && deadline.deadlineUtc === getDraftValues(baseDraft).deadline?.deadlineUtc;
     if (isUnchanged || !isPastDeadline(deadline.deadlineUtc, displayContext.nowMs)) return true;
 
     const result = await showDialog({
@@ -68,34 +39,52 @@ export function useSaveTask(onInvalidField: (fieldKey: FieldKey) => void): SaveT
       cancelLabel: 'Change it',
       confirmLabel: 'Save anyway',
     });
+    if (result === 'cancel') openDeadlineSheet();
     return result === 'confirm';
   }
 
-  function writeTask(): Task | undefined {
-    const draft = editorStore.getState();
-    // Both calls of a double tap get this far.
-    if (draft.isFinished) return undefined;
-    editorStore.setState({ isFinished: true });
-    if (draft.reminders.length > 0) void reminders.requestPermission();
+  /** Returns the id of the written task. */
+  function writeTask(fields: TaskFields): string {
+    const state = editorStore.getState();
+    const { actions } = store;
 
     // Saving keeps a task that was deleted elsewhere, as a new one if only its tombstone is left.
-    if (draft.taskId !== null) store.actions.undeleteTask(draft.taskId);
-    const currentTask = selectTask(store.getState(), draft.taskId);
-    if (!currentTask) {
-      const newTask = store.actions.createTask(getDraftFields(draft));
-      commands.showAddedToast(newTask);
-      return newTask;
+    if (state.taskId !== null) actions.undeleteTask(state.taskId);
+    const savedTask = selectTask(store.getState(), state.taskId);
+    if (!savedTask) {
+      const { id } = actions.createTask(fields);
+      commands.showAddedToast(id);
+      return id;
     }
-    store.actions.updateTask(currentTask.id, getChangedFields(draft, draft.initialDraft));
-    return selectTask(store.getState(), currentTask.id);
+
+    const { deadline, ...changes } = getDraftChanges(state, state.baseDraft);
+    const { notes, details } = state.baseDraft;
+    actions.updateTask(savedTask.id, { ...changes, ...deadline }, { notes, details });
+    actions.resolveConflicts(savedTask.id, state.resolvedConflictIds);
+    return savedTask.id;
   }
 
-  return async function saveTask() {
-    const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
-    const canSave =
-      (await resolveUnusedSuggestion(displayContext)) &&
-      validateFields() &&
-      (await confirmPastDeadline(displayContext));
-    return canSave ? writeTask() : undefined;
+  /** Returns false, and shows the first error, when a field is invalid. */
+  function validateFields(): boolean {
+    const fieldKey = findInvalidField(editorStore.getState());
+    if (fieldKey !== undefined) editorStore.setState({ refusedSave: { fieldKey } });
+    return fieldKey === undefined;
+  }
+
+  async function saveDatedDraft(onSaved: OnSaved): Promise<void> {
+    const { deadline, ...fields } = getDraftValues(editorStore.getState());
+    if (!deadline || !validateFields() || !(await confirmPastDeadline(deadline))) return;
+    // The button stays on screen while the editor slides away.
+    if (editorStore.getState().isFinished) return;
+
+    editorStore.setState({ isFinished: true });
+    if (fields.reminders.length > 0) void reminders.requestPermission();
+    onSaved(writeTask({ ...fields, ...deadline }));
+  }
+
+  return async (onSaved) => {
+    if (getDraftValues(editorStore.getState()).deadline) await saveDatedDraft(onSaved);
+    else if (validateFields())
+      openDeadlineSheet({ submitLabel: 'Save deadline', onSet: () => saveDatedDraft(onSaved) });
   };
 }
