@@ -23,6 +23,11 @@ function supportSubmitBehavior(): void {
   };
 }
 
+/** A desktop browser has no share sheet, so a prompt shows the text that a phone would send. */
+function installShareSheet(): void {
+  navigator.share ??= async (data) => void prompt('Share', data?.text);
+}
+
 export function installBrowserPolyfills(fontScale = 1): void {
   AccessibilityInfo.sendAccessibilityEvent = () => {};
   suppressClickAfterLongPress();

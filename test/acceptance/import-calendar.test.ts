@@ -72,7 +72,9 @@ describe('a first import', () => {
 
   it('says when text had to be shortened', async () => {
     const description = `DESCRIPTION:${'n'.repeat(5001)}`;
-    await reviewCalendar(createCalendar(createEvent('SUMMARY:Paper', 'DTSTART:20270201', description)));
+    await reviewCalendar(
+      createCalendar(createEvent('SUMMARY:Paper', 'DTSTART:20270201', description)),
+    );
 
     expect(describeRow('Paper')).toBe('Mon 1 Feb 17:00, Text shortened');
   });
@@ -128,7 +130,9 @@ describe('importing again', () => {
 
   it('does not report a deadline that the user shifted as moved', async () => {
     const app = await startWithTerm();
-    await emitExternalEvent(() => app.actions.moveDeadline(app.essayId, '2027-01-30T22:00:00.000Z'));
+    await emitExternalEvent(() =>
+      app.actions.moveDeadline(app.essayId, '2027-01-30T22:00:00.000Z'),
+    );
 
     await importFromSettings(app, TERM);
 

@@ -1,9 +1,9 @@
 import { parseCalendar } from '@/domain/import/parse-calendar';
 
 import { createCalendar } from './calendar-fixtures';
-import { NEW_YORK_REGION, NOW_MS } from './fixtures';
+import { createParseContext } from './parse-context';
 
-export const PARSE_CONTEXT = { ...NEW_YORK_REGION, nowMs: NOW_MS };
+export const PARSE_CONTEXT = createParseContext();
 
 /** Returns the content of a calendar of `components`, and throws if it is refused. */
 export function readCalendar(components: readonly string[], context = PARSE_CONTEXT) {

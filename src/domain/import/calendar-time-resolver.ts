@@ -22,6 +22,9 @@ export interface ResolvedTime {
 
 export type TimeResolver = (calendarTime: CalendarTime) => ResolvedTime;
 
+/** A search is slow, and no real calendar has this many zone names that need one. */
+const MAX_ZONE_SEARCH_COUNT = 200;
+
 function resolveInZone(wallClock: string, timeZone: string): ImportedReading {
   const { deadlineUtc } = resolveWallClock(wallClock, timeZone);
   return { deadlineUtc, timeZone, wallClock, hasOwnTime: true, hasOwnZone: true };
@@ -43,7 +46,11 @@ export function createTimeResolver(
     definitions.map((definition) => [getText(definition, 'TZID'), definition]),
   );
   const getIanaZone = memoizeByKey(findIanaZone);
-  const getNamedZones = memoizeByKey(searchNamedZones);
+  let searchCount = 0;
+  const getNamedZones = memoizeByKey((zoneName: string) => {
+    searchCount += 1;
+    return searchCount > MAX_ZONE_SEARCH_COUNT ? [] : searchNamedZones(zoneName);
+  });
   const getOffsetZones = memoizeByKey((offsetMinutes: number) =>
     findExactZones(formatUtcOffset(offsetMinutes)),
   );
