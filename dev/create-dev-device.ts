@@ -25,6 +25,7 @@ export function createDevDevice(notifier: FakeNotifier): Device {
   const device = new FakeDevice(readRegion());
   expoDevice.subscribeToForeground(() => device.enterForeground(readRegion()));
   expoDevice.subscribeToBackground(() => device.enterBackground());
+  expoDevice.subscribeToRegionChanges(() => device.changeRegion(readRegion()));
   device.openSystemSettings = () => {
     notifier.setPermission('granted');
     device.enterForeground();

@@ -13,7 +13,7 @@ import { v4 as createUuid } from 'uuid';
 import { createDevDevice } from './create-dev-device';
 import { createFailingStorage } from './create-failing-storage';
 import { createBrowserFileTransfer } from './fakes/browser-file-transfer';
-import { FakeCloudSync } from './fakes/fake-cloud-sync';
+import { createFakeCloudSync } from './fakes/fake-cloud-sync';
 import { FakeNotifier } from './fakes/fake-notifier';
 import { FileWidgetHost } from './fakes/file-widget-host';
 import { HttpFiles } from './fakes/http-files';
@@ -73,7 +73,7 @@ export async function createDevServices(options: LaunchOptions): Promise<DevServ
     cloudSync:
       options.cloud === 'none'
         ? null
-        : new FakeCloudSync({
+        : createFakeCloudSync({
             files,
             accountId,
             deviceId,

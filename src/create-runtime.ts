@@ -34,12 +34,16 @@ export function createRuntime(services: Services): Runtime {
   const store = createAppStore(device);
   const recovery = createRecoveryArchive({ store, storage, logger });
   const reminders = createReminderController({ store, device, logger, notifier });
-  const sync = createSyncEngine({ store, device, storage, cloudSync });
+  const sync = createSyncEngine({ store, device, logger, recovery, cloudSync });
   const subscriptions: Unsubscribe[] = [];
   let discardedKeys: readonly string[] = [];
 
-  function refreshFromDevice(): void {
+  function refreshRegion(): void {
     store.actions.setRegion(device.getRegion());
+  }
+
+  function refreshFromDevice(): void {
+    refreshRegion();
     store.actions.expireDeletedRecords();
   }
 
@@ -64,6 +68,7 @@ export function createRuntime(services: Services): Runtime {
     subscriptions.push(
       // Subscribed first, so that the other foreground listeners see the new region.
       device.subscribeToForeground(refreshFromDevice),
+      device.subscribeToRegionChanges(refreshRegion),
       startRepeatTimer(store, device),
       reminders.start(),
       startSnapshotPublisher({ store, device, logger, widgetHost }),

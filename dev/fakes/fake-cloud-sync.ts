@@ -1,14 +1,15 @@
-import { getDocumentName } from '@/adapters/icloud-files';
+import { QUOTA_ERROR_CODE } from '@/adapters/icloud-files';
 import { createICloudSync } from '@/adapters/icloud-sync';
 import { waitForDelay } from '@/domain/batches';
-import type { RecordSet } from '@/domain/types';
-import type { CloudStatus, CloudSync, PullResult, SyncScope } from '@/services/cloud-sync';
+import type { CloudSync } from '@/services/cloud-sync';
 import type { Unsubscribe } from '@/services/device';
+import { createSerialJob } from '@/store/serial-job';
 
 import type { DevFiles } from './dev-files';
-import { type CloudMode, FileICloudModule } from './file-icloud-module';
+import { FakeICloudAccount } from './fake-icloud-account';
+import { FakeICloudModule } from './fake-icloud-module';
 
-export type { CloudMode } from './file-icloud-module';
+export type CloudMode = 'available' | 'slow' | 'signed-out' | 'full' | 'unreachable';
 
 /** The duration of each pull and each push in the `slow` mode. */
 export const SLOW_RESPONSE_MS = 3000;
@@ -22,71 +23,78 @@ export interface FakeCloudSyncOptions {
   readonly pollIntervalMs?: number;
 }
 
-/** The production adapter over files. Fakes that share `files` and `accountId` sync together. */
-export class FakeCloudSync implements CloudSync {
-  private readonly nativeModule: FileICloudModule;
-  private readonly adapter: CloudSync;
-  private readonly pollIntervalMs: number | undefined;
-
-  constructor({ mode = 'available', pollIntervalMs, ...options }: FakeCloudSyncOptions) {
-    this.nativeModule = new FileICloudModule({ ...options, mode });
-    this.adapter = createICloudSync(this.nativeModule);
-    this.pollIntervalMs = pollIntervalMs;
-  }
-
-  getStatus(signal: AbortSignal): Promise<CloudStatus> {
-    return this.adapter.getStatus(signal);
-  }
-
-  async pullRecords(cursor: string | null, scope: SyncScope): Promise<PullResult> {
-    await this.simulateLatency(scope.signal);
-    return this.adapter.pullRecords(cursor, scope);
-  }
-
-  async pushRecords(recordSet: RecordSet, scope: SyncScope): Promise<void> {
-    await this.simulateLatency(scope.signal);
-    await this.adapter.pushRecords(recordSet, scope);
-  }
-
-  subscribeToChanges(listener: () => void): Unsubscribe {
-    const unsubscribe = this.adapter.subscribeToChanges(listener);
-    const stopPolling = this.startPolling();
-    return () => {
-      unsubscribe();
-      stopPolling();
-    };
-  }
-
+export interface FakeCloudSync extends CloudSync {
+  readonly nativeModule: FakeICloudModule;
   /** Notifies listeners, as iCloud does when the connection or the account changes. */
-  setMode(mode: CloudMode): void {
-    this.nativeModule.mode = mode;
-    this.nativeModule.emitChange();
-  }
-
+  setMode(mode: CloudMode): void;
   /** Notifies listeners. */
-  setAccountId(accountId: string): void {
-    this.nativeModule.accountId = accountId;
-    this.nativeModule.emitChange();
+  setAccountId(accountId: string): void;
+}
+
+/**
+ * Returns the production adapter over a fake native module that transfers its files before each
+ * listing. Fakes that share `files` and `accountId` sync together.
+ */
+export function createFakeCloudSync(options: FakeCloudSyncOptions): FakeCloudSync {
+  const { files, deviceId, pollIntervalMs } = options;
+  let account = new FakeICloudAccount(options.accountId, files);
+  let mode: CloudMode = 'available';
+  const nativeModule = new FakeICloudModule(deviceId, account);
+  const adapter = createICloudSync(nativeModule);
+
+  const transferJob = createSerialJob(async () => {
+    if (mode === 'unreachable') throw new Error('Simulated iCloud outage');
+    await nativeModule.uploadFiles();
+    await nativeModule.downloadFiles();
+  });
+  nativeModule.onCall = (methodName) =>
+    methodName === 'listFiles' ? transferJob.requestRun() : undefined;
+
+  function setMode(newMode: CloudMode): void {
+    if (mode === 'signed-out' || newMode === 'signed-out') {
+      nativeModule.setAccount(newMode === 'signed-out' ? null : account);
+    }
+    mode = newMode;
+    nativeModule.uploadErrorCode = mode === 'full' ? QUOTA_ERROR_CODE : 0;
+    nativeModule.listeners.emitEvent();
   }
 
-  /** Stores `text`, which need not be valid, as the document of `deviceId`. */
-  writeDocument(deviceId: string, text: string): Promise<void> {
-    return this.nativeModule.writeFile(getDocumentName(deviceId), text);
-  }
-
-  private async simulateLatency(signal: AbortSignal): Promise<void> {
-    if (this.nativeModule.mode === 'slow') await waitForDelay(SLOW_RESPONSE_MS, signal);
-  }
-
-  /** Emits a change when the metadata differs from the previous poll's, or its read fails anew. */
-  private startPolling(): Unsubscribe {
-    if (this.pollIntervalMs === undefined) return () => {};
+  /** Emits a change when the listing, or the error of reading it, differs from the previous one. */
+  function startPolling(): Unsubscribe {
+    if (pollIntervalMs === undefined) return () => {};
     let previousListing: string | undefined;
     const timer = setInterval(async () => {
-      const listing = JSON.stringify(await this.nativeModule.listUploadedFiles().catch(() => null));
-      if (listing !== previousListing) this.nativeModule.emitChange();
+      const listing = await account.listFiles().then(JSON.stringify, String);
+      if (listing !== previousListing) nativeModule.listeners.emitEvent();
       previousListing = listing;
-    }, this.pollIntervalMs);
+    }, pollIntervalMs);
     return () => clearInterval(timer);
   }
+
+  setMode(options.mode ?? mode);
+  return {
+    ...adapter,
+    nativeModule,
+    setMode,
+
+    setAccountId(accountId) {
+      account = new FakeICloudAccount(accountId, files);
+      nativeModule.setAccount(account);
+    },
+
+    async pullRecords(request, scope) {
+      if (mode === 'slow') await waitForDelay(SLOW_RESPONSE_MS, scope.signal);
+      return adapter.pullRecords(request, scope);
+    },
+
+    async pushRecords(recordSet, scope) {
+      if (mode === 'slow') await waitForDelay(SLOW_RESPONSE_MS, scope.signal);
+      await adapter.pushRecords(recordSet, scope);
+    },
+
+    subscribeToChanges(listener) {
+      const subscriptions = [adapter.subscribeToChanges(listener), startPolling()];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
 }

@@ -16,6 +16,10 @@ export class HttpFiles implements DevFiles {
     await this.sendRequest('file', path, { method: 'PUT', body: text });
   }
 
+  async deleteFile(path: string): Promise<void> {
+    await this.sendRequest('file', path, { method: 'DELETE' });
+  }
+
   listFiles(directory: string): Promise<string[]> {
     return this.sendRequest('directory', directory);
   }

@@ -11,6 +11,10 @@ export class MemoryFiles implements DevFiles {
     this.textsByPath.set(path, text);
   }
 
+  async deleteFile(path: string): Promise<void> {
+    this.textsByPath.delete(path);
+  }
+
   async listFiles(directory: string): Promise<string[]> {
     return [...this.textsByPath.keys()]
       .filter((path) => path.startsWith(`${directory}/`))

@@ -29,6 +29,10 @@ function createDiskFiles(rootDirectory) {
       fs.writeFileSync(filePath, text);
     },
 
+    async deleteFile(relativePath) {
+      fs.rmSync(resolvePath(relativePath), { force: true });
+    },
+
     async listFiles(relativePath) {
       const directory = resolvePath(relativePath);
       if (!fs.existsSync(directory)) return [];

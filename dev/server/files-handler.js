@@ -18,6 +18,7 @@ function createFilesHandler(rootDirectory) {
     const handleRoute = {
       'GET /dev-files/file': () => files.readFile(filePath),
       'PUT /dev-files/file': async () => files.writeFile(filePath, await readBodyText(request)),
+      'DELETE /dev-files/file': () => files.deleteFile(filePath),
       'GET /dev-files/directory': () => files.listFiles(filePath),
     }[`${request.method} ${pathname}`];
     if (!handleRoute) return next();

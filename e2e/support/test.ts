@@ -21,5 +21,6 @@ export const test = baseTest.extend<{ pageGuard: void }>({
   ],
 });
 
-/** One state throws on purpose, and the wheel library asks for a driver that browsers lack. */
-const EXPECTED_PROBLEM_PATTERN = /Simulated render error|`useNativeDriver` is not supported/;
+/** Some states fail on purpose, and the wheel library asks for a driver that browsers lack. */
+const EXPECTED_PROBLEM_PATTERN =
+  /Simulated render error|iCloud sync failed CloudError|`useNativeDriver` is not supported/;

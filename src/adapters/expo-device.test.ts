@@ -27,25 +27,31 @@ it.each([
   expect(expoDevice.getRegion()).toMatchObject(expectedRegion);
 });
 
-describe('subscribeToForeground', () => {
+describe.each([
+  ['subscribeToForeground', 'active'],
+  ['subscribeToBackground', 'background'],
+] as const)('%s', (methodName, expectedState) => {
   const subscription = { remove: jest.fn() };
-  const addEventListener = jest.spyOn(AppState, 'addEventListener').mockReturnValue(subscription);
 
-  it.each([
-    ['active', 1],
-    ['inactive', 0],
-    ['background', 0],
-  ] as const)('on a change to %s calls the listener %d times', (appState, expectedCount) => {
-    const listener = jest.fn();
-    expoDevice.subscribeToForeground(listener);
-
-    addEventListener.mock.lastCall?.[1](appState);
-
-    expect(listener).toHaveBeenCalledTimes(expectedCount);
+  beforeEach(() => {
+    subscription.remove.mockClear();
+    jest.spyOn(AppState, 'addEventListener').mockReturnValue(subscription);
   });
 
+  it.each(['active', 'inactive', 'background'] as const)(
+    `calls the listener on a change to %s only if that is ${expectedState}`,
+    (appState) => {
+      const listener = jest.fn();
+      expoDevice[methodName](listener);
+
+      jest.mocked(AppState.addEventListener).mock.lastCall?.[1](appState);
+
+      expect(listener).toHaveBeenCalledTimes(appState === expectedState ? 1 : 0);
+    },
+  );
+
   it('returns a function that removes the subscription', () => {
-    const unsubscribe = expoDevice.subscribeToForeground(jest.fn());
+    const unsubscribe = expoDevice[methodName](jest.fn());
 
     unsubscribe();
 

@@ -2,9 +2,12 @@ import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { SECOND_MS } from '@/domain/time/instant';
 import { getUsableZone } from '@/domain/time/time-zone';
 import { getCurrentZoneId, UTC_ZONE } from '@/domain/zones/zone-ids';
 import type { Device, Unsubscribe } from '@/services/device';
+
+export const REGION_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 function subscribeToAppState(expectedState: AppStateStatus, listener: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', (appState) => {
@@ -28,6 +31,13 @@ export const expoDevice: Device = {
       // expo-localization numbers Sunday as 1.
       firstWeekday: (calendar.firstWeekday ?? 1) - 1,
     };
+  },
+
+  // expo-localization offers its events only through hooks, and on Android it sends none for a new
+  // zone, which is not a configuration change. Both systems pause this timer in the background.
+  subscribeToRegionChanges(listener) {
+    const timer = setInterval(listener, REGION_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
   },
 
   subscribeToForeground: (listener) => subscribeToAppState('active', listener),

@@ -1,5 +1,5 @@
 /** Interprets the metadata of the files in the iCloud container. */
-import type { TransferState } from '@/services/cloud-sync';
+import { CloudError } from '@/services/cloud-sync';
 
 import type { ICloudFileInfo } from '../../modules/icloud-sync';
 
@@ -24,13 +24,19 @@ export function getFileVersion(file: ICloudFileInfo, revision: string | undefine
   return [file.modifiedAtMs, file.sizeBytes, file.downloadStatus, revision].join('/');
 }
 
-export function getTransferState(files: readonly ICloudFileInfo[]): TransferState {
+export function isTransferred({ isUploaded, downloadStatus }: ICloudFileInfo): boolean {
+  return isUploaded && downloadStatus === 'current';
+}
+
+/** Throws a `CloudError` when the transfer of one of `files` is failing. */
+export function assertNoTransferError(files: readonly ICloudFileInfo[]): void {
   // iCloud can keep the error of an earlier attempt on a file whose transfer has since finished.
-  const pendingFiles = files.filter(
-    ({ isUploaded, downloadStatus }) => !isUploaded || downloadStatus !== 'current',
+  const errorCodes = files
+    .filter((file) => !isTransferred(file) && file.transferErrorCode !== 0)
+    .map(({ transferErrorCode }) => transferErrorCode);
+  if (errorCodes.length === 0) return;
+  throw new CloudError(
+    errorCodes.includes(QUOTA_ERROR_CODE) ? 'full' : 'unreachable',
+    `A transfer failed with transferErrorCode ${errorCodes.join(', ')}`,
   );
-  const errorCodes = pendingFiles.map(({ transferErrorCode }) => transferErrorCode);
-  if (errorCodes.includes(QUOTA_ERROR_CODE)) return 'full';
-  if (errorCodes.some((errorCode) => errorCode !== 0)) return 'unreachable';
-  return pendingFiles.length > 0 ? 'transferring' : 'idle';
 }

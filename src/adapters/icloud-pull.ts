@@ -1,74 +1,51 @@
-/** Decides which documents a pull reads, and summarizes them. */
-import type { DocumentProblem, ParsedSyncDocument } from '@/domain/records/sync-document';
-import type { RecordSet } from '@/domain/types';
-import type { OwnDocument, PullResult } from '@/services/cloud-sync';
+/** Reads the documents that changed since the previous pull. */
+import { createLineIndex, type LineIndex, parseSyncDocument } from '@/domain/records/sync-document';
+import {
+  type CloudDocument,
+  CloudError,
+  type DocumentContent,
+  type PullRequest,
+  type PullResult,
+} from '@/services/cloud-sync';
 
-export interface ListedDocument {
-  readonly name: string;
-  readonly version: string;
-  readonly isOwn: boolean;
-  readonly isDownloaded: boolean;
+import type { ICloudStorage } from '../../modules/icloud-sync';
+
+export interface ListedDocument extends Omit<CloudDocument, 'content'> {
+  readonly hasLocalCopy: boolean;
 }
 
-export interface DocumentContent extends ParsedSyncDocument {
-  readonly text: string;
-}
-
-/** The cursor is a JSON array of these: the outcome of the latest read of each document. */
-interface CursorEntry {
-  readonly name: string;
-  readonly version: string;
-  readonly problem: DocumentProblem | null;
-}
-
-/** Prefers `newer-version`, which the user can fix by updating the app. */
-function getReportedProblem(entries: readonly CursorEntry[]): DocumentProblem | null {
-  const problems = entries.map(({ problem }) => problem);
-  if (problems.includes('newer-version')) return 'newer-version';
-  return problems.includes('invalid') ? 'invalid' : null;
-}
-
-/** `readDocument` resolves to null when the read fails, which leaves the other documents usable. */
 export async function pullDocuments(
-  documents: readonly ListedDocument[],
-  cursor: string | null,
-  readDocument: (name: string) => Promise<DocumentContent | null>,
+  client: ICloudStorage,
+  listedDocuments: readonly ListedDocument[],
+  { previousDocuments, localRecordSet }: PullRequest,
+  signal: AbortSignal,
 ): Promise<PullResult> {
-  const previousEntries: CursorEntry[] = cursor === null ? [] : JSON.parse(cursor);
-  const entries: CursorEntry[] = [];
-  const recordSets: RecordSet[] = [];
-  let ownDocument: OwnDocument = { state: 'missing' };
-  let hasReadFailure = false;
+  let lineIndex: LineIndex | undefined;
 
-  for (const { name, version, isOwn, isDownloaded } of documents) {
-    const previousEntry = previousEntries.find((entry) => entry.name === name);
-    const hasChanged = previousEntry?.version !== version;
-    const shouldRead = hasChanged && isDownloaded;
-    const content = shouldRead ? await readDocument(name) : null;
-
-    if (!content) {
-      if (shouldRead) hasReadFailure = true;
-      if (isOwn) ownDocument = { state: hasChanged ? 'unavailable' : 'unchanged' };
-      if (previousEntry) entries.push(previousEntry);
-      continue;
-    }
-
-    const { recordSet, problem, text } = content;
-    recordSets.push(recordSet);
-    if (isOwn && problem) {
-      // Without a cursor entry, every pull returns the text until the document is replaced.
-      ownDocument = { state: 'invalid', problem, text };
-      continue;
-    }
-    if (isOwn) ownDocument = { state: 'valid', recordSet };
-    entries.push({ name, version, problem });
+  async function readContent(document: Omit<CloudDocument, 'content'>): Promise<DocumentContent> {
+    const text = await client.readFile(document.name);
+    lineIndex ??= await createLineIndex(
+      [...previousDocuments.flatMap(({ content }) => content?.recordSet ?? []), localRecordSet],
+      signal,
+    );
+    const { recordSet, problem } = await parseSyncDocument(text, signal, lineIndex);
+    const invalidText = document.isOwn && problem ? text : null;
+    return { version: document.version, recordSet, problem, invalidText };
   }
 
-  return {
-    cursor: JSON.stringify(entries),
-    recordSets,
-    ownDocument,
-    remoteProblem: getReportedProblem(entries),
-    hasReadFailure,
-  };
+  const documents: CloudDocument[] = [];
+  const readErrors: CloudError[] = [];
+  for (const { hasLocalCopy, ...document } of listedDocuments) {
+    let content = previousDocuments.find(({ name }) => name === document.name)?.content ?? null;
+    try {
+      if (hasLocalCopy && content?.version !== document.version) {
+        content = await readContent(document);
+      }
+    } catch (error) {
+      if (!(error instanceof CloudError)) throw error;
+      readErrors.push(error);
+    }
+    documents.push({ ...document, content });
+  }
+  return { documents, readErrors };
 }

@@ -1,81 +1,90 @@
 import { v4 as createUuid } from 'uuid';
 
-import { throwIfAborted } from '@/domain/batches';
-import { parseSyncDocument, serializeSyncDocument } from '@/domain/records/sync-document';
-import type { CloudSync, SyncScope } from '@/services/cloud-sync';
+import { serializeSyncDocument } from '@/domain/records/sync-document';
+import type { CloudSync } from '@/services/cloud-sync';
 
-import { getDocumentName, getFileVersion, getTransferState, isDocumentFile } from './icloud-files';
-import { type DocumentContent, type ListedDocument, pullDocuments } from './icloud-pull';
-import type { ICloudSyncModule } from '../../modules/icloud-sync';
+import { assertAccount, getAccount } from './icloud-account';
+import { createICloudClient } from './icloud-client';
+import {
+  assertNoTransferError,
+  getDocumentName,
+  getFileVersion,
+  isDocumentFile,
+  isTransferred,
+} from './icloud-files';
+import { type ListedDocument, pullDocuments } from './icloud-pull';
+import type { ICloudFileInfo, ICloudStorage, ICloudSyncModule } from '../../modules/icloud-sync';
 
 /**
  * Each device writes only its own document, so iCloud never has a file conflict to resolve. The
  * key-value store maps each document's name to a random revision, as a change signal.
  */
 export function createICloudSync(nativeModule: ICloudSyncModule): CloudSync {
-  /** Saves parsing this device's document when a pull reads it back. */
-  let pushedContent: DocumentContent | null = null;
+  /** The `modifiedAtMs` of each deleted file, which the listing can still hold for a moment. */
+  const deletedTimesByName = new Map<string, number>();
 
-  async function assertScope({ accountId, signal }: SyncScope): Promise<void> {
-    throwIfAborted(signal);
-    const currentAccountId = await nativeModule.getAccountId();
-    throwIfAborted(signal);
-    if (currentAccountId !== accountId) {
-      throw new Error(`accountId changed from ${accountId} to ${currentAccountId} during a sync`);
-    }
+  async function listDocumentFiles(client: ICloudStorage): Promise<ICloudFileInfo[]> {
+    return (await client.listFiles()).filter(
+      (file) => isDocumentFile(file) && deletedTimesByName.get(file.name) !== file.modifiedAtMs,
+    );
   }
 
-  async function listDocuments(): Promise<ListedDocument[]> {
-    const [deviceId, files, revisions] = await Promise.all([
-      nativeModule.getDeviceId(),
-      nativeModule.listFiles(),
-      nativeModule.getValues(),
-    ]);
-    return files.filter(isDocumentFile).map((file) => ({
+  async function listDocuments(client: ICloudStorage): Promise<ListedDocument[]> {
+    const ownName = getDocumentName(await client.getDeviceId());
+    const files = await listDocumentFiles(client);
+    const revisions = await client.getValues();
+    return files.map((file) => ({
       name: file.name,
+      isOwn: file.name === ownName,
       version: getFileVersion(file, revisions[file.name]),
-      isOwn: file.name === getDocumentName(deviceId),
-      isDownloaded: file.downloadStatus !== 'not-downloaded',
+      modifiedAtMs: file.modifiedAtMs,
+      isTransferred: isTransferred(file),
+      hasLocalCopy: file.downloadStatus !== 'not-downloaded',
     }));
   }
 
-  async function readDocument(name: string, signal: AbortSignal): Promise<DocumentContent | null> {
-    throwIfAborted(signal);
-    const text = await nativeModule.readFile(name).catch(() => null);
-    if (text === null) return null;
-    if (text === pushedContent?.text) return pushedContent;
-    return { text, ...(await parseSyncDocument(text, signal)) };
-  }
-
   return {
-    async getStatus(signal) {
-      throwIfAborted(signal);
-      const accountId = await nativeModule.getAccountId();
-      if (accountId === null) return { state: 'signed-out' };
-      throwIfAborted(signal);
-      const files = await nativeModule.listFiles();
-      return { state: getTransferState(files.filter(isDocumentFile)), accountId };
+    getAccount: (knownAccountId, signal) =>
+      getAccount(createICloudClient(nativeModule, signal), knownAccountId),
+
+    async getStatus({ accountId, signal }) {
+      const client = createICloudClient(nativeModule, signal);
+      const files = await listDocumentFiles(client);
+      await assertAccount(client, accountId);
+      assertNoTransferError(files);
+      return files.every(isTransferred) ? 'idle' : 'transferring';
     },
 
-    async pullRecords(cursor, scope) {
-      await assertScope(scope);
-      const result = await pullDocuments(await listDocuments(), cursor, (name) =>
-        readDocument(name, scope.signal),
-      );
+    async pullRecords(request, { accountId, signal }) {
+      const client = createICloudClient(nativeModule, signal);
+      const result = await pullDocuments(client, await listDocuments(client), request, signal);
       // After an account change, the records that were read may belong to the new account.
-      await assertScope(scope);
+      await assertAccount(client, accountId);
       return result;
     },
 
-    async pushRecords(recordSet, scope) {
-      throwIfAborted(scope.signal);
-      const name = getDocumentName(await nativeModule.getDeviceId());
-      const text = await serializeSyncDocument(recordSet, scope.signal);
-      await assertScope(scope);
-      await nativeModule.writeFile(name, text);
-      pushedContent = { text, recordSet, problem: null };
-      throwIfAborted(scope.signal);
-      await nativeModule.setValue(name, createUuid());
+    async pushRecords(recordSet, { accountId, signal }) {
+      const client = createICloudClient(nativeModule, signal);
+      const name = getDocumentName(await client.getDeviceId());
+      const text = await serializeSyncDocument(recordSet, signal);
+      await assertAccount(client, accountId);
+      await client.writeFile(name, text);
+      await client.setValue(name, createUuid());
+    },
+
+    async deleteDocument({ name, version, modifiedAtMs }, { accountId, signal }) {
+      const client = createICloudClient(nativeModule, signal);
+      await assertAccount(client, accountId);
+      const listedDocument = (await listDocuments(client)).find((listed) => listed.name === name);
+      if (listedDocument?.version !== version) return;
+      await client.deleteFile(name);
+      deletedTimesByName.set(name, modifiedAtMs);
+      await client.removeValue(name);
+    },
+
+    async delaySuspension(work) {
+      const taskId = await nativeModule.beginBackgroundTask();
+      await work.finally(() => nativeModule.endBackgroundTask(taskId));
     },
 
     subscribeToChanges(listener) {

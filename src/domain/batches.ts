@@ -1,6 +1,8 @@
 /** Abortable steps that keep long work from holding the JS thread. */
 
 export const BATCH_SIZE = 100;
+/** Half of a frame. A timer takes longer than a cheap batch, so consecutive batches share this. */
+export const TIME_SLICE_MS = 8;
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
 export function throwIfAborted(signal: AbortSignal): void {
@@ -22,16 +24,29 @@ export async function waitForDelay(delayMs: number, signal: AbortSignal): Promis
   throwIfAborted(signal);
 }
 
-/** Concatenates the results of `mapBatch`, and yields to the event loop between batches. */
+/** Calls `processBatch` for each batch, and yields to the event loop after each `TIME_SLICE_MS`. */
+export async function forEachBatch<Item>(
+  items: readonly Item[],
+  processBatch: (batch: readonly Item[]) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  let sliceStartMs = performance.now();
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+      await waitForDelay(0, signal);
+      sliceStartMs = performance.now();
+    }
+    processBatch(items.slice(startIndex, startIndex + BATCH_SIZE));
+  }
+}
+
+/** Concatenates the results of `mapBatch`. It yields as `forEachBatch` does. */
 export async function mapInBatches<Item, Result>(
   items: readonly Item[],
   mapBatch: (batch: readonly Item[]) => readonly Result[],
   signal: AbortSignal,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    if (startIndex > 0) await waitForDelay(0, signal);
-    results.push(...mapBatch(items.slice(startIndex, startIndex + BATCH_SIZE)));
-  }
+  await forEachBatch(items, (batch) => results.push(...mapBatch(batch)), signal);
   return results;
 }

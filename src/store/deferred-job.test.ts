@@ -1,8 +1,8 @@
 import { createDeferredJob } from './deferred-job';
 
-const DELAYS = { startDelayMs: 50, retryDelaysMs: [1000, 5000] };
+const DELAYS = { startDelayMs: 50, retryDelaysMs: [1000, 5000], onError: () => {} };
 
-function createFailingJob() {
+function createFailingJob(options = {}) {
   const runTimesMs: number[] = [];
   const abortController = new AbortController();
   const job = createDeferredJob(
@@ -10,7 +10,7 @@ function createFailingJob() {
       runTimesMs.push(Date.now());
       throw new Error('Simulated failure');
     },
-    { ...DELAYS, signal: abortController.signal },
+    { ...DELAYS, signal: abortController.signal, ...options },
   );
   return { job, runTimesMs, abortController };
 }
@@ -56,4 +56,32 @@ it('clears a scheduled retry when the signal aborts', async () => {
   abortController.abort();
 
   expect(jest.getTimerCount()).toBe(0);
+});
+
+it('keeps retrying at retryIntervalMs', async () => {
+  const { job, runTimesMs } = createFailingJob({ retryIntervalMs: 10_000 });
+
+  job.requestRun();
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(runTimesMs).toEqual([50, 1050, 6050, 16_050, 26_050]);
+});
+
+it('passes the reason of a rejected run to onError', async () => {
+  const onError = jest.fn();
+  const { job } = createFailingJob({ onError });
+
+  await job.runNow();
+
+  expect(onError.mock.calls).toEqual([[new Error('Simulated failure')]]);
+});
+
+it('runNow replaces a scheduled run', async () => {
+  const { job, runTimesMs } = createFailingJob({ retryDelaysMs: [] });
+  job.requestRun();
+
+  await job.runNow();
+  await jest.runAllTimersAsync();
+
+  expect(runTimesMs).toEqual([0]);
 });

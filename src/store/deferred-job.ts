@@ -7,7 +7,7 @@ interface DeferredJobOptions {
   readonly retryIntervalMs?: number;
   readonly signal: AbortSignal;
   /** Receives the reason of each rejected run, unless `signal` has aborted. */
-  readonly onError?: (error: unknown) => void;
+  readonly onError: (error: unknown) => void;
 }
 
 export interface DeferredJob {
@@ -35,7 +35,7 @@ export function createDeferredJob(
       retryCount = 0;
     } catch (error) {
       if (signal.aborted) return;
-      onError?.(error);
+      onError(error);
       scheduleRetry();
     }
   });

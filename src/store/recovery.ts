@@ -94,16 +94,3 @@ export function createRecoveryArchive({
     },
   };
 }
-
-/** The sync engine's former entry point. New code calls `RecoveryArchive.saveCopy`. */
-export async function planRecoveryCopies(
-  storage: KeyValueStorage,
-  invalidEntries: readonly StorageEntry[],
-): Promise<readonly StorageEntry[]> {
-  const logger: Logger = {
-    logError(_message, cause) {
-      throw cause;
-    },
-  };
-  return (await planCopies({ storage, logger }, invalidEntries)).newCopies;
-}

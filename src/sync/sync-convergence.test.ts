@@ -1,177 +1,138 @@
 /** Set SYNC_HISTORY_COUNT to run more histories, and SYNC_SEED to run different ones. */
 import fc from 'fast-check';
 
-import { QUOTA_ERROR_CODE } from '@/adapters/icloud-files';
-import { STARTER_PRESETS } from '@/domain/defaults';
-import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
-import type { SyncRecord } from '@/domain/types';
-import { selectPresets } from '@/store/selectors';
+import { hasConflict } from '@/domain/records/conflicts';
+import { isActiveRecord } from '@/domain/records/deletion';
+import { isUntouched } from '@/domain/records/generated-tasks';
+import { parseOccurrenceId } from '@/domain/repeat/occurrence-id';
+import { compareStrings } from '@/domain/text/strings';
+import type { SyncRecord, Task } from '@/domain/types';
 
-import { SYNC_DEBOUNCE_MS } from './sync-engine';
-import { createTaskFixture, NOW_MS } from '../../test/support/fixtures';
-import { MemoryICloudAccount } from '../../test/support/memory-icloud';
+import { FakeICloudModule } from '../../dev/fakes/fake-icloud-module';
+import { FakeDevice } from '../../dev/fakes/fake-device';
 import {
   getSyncState,
-  restartClient,
-  syncUntilIdle,
-  startClient,
+  launchClient,
   type SyncClient,
+  syncUntilIdle,
 } from '../../test/support/sync-client';
-
-const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 50);
-const SEED = Number(process.env.SYNC_SEED ?? 2027);
-const TIMEOUT_MS = 60_000 + HISTORY_COUNT * 500;
-const DEVICE_IDS = ['phone', 'tablet', 'spare-phone'];
-
-function selectItem<T>(items: readonly T[], choice: number) {
-  return items[choice % items.length];
-}
-
-function selectTaskId({ store }: SyncClient, choice: number) {
-  return selectItem(store.getState().taskRecords, choice)?.id ?? 'unknown';
-}
-
-function selectPresetId({ store }: SyncClient, choice: number) {
-  return selectItem(selectPresets(store.getState()), choice)?.id ?? 'unknown';
-}
-
-/** `choice` is a random integer from which the operation derives its arguments. */
-type Operation = (client: SyncClient, choice: number) => unknown;
-
-const EDITS: Record<string, Operation> = {
-  createTask: ({ store }, choice) =>
-    store.actions.createTask(createTaskFixture({ title: `Created ${choice}` })),
-  updateTask: (client, choice) =>
-    client.store.actions.updateTask(selectTaskId(client, choice), { title: `Edited ${choice}` }),
-  completeTask: (client, choice) => client.store.actions.completeTask(selectTaskId(client, choice)),
-  deleteTask: (client, choice) => client.store.actions.deleteTask(selectTaskId(client, choice)),
-  updatePreset: (client, choice) =>
-    client.store.actions.updatePreset(selectPresetId(client, choice), { label: `Label ${choice}` }),
-  deletePreset: (client, choice) =>
-    client.store.actions.deletePreset(selectPresetId(client, choice)),
-};
-
-const FAILING_METHODS = ['getAccountId', 'listFiles', 'readFile', 'writeFile', 'setValue'] as const;
-
-/** Ends a failure. The engine retries on foreground, which only a failed run needs. */
-function recoverClient(client: SyncClient) {
-  client.nativeModule.setFailingMethod(null);
-  client.nativeModule.uploadErrorCode = 0;
-  if (getSyncState(client).status === 'unreachable') client.device.enterForeground();
-}
-
-const EVENTS: Record<string, Operation> = {
-  uploadFiles: ({ nativeModule }) => nativeModule.uploadFiles(),
-  downloadMetadata: ({ nativeModule }) => nativeModule.downloadMetadata(),
-  downloadFiles: ({ nativeModule }) => nativeModule.downloadFiles(),
-  syncUntilIdle: (client) => syncUntilIdle(client),
-  advanceTimers: () => jest.advanceTimersByTime(SYNC_DEBOUNCE_MS),
-  skip31Days: () => jest.setSystemTime(Date.now() + 31 * DAY_MS),
-  skewClock: ({ device }, choice) => {
-    device.clockSkewMs = selectItem([-40 * DAY_MS, -HOUR_MS, 0, HOUR_MS, 40 * DAY_MS], choice)!;
-  },
-  failMethod: ({ nativeModule }, choice) =>
-    nativeModule.setFailingMethod(selectItem(FAILING_METHODS, choice)!),
-  exceedQuota: ({ nativeModule }) => {
-    nativeModule.uploadErrorCode = QUOTA_ERROR_CODE;
-  },
+import {
+  ALL_OPERATIONS,
+  createStepsArbitrary,
+  EDITS,
+  type History,
   recoverClient,
-};
+  runStep,
+  startHistory,
+} from '../../test/support/sync-history';
 
-const stepArbitrary = fc.record({
-  name: fc.constantFrom(...Object.keys(EDITS), ...Object.keys(EVENTS), 'restartClient'),
-  clientIndex: fc.nat(DEVICE_IDS.length - 1),
-  choice: fc.nat(999),
-  /** How far the runs in progress get, so that the next step can interrupt one at any point. */
-  microtaskCount: fc.nat(120),
-});
-type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 100);
+const SEQUENTIAL_HISTORY_COUNT = Math.ceil(HISTORY_COUNT / 5);
+const SEED = Number(process.env.SYNC_SEED ?? 2027);
+const TIMEOUT_MS = 120_000 + HISTORY_COUNT * 500;
 
 function getRecords({ store }: SyncClient): SyncRecord[] {
   const { taskRecords, presetRecords } = store.getState();
-  return [...taskRecords, ...presetRecords].sort((left, right) => (left.id < right.id ? -1 : 1));
+  const records = [...taskRecords, ...presetRecords];
+  return records.sort((left, right) => compareStrings(left.id, right.id));
 }
 
-/** Runs `steps`, then lets the devices sync. Returns them with every version that an edit made. */
-async function runHistory(steps: readonly Step[]) {
-  jest.setSystemTime(NOW_MS);
-  const account = new MemoryICloudAccount();
-  const tasks = [createTaskFixture({ id: 'shared-1' }), createTaskFixture({ id: 'shared-2' })];
-  const clients = await Promise.all(
-    DEVICE_IDS.map((deviceId) => startClient({ deviceId, account, tasks })),
-  );
-  const versions: SyncRecord[] = [...tasks, ...STARTER_PRESETS];
-
-  for (const { name, clientIndex, choice, microtaskCount } of steps) {
-    const client = clients[clientIndex]!;
-    if (name in EDITS) {
-      const previousRecords = getRecords(client);
-      EDITS[name]!(client, choice);
-      versions.push(...getRecords(client).filter((record) => !previousRecords.includes(record)));
-    } else if (name in EVENTS) {
-      await EVENTS[name]!(client, choice);
-    } else {
-      clients[clientIndex] = await restartClient(client);
-    }
-    for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
-  }
-
-  await jest.runAllTimersAsync();
-  clients.forEach(recoverClient);
-  await syncUntilIdle(...clients);
-  return { clients, versions };
+function listActiveTasks({ clients }: History) {
+  return clients[0]!.store.getState().taskRecords.filter(isActiveRecord<Task>);
 }
 
-/** Returns the versions of `id` that may win, without using the merge under test. */
-function getLatestVersions(versions: readonly SyncRecord[], id: string): SyncRecord[] {
-  const recordVersions = versions.filter((version) => version.id === id);
-  const updatedAt = recordVersions
-    .map((version) => version.updatedAt)
-    .sort()
-    .at(-1)!;
-  const latestVersions = recordVersions.filter((version) => version.updatedAt === updatedAt);
-  const deletions = latestVersions.filter(({ deleted }) => deleted);
-  return deletions.length > 0 ? [...deletions, { id, updatedAt, deleted: true }] : latestVersions;
-}
-
-function assertConverged(clients: readonly SyncClient[], versions: readonly SyncRecord[]) {
-  const records = getRecords(clients[0]!);
-  expect(records.map(({ id }) => id)).toEqual([...new Set(versions.map(({ id }) => id))].sort());
-  for (const record of records) {
-    expect(getLatestVersions(versions, record.id)).toContainEqual(record);
-  }
+function assertConverged({ clients }: History) {
   for (const client of clients) {
-    expect(getRecords(client)).toEqual(records);
-    expect(getSyncState(client)).toEqual({ status: 'synced', documentProblem: null });
+    expect(getRecords(client)).toEqual(getRecords(clients[0]!));
+    expect(getSyncState(client)).toEqual({
+      status: 'synced',
+      documentProblem: null,
+      isCheckingCloud: false,
+    });
   }
 }
 
-async function assertIdle(clients: readonly SyncClient[]) {
+function assertTextKept({ clients, ledger }: History) {
+  const { taskRecords } = clients[0]!.store.getState();
+  expect({
+    lostText: ledger.listLostText(taskRecords),
+    falseConflicts: ledger.listFalseConflicts(taskRecords),
+  }).toEqual({ lostText: [], falseConflicts: [] });
+}
+
+/** A task that a user has changed may have been moved to any date, so only the others are compared. */
+function assertOneTaskPerOccurrence(history: History) {
+  const tasks = listActiveTasks(history);
+  const keys = [
+    ...tasks.map(({ id }) => JSON.stringify(parseOccurrenceId(id))),
+    ...tasks
+      .filter(isUntouched)
+      .map(({ id, deadlineUtc }) => `${parseOccurrenceId(id).seriesId} ${deadlineUtc}`),
+  ];
+  expect(keys).toEqual([...new Set(keys)]);
+}
+
+async function assertNoFurtherWrites({ clients }: History) {
   const countWrites = () => clients.map(({ nativeModule }) => nativeModule.countCalls('writeFile'));
   const expectedWriteCounts = countWrites();
-  for (const { store, device } of clients) {
-    // Turning sync off and on discards the cursor, as a launch does.
-    store.actions.updateSettings({ syncEnabled: false });
-    store.actions.updateSettings({ syncEnabled: true });
-    device.enterForeground();
-  }
+  await Promise.all(clients.map(({ engine }) => engine.syncNow()));
   await syncUntilIdle(...clients);
   expect(countWrites()).toEqual(expectedWriteCounts);
 }
 
-it(
-  `three devices converge on the latest versions and stop writing in ${HISTORY_COUNT} histories`,
-  async () => {
-    jest.useFakeTimers();
-    const historyArbitrary = fc.array(stepArbitrary, { maxLength: 120, size: 'max' });
+/** Whatever documents were deleted, those that remain must give a new device every record. */
+async function assertCloudComplete({ account, clients }: History) {
+  const [client] = clients as [SyncClient];
+  const nativeModule = new FakeICloudModule('new-device', account);
+  await nativeModule.downloadFiles();
+  const device = new FakeDevice(client.device.region);
+  device.clockSkewMs = client.device.clockSkewMs;
+  const newClient = await launchClient(nativeModule, { device });
+  await newClient.engine.syncNow();
+  expect(getRecords(newClient)).toEqual(getRecords(client));
+}
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+it(
+  `three devices converge, lose nothing and stop writing in ${HISTORY_COUNT} histories`,
+  async () => {
     await fc.assert(
-      fc.asyncProperty(historyArbitrary, async (steps) => {
-        const { clients, versions } = await runHistory(steps);
-        assertConverged(clients, versions);
-        await assertIdle(clients);
+      fc.asyncProperty(createStepsArbitrary(ALL_OPERATIONS, 100), async (steps) => {
+        const history = await startHistory();
+        for (const step of steps) await runStep(history, step);
+        history.clients.forEach(recoverClient);
+        await syncUntilIdle(...history.clients);
+
+        assertConverged(history);
+        assertTextKept(history);
+        assertOneTaskPerOccurrence(history);
+        await assertNoFurtherWrites(history);
+        await assertCloudComplete(history);
       }),
       { seed: SEED, numRuns: HISTORY_COUNT },
+    );
+  },
+  TIMEOUT_MS,
+);
+
+it(
+  `edits made one after another raise no conflict in ${SEQUENTIAL_HISTORY_COUNT} histories`,
+  async () => {
+    const operations = { ...EDITS, skewClock: ALL_OPERATIONS.skewClock! };
+
+    await fc.assert(
+      fc.asyncProperty(createStepsArbitrary(operations, 20), async (steps) => {
+        const history = await startHistory();
+        for (const step of steps) {
+          await runStep(history, step);
+          await syncUntilIdle(...history.clients);
+          expect(listActiveTasks(history).filter(hasConflict)).toEqual([]);
+        }
+      }),
+      { seed: SEED, numRuns: SEQUENTIAL_HISTORY_COUNT },
     );
   },
   TIMEOUT_MS,

@@ -1,22 +1,24 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
 import type { CloudSync } from '@/services/cloud-sync';
 import type { Device, Unsubscribe } from '@/services/device';
-import type { KeyValueStorage } from '@/services/key-value-storage';
+import type { Logger } from '@/services/logger';
 import type { AppStore } from '@/store/app-store';
-import { createSerialJob } from '@/store/serial-job';
+import { createDeferredJob, type DeferredJob } from '@/store/deferred-job';
+import type { RecoveryArchive } from '@/store/recovery';
 
 import { createSyncRunner, type SyncRunner } from './sync-runner';
 import type { SyncState } from './sync-state';
 
 export type { SyncState, SyncStatus } from './sync-state';
 
-/** Short, because iOS suspends the app soon after the user leaves it. */
-export const SYNC_DEBOUNCE_MS = 1000;
-
+export const SYNC_DEBOUNCE_MS = SECOND_MS;
+export const RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS] as const;
+export const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 /** The longest time for which `isCheckingCloud` stays set. */
-export const CLOUD_CHECK_TIMEOUT_MS = 20_000;
+export const CLOUD_CHECK_TIMEOUT_MS = 20 * SECOND_MS;
 
 export interface SyncEngine {
   readonly statusStore: StoreApi<SyncState>;
@@ -31,38 +33,31 @@ export interface SyncEngine {
 export interface SyncEngineOptions {
   readonly store: AppStore;
   readonly device: Device;
-  readonly storage: KeyValueStorage;
+  readonly logger: Logger;
+  readonly recovery: RecoveryArchive;
   /** Null where there is no iCloud. */
   readonly cloudSync: CloudSync | null;
 }
 
-/** Calls `listener` once tasks and presets have stopped changing for `SYNC_DEBOUNCE_MS`. */
-function subscribeToRecordChanges(store: AppStore, listener: () => void): Unsubscribe {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = store.subscribe(({ taskRecords, presetRecords }, previous) => {
-    if (taskRecords === previous.taskRecords && presetRecords === previous.presetRecords) return;
-    clearTimeout(timer);
-    timer = setTimeout(listener, SYNC_DEBOUNCE_MS);
-  });
-  return () => {
-    unsubscribe();
-    clearTimeout(timer);
-  };
+/** Exists while the engine is started and sync is on. */
+interface ActiveSync {
+  readonly runner: SyncRunner;
+  readonly job: DeferredJob;
+  readonly stop: () => void;
 }
 
-/** Syncs on launch, foreground, a local change and a remote change, one run at a time. */
+/**
+ * Syncs on launch, foreground, background, a local change and a remote change, one run at a time,
+ * and retries a failed run until one succeeds.
+ */
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
-  const { store, device, cloudSync } = options;
+  const { store, device, logger } = options;
   const statusStore = createStore<SyncState>(() => ({
-    status: cloudSync ? 'off' : 'unsupported',
+    status: options.cloudSync ? 'off' : 'unsupported',
     documentProblem: null,
     isCheckingCloud: false,
   }));
-  /** Null unless the engine is started and sync is on. */
-  let activeRunner: SyncRunner | null = null;
-  let runnerCleanups: readonly Unsubscribe[] = [];
-
-  const { requestRun: syncNow } = createSerialJob(async () => activeRunner?.runSync());
+  let activeSync: ActiveSync | null = null;
 
   function updateState(changes: Partial<SyncState>): void {
     const state = { ...statusStore.getState(), ...changes };
@@ -70,37 +65,69 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     if (!shallow(state, statusStore.getState())) statusStore.setState(state);
   }
 
-  function startRunner(): void {
-    if (activeRunner || !cloudSync) return;
+  function startSync(cloudSync: CloudSync): ActiveSync {
     const controller = new AbortController();
     const { signal } = controller;
-    activeRunner = createSyncRunner({ ...options, cloudSync, signal, onStateChange: updateState });
-    const timer = setTimeout(() => updateState({ isCheckingCloud: false }), CLOUD_CHECK_TIMEOUT_MS);
-    runnerCleanups = [
-      () => clearTimeout(timer),
-      () => controller.abort(),
-      subscribeToRecordChanges(store, syncNow),
-      device.subscribeToForeground(syncNow),
-      cloudSync.subscribeToChanges(syncNow),
+    const runner = createSyncRunner({ ...options, cloudSync, signal, onStateChange: updateState });
+    const job = createDeferredJob(runner.runSync, {
+      startDelayMs: SYNC_DEBOUNCE_MS,
+      retryDelaysMs: RETRY_DELAYS_MS,
+      retryIntervalMs: RETRY_INTERVAL_MS,
+      signal,
+      onError: (error) => logger.logError('iCloud sync failed', error),
+    });
+
+    function syncBeforeSuspension(): void {
+      cloudSync
+        .delaySuspension(job.runNow())
+        .catch((error: unknown) => logger.logError('The sync background task failed', error));
+    }
+
+    const checkTimer = setTimeout(
+      () => updateState({ isCheckingCloud: false }),
+      CLOUD_CHECK_TIMEOUT_MS,
+    );
+    const subscriptions = [
+      store.subscribe(({ taskRecords, presetRecords }, previous) => {
+        if (taskRecords !== previous.taskRecords || presetRecords !== previous.presetRecords) {
+          job.requestRun();
+        }
+      }),
+      device.subscribeToForeground(job.runNow),
+      device.subscribeToBackground(syncBeforeSuspension),
+      cloudSync.subscribeToChanges(job.runNow),
     ];
     const isCheckingCloud = store.getState().syncMetadata.lastSyncAt === null;
     updateState({ status: 'syncing', isCheckingCloud });
-    void syncNow();
+    void job.runNow();
+
+    function stop(): void {
+      controller.abort();
+      clearTimeout(checkTimer);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    }
+    return { runner, job, stop };
   }
 
-  function stopRunner(): void {
-    runnerCleanups.forEach((cleanup) => cleanup());
-    runnerCleanups = [];
-    activeRunner = null;
+  function stopSync(): void {
+    activeSync?.stop();
+    activeSync = null;
   }
 
   function applySyncSetting(): void {
+    if (!options.cloudSync) return;
     if (store.getState().settings.syncEnabled) {
-      startRunner();
-    } else if (cloudSync) {
-      stopRunner();
+      activeSync ??= startSync(options.cloudSync);
+    } else {
+      stopSync();
       updateState({ status: 'off', documentProblem: null });
     }
+  }
+
+  async function syncNow(): Promise<void> {
+    if (!activeSync) return;
+    updateState({ status: 'syncing' });
+    await activeSync.job.runNow();
   }
 
   return {
@@ -112,12 +139,12 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       applySyncSetting();
       return () => {
         unsubscribeFromStore();
-        stopRunner();
+        stopSync();
       };
     },
 
     acceptAccountChange() {
-      activeRunner?.acceptPendingAccount();
+      activeSync?.runner.acceptPendingAccount();
       void syncNow();
     },
   };

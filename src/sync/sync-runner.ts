@@ -1,28 +1,18 @@
 import { throwIfAborted } from '@/domain/batches';
 import { formatInstant } from '@/domain/time/instant';
-import type { CloudStatus } from '@/services/cloud-sync';
-import type { Device } from '@/services/device';
+import { CloudError } from '@/services/cloud-sync';
 
 import { createReplicator, type Replicator, type ReplicatorOptions } from './replicator';
-import type { SyncState, SyncStatus } from './sync-state';
-
-const STATUS_BY_CLOUD_STATE: Record<CloudStatus['state'], SyncStatus> = {
-  idle: 'synced',
-  transferring: 'syncing',
-  full: 'full',
-  unreachable: 'unreachable',
-  'signed-out': 'signed-out',
-};
+import type { SyncState } from './sync-state';
 
 export interface SyncRunner {
-  /** Checks the account, pulls, pushes and reports. Never rejects. Calls must not overlap. */
+  /** Checks the account, pulls, pushes and reports. It rejects on a failure. Calls must not overlap. */
   runSync(): Promise<void>;
   /** Lets later runs merge with the account that the latest run paused on, and no other. */
   acceptPendingAccount(): void;
 }
 
 interface SyncRunnerOptions extends ReplicatorOptions {
-  readonly device: Device;
   /** Ends the run in progress and every later one. */
   readonly signal: AbortSignal;
   readonly onStateChange: (changes: Partial<SyncState>) => void;
@@ -32,51 +22,49 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
   const { store, device, cloudSync, signal, onStateChange } = options;
   let replicator: Replicator | null = null;
   let pendingAccountId: string | null = null;
+  let hasFailed = false;
 
   function reportState(changes: Partial<SyncState>): void {
     if (!signal.aborted) onStateChange(changes);
   }
 
-  async function getCloudStatus(): Promise<CloudStatus> {
-    const cloudStatus = await cloudSync.getStatus(signal);
-    throwIfAborted(signal);
-    return cloudStatus;
-  }
-
   async function syncAccount(accountId: string): Promise<void> {
-    if (replicator?.accountId !== accountId) {
-      replicator = createReplicator(options, { accountId, signal });
+    const scope = { accountId, signal };
+    if (replicator?.accountId !== accountId) replicator = createReplicator(options, scope);
+    // A failure stays on screen while it is retried.
+    if (!hasFailed) reportState({ status: 'syncing' });
+
+    const readErrors = await replicator.pullChanges();
+    reportState({ documentProblem: replicator.getDocumentProblem() });
+    if (replicator.hasReadAllDocuments()) reportState({ isCheckingCloud: false });
+
+    await replicator.pushChanges();
+    reportState({ documentProblem: replicator.getDocumentProblem() });
+    if (readErrors.length > 0) {
+      const message = `Reading failed for ${readErrors.length} of the documents`;
+      throw new CloudError('unreachable', message, { cause: readErrors });
     }
-    reportState({ status: 'syncing' });
 
-    const { ownDocument, remoteProblem, hasReadFailure } = await replicator.pullChanges();
-    const ownProblem = ownDocument.state === 'invalid' ? ownDocument.problem : null;
-    reportState({ documentProblem: remoteProblem ?? ownProblem });
-
-    await replicator.pushChanges(ownDocument);
-    reportState({ documentProblem: remoteProblem });
-
-    const cloudStatus = await getCloudStatus();
-    const status = hasReadFailure ? 'unreachable' : STATUS_BY_CLOUD_STATE[cloudStatus.state];
-    if (status === 'synced') {
-      store.actions.updateSyncMetadata({ lastSyncAt: formatInstant(device.getNowMs()) });
-    }
-    reportState({ status });
+    const isIdle = (await cloudSync.getStatus(scope)) === 'idle';
+    throwIfAborted(signal);
+    if (isIdle) store.actions.updateSyncMetadata({ lastSyncAt: formatInstant(device.getNowMs()) });
+    reportState({ status: isIdle ? 'synced' : 'syncing' });
   }
 
   async function syncIfAccountMatches(): Promise<void> {
-    const cloudStatus = await getCloudStatus();
-    const syncAccountId = store.getState().syncMetadata.accountId;
+    const knownAccountId = store.getState().syncMetadata.accountId;
+    const account = await cloudSync.getAccount(knownAccountId, signal);
+    throwIfAborted(signal);
     pendingAccountId = null;
 
-    if (cloudStatus.state === 'signed-out') {
+    if (!account) {
       reportState({ status: 'signed-out', documentProblem: null });
-    } else if (syncAccountId !== null && syncAccountId !== cloudStatus.accountId) {
-      pendingAccountId = cloudStatus.accountId;
+    } else if (knownAccountId !== null && !account.isKnown) {
+      pendingAccountId = account.id;
       reportState({ status: 'account-changed', documentProblem: null });
     } else {
-      store.actions.updateSyncMetadata({ accountId: cloudStatus.accountId });
-      await syncAccount(cloudStatus.accountId);
+      store.actions.updateSyncMetadata({ accountId: account.id });
+      await syncAccount(account.id);
     }
   }
 
@@ -84,16 +72,19 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
     async runSync() {
       try {
         await syncIfAccountMatches();
-      } catch {
-        reportState({ status: 'unreachable' });
+        hasFailed = false;
+      } catch (error) {
+        hasFailed = true;
+        reportState({ status: error instanceof CloudError ? error.reason : 'internal-error' });
+        throw error;
       }
     },
 
     acceptPendingAccount() {
       if (pendingAccountId === null) return;
-      store.actions.updateSyncMetadata({ accountId: pendingAccountId, lastSyncAt: null });
+      const accountId = pendingAccountId;
+      store.actions.updateSyncMetadata({ accountId, lastSyncAt: null, hasDocument: false });
       pendingAccountId = null;
-      reportState({ status: 'syncing' });
     },
   };
 }

@@ -1,6 +1,9 @@
 import type { DocumentProblem } from '@/domain/records/sync-document';
 
-/** `syncing` lasts until iCloud has finished its uploads and downloads. */
+/**
+ * `syncing` lasts until iCloud has finished its uploads and downloads. `internal-error` is a failure
+ * of the app or its storage, not of iCloud.
+ */
 export type SyncStatus =
   | 'unsupported'
   | 'off'
@@ -9,6 +12,7 @@ export type SyncStatus =
   | 'signed-out'
   | 'full'
   | 'unreachable'
+  | 'internal-error'
   | 'account-changed';
 
 export interface SyncState {

@@ -6,14 +6,15 @@ import { AppRegistry, NativeModules, Platform } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/time/instant';
 
+import { FakeICloudAccount } from '../../dev/fakes/fake-icloud-account';
+import { FakeICloudModule } from '../../dev/fakes/fake-icloud-module';
 import { NOW_MS } from '../support/fixtures';
 import { setLaunchUrl } from '../support/linking';
-import { MemoryICloudAccount, MemoryICloudModule } from '../support/memory-icloud';
 import { advanceClock } from '../support/render-app';
 import { addTask } from '../support/user-actions';
 
-const account = new MemoryICloudAccount();
-const mockICloudModule = Platform.OS === 'ios' ? new MemoryICloudModule('phone', account) : null;
+const account = new FakeICloudAccount();
+const mockICloudModule = Platform.OS === 'ios' ? new FakeICloudModule('phone', account) : null;
 const mockDrawWidget = jest.fn();
 
 jest.mock('@/route-context', () => require('../support/route-context'));
@@ -76,10 +77,10 @@ it('draws it in the widget of the platform', () => {
   expect(JSON.stringify(mockDrawWidget.mock.lastCall)).toContain('Essay');
 });
 
-it('uploads it to iCloud on iOS only', () => {
-  mockICloudModule?.uploadFiles();
+it('uploads it to iCloud on iOS only', async () => {
+  await mockICloudModule?.uploadFiles();
 
-  const isUploaded = JSON.stringify([...account.files.values()]).includes('Essay');
+  const isUploaded = ((await account.readFile('phone.jsonl')) ?? '').includes('Essay');
   expect(isUploaded).toBe(Platform.OS === 'ios');
 });
 

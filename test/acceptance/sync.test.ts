@@ -3,11 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { createRuntime } from '@/create-runtime';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/instant';
 
+import { FakeICloudAccount } from '../../dev/fakes/fake-icloud-account';
 import { MemoryFiles } from '../../dev/fakes/memory-files';
 import { createFakeServices } from '../support/fake-services';
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../support/fixtures';
 import { advanceClock, renderApp, emitExternalEvent } from '../support/render-app';
-import { addTask, listRowTitles, pressButton, pressTab, setSwitch } from '../support/user-actions';
+import {
+  addTask,
+  getTaskRow,
+  listRowTitles,
+  pressButton,
+  pressTab,
+  setSwitch,
+} from '../support/user-actions';
 
 function renderSettings(options = {}) {
   return renderApp({ cloudMode: 'available', launchUrl: 'dueline://settings', ...options });
@@ -27,6 +35,15 @@ describe('status', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('does not blame iCloud for a bug', async () => {
+    const { cloudSync, device } = await renderSettings();
+    jest.spyOn(cloudSync, 'pullRecords').mockRejectedValue(new TypeError('Simulated bug'));
+
+    await emitExternalEvent(() => device.enterForeground());
+
+    expect(screen.getByText('Couldn’t finish syncing')).toBeOnTheScreen();
+  });
+
   it('counts the time since the last sync', async () => {
     await renderSettings();
 
@@ -44,9 +61,13 @@ describe('status', () => {
   });
 
   it('reports a document that cannot be read', async () => {
-    const { cloudSync, device } = await renderSettings();
+    const files = new MemoryFiles();
+    const { device } = await renderSettings({ files });
 
-    await cloudSync.writeDocument('tablet', '{"schemaVersion":1,"task');
+    await new FakeICloudAccount('account', files).writeFile(
+      'tablet.jsonl',
+      '{"schemaVersion":2,"task',
+    );
     await emitExternalEvent(() => device.enterForeground());
 
     expect(screen.getByText(/^Some data in iCloud couldn’t be read/)).toBeOnTheScreen();
@@ -77,6 +98,28 @@ it.each(['slow', 'signed-out', 'full', 'unreachable'])(
     expect(listRowTitles()).toEqual(['Essay']);
   },
 );
+
+it.each(['signed-out', 'full', 'unreachable'])(
+  'does not call unsaved changes safe while iCloud is %s',
+  async (cloudMode) => {
+    const task = createTaskFixture();
+    const { store, storage } = await renderSettings({ cloudMode, tasks: [task] });
+    expect(screen.getByText(/safe on this/)).toBeOnTheScreen();
+    storage.shouldFailWrites = true;
+
+    await emitExternalEvent(() => store.actions.completeTask(task.id));
+
+    expect(screen.queryByText(/safe on this/)).not.toBeOnTheScreen();
+  },
+);
+
+it('follows a new time zone while the app stays open', async () => {
+  const { device } = await renderApp({ tasks: [createTaskFixture()] });
+
+  await emitExternalEvent(() => device.changeRegion({ timeZone: 'Europe/Berlin' }));
+
+  expect(getTaskRow('Report')).toHaveAccessibleName(/20:20/);
+});
 
 it('says on the Timeline that an account change has paused sync', async () => {
   await renderApp({ cloudMode: 'available', syncMetadata: { accountId: 'previous-account' } });

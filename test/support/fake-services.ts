@@ -5,7 +5,7 @@ import type { NotificationPermission } from '@/services/notifier';
 
 import { createStorageFixture, NEW_YORK_REGION, type StoredData } from './fixtures';
 import type { DevFiles } from '../../dev/fakes/dev-files';
-import { type CloudMode, FakeCloudSync } from '../../dev/fakes/fake-cloud-sync';
+import { type CloudMode, createFakeCloudSync } from '../../dev/fakes/fake-cloud-sync';
 import { FakeDevice } from '../../dev/fakes/fake-device';
 import { FakeFileTransfer } from '../../dev/fakes/fake-file-transfer';
 import { FakeLogger } from '../../dev/fakes/fake-logger';
@@ -36,7 +36,7 @@ export function createFakeServices(options: ServiceOptions = {}) {
     storage: createStorageFixture(options),
     notifier: new FakeNotifier({ permission }),
     cloudSync:
-      cloudMode && new FakeCloudSync({ files, accountId: 'account', deviceId, mode: cloudMode }),
+      cloudMode && createFakeCloudSync({ files, accountId: 'account', deviceId, mode: cloudMode }),
     widgetHost: new FileWidgetHost(files, `widgets/${deviceId}.json`),
     fileTransfer: new FakeFileTransfer({ canSave: Platform.OS === 'android' }),
   };

@@ -26,6 +26,8 @@ export const syncMetadataSchema = z.object({
   lastSyncAt: instantSchema.nullable(),
   /** The opaque identity of the iCloud account that this device last merged with. */
   accountId: z.string().nullable(),
+  /** Whether this device has had a document in that account, and so must replace a missing one. */
+  hasDocument: z.boolean().optional(),
 });
 
 /** One more notification for a task, which holds only while the task is due at `deadlineUtc`. */

@@ -1,7 +1,8 @@
 /** Each function returns its `local` argument itself when `remote` adds nothing to it. */
 import { createTombstone, hasContent } from './deletion';
+import { findMissingDetails, findMissingNotes } from './missing-text';
 import { type ContentRecord, mergeFields, PRESET_FIELDS, TASK_FIELDS } from './stamped-fields';
-import { hasDroppedWrite, mergeHistories, type TextRegister } from './text-history';
+import { hasDroppedWrite, listWrites, mergeHistories, type TextRegister } from './text-history';
 import { getDetailsRegister, getNotesRegister } from './text-registers';
 import type {
   PresetRecord,
@@ -82,20 +83,25 @@ export function mergeRecordSets(local: RecordSet, remote: RecordSet): RecordSet 
   return tasks === local.tasks && presets === local.presets ? local : { tasks, presets };
 }
 
-function hasDroppedConflict<Value>(
+/** A discarded conflict may still be the value in `earlier`, so a replaced value counts too. */
+function hasDroppedText<Value extends { readonly length: number }>(
   earlier: TextRegister<Value>,
   current: TextRegister<Value>,
+  findMissingValue: (value: Value, otherValue: Value) => Value,
 ): boolean {
-  return earlier.history.conflicts.some(({ writeId }) => hasDroppedWrite(current, writeId));
+  return listWrites(earlier).some(
+    ({ writeId, value }) =>
+      hasDroppedWrite(current, writeId) && findMissingValue(current.value, value).length > 0,
+  );
 }
 
-/** Returns whether `earlier` holds text that a tombstone or a resolved conflict has since removed. */
+/** Returns whether `earlier` holds text that a tombstone, a Discard or an edit has since removed. */
 export function holdsRemovedText(earlier: SyncRecord, current: SyncRecord): boolean {
   if (!hasContent<ContentRecord>(earlier)) return false;
   if (!hasContent<ContentRecord>(current)) return true;
   if (!('notes' in earlier && 'notes' in current)) return false;
   return (
-    hasDroppedConflict(getNotesRegister(earlier), getNotesRegister(current)) ||
-    hasDroppedConflict(getDetailsRegister(earlier), getDetailsRegister(current))
+    hasDroppedText(getNotesRegister(earlier), getNotesRegister(current), findMissingNotes) ||
+    hasDroppedText(getDetailsRegister(earlier), getDetailsRegister(current), findMissingDetails)
   );
 }

@@ -1,8 +1,9 @@
-import { EMPTY_RECORD_SET, parseSyncDocument, serializeSyncDocument } from './sync-document';
+import { EMPTY_RECORD_SET } from './merge';
+import { createLineIndex, parseSyncDocument, serializeSyncDocument } from './sync-document';
 import {
   createPresetFixture,
   createTaskFixture,
-  getInstantFromNow,
+  createTombstoneFixture,
 } from '../../../test/support/fixtures';
 import type { RecordSet } from '../types';
 
@@ -10,7 +11,7 @@ const { signal } = new AbortController();
 const recordSet: RecordSet = {
   tasks: [
     createTaskFixture({ notes: 'a\nb\r\nc\u2028📅', reminderOffsetsMinutes: [5] }),
-    { id: 'expired', updatedAt: getInstantFromNow(0), deleted: true },
+    createTombstoneFixture('expired'),
   ],
   presets: [createPresetFixture()],
 };
@@ -30,4 +31,31 @@ it('rejects a document that is truncated at any length', async () => {
       problem: 'invalid',
     });
   }
+});
+
+it('returns the object of a record that is in lineIndex', async () => {
+  const text = await serializeSyncDocument(recordSet, signal);
+
+  const document = await parseSyncDocument(
+    text,
+    signal,
+    await createLineIndex([recordSet], signal),
+  );
+
+  expect(document.recordSet.tasks[0]).toBe(recordSet.tasks[0]);
+});
+
+it('does not accept a known preset in the place of a task', async () => {
+  const text = await serializeSyncDocument(
+    { tasks: recordSet.presets as never, presets: [] },
+    signal,
+  );
+
+  const document = await parseSyncDocument(
+    text,
+    signal,
+    await createLineIndex([recordSet], signal),
+  );
+
+  expect(document).toEqual({ recordSet: EMPTY_RECORD_SET, problem: 'invalid' });
 });

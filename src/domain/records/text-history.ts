@@ -56,7 +56,11 @@ function sortWrites<Value>(writes: TextWrite<Value>[]): TextWrite<Value>[] {
   return writes.sort((left, right) => compareValues(left.writeId, right.writeId));
 }
 
-function listWrites<Value>({ value, stamp, history }: TextRegister<Value>): TextWrite<Value>[] {
+export function listWrites<Value>({
+  value,
+  stamp,
+  history,
+}: TextRegister<Value>): TextWrite<Value>[] {
   const { writeId, conflicts } = history;
   return writeId ? [{ writeId, stamp, value }, ...conflicts] : [...conflicts];
 }

@@ -7,42 +7,12 @@ import { Card } from '@/components/ui/card';
 import { ListRow, SwitchRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
-import { describeLargestUnit, getRemainingMs } from '@/domain/time/countdown';
 import { useCurrentMinute } from '@/hooks/use-current-time';
 import { useActions, useAppState, useRuntime } from '@/hooks/use-runtime';
-import type { SyncStatus } from '@/sync/sync-engine';
+import { selectHasUnsavedChanges } from '@/store/storage-selectors';
 import { SPACING } from '@/theme/metrics';
 
-const STATUS_LABELS: Readonly<Record<SyncStatus, string>> = {
-  unsupported: 'iCloud is for iPhone and iPad. To keep your tasks safe, use Export backup below.',
-  off: 'Off. Tasks stay on this device.',
-  syncing: 'Syncing…',
-  synced: 'Up to date',
-  'signed-out': 'Not signed in to iCloud',
-  full: 'iCloud storage is full',
-  unreachable: 'Can’t reach iCloud',
-  'account-changed': 'Paused',
-};
-
-const RETRYABLE_STATUS_MESSAGES: Readonly<Partial<Record<SyncStatus, string>>> = {
-  'signed-out':
-    'Sign in to iCloud and turn on iCloud Drive in the Settings app. Your tasks are safe on this device.',
-  full: 'Free up iCloud storage so your changes can reach your other devices. They are safe on this one.',
-  unreachable: 'Your changes are safe on this device, and will sync when iCloud is back.',
-};
-
-const DOCUMENT_PROBLEM_MESSAGES = {
-  invalid: 'Some data in iCloud couldn’t be read and was skipped. Nothing here was lost.',
-  'newer-version':
-    'Another device has a newer version of Dueline. Update this one to get its changes.',
-} as const;
-
-function formatLastSync(lastSyncAt: string, nowMs: number): string {
-  const elapsedMs = -getRemainingMs(lastSyncAt, nowMs);
-  return elapsedMs > 0
-    ? `Last synced ${describeLargestUnit(elapsedMs)} ago`
-    : 'Last synced just now';
-}
+import { DOCUMENT_PROBLEM_MESSAGES, formatLastSync, getStatusText } from './sync-messages';
 
 export function SyncSection(): ReactElement {
   const { sync } = useRuntime();
@@ -51,11 +21,10 @@ export function SyncSection(): ReactElement {
   const { status, documentProblem } = useStore(sync.statusStore);
   const isSyncEnabled = useAppState((state) => state.settings.syncEnabled);
   const lastSyncAt = useAppState((state) => state.syncMetadata.lastSyncAt);
+  const hasUnsavedChanges = useAppState(selectHasUnsavedChanges);
+  const { label, retryMessage } = getStatusText(status, hasUnsavedChanges);
   const subtitle =
-    status === 'synced' && lastSyncAt !== null
-      ? formatLastSync(lastSyncAt, nowMs)
-      : STATUS_LABELS[status];
-  const retryMessage = RETRYABLE_STATUS_MESSAGES[status];
+    status === 'synced' && lastSyncAt !== null ? formatLastSync(lastSyncAt, nowMs) : label;
 
   return (
     <>
@@ -76,7 +45,7 @@ export function SyncSection(): ReactElement {
         </Card>
         {retryMessage !== undefined && (
           <Notice
-            icon="cloudOff"
+            icon={status === 'internal-error' ? 'warning' : 'cloudOff'}
             message={retryMessage}
             action={{ label: 'Retry', onPress: sync.syncNow }}
           />
