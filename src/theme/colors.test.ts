@@ -37,6 +37,12 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_scheme, palette) => 
       palette[tone].tint,
       [tone, ...NEUTRAL_NAMES],
     ]),
+    // The next deadline's card is tinted, and its row markers may be of another tone.
+    ...(['calm', 'near', 'urgent'] as const).map((tone): BackgroundCase => [
+      `the ${tone} next-deadline card`,
+      palette[tone].tint,
+      [tone, 'calm', 'near', ...NEUTRAL_NAMES],
+    ]),
   ])('keeps text on %s at 4.5:1 or more', (_name, background, textColorNames) => {
     const lowContrastNames = textColorNames.filter(
       (name) => getContrastRatio(getForegroundColor(palette, name), background) < 4.5,

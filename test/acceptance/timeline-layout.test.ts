@@ -101,6 +101,20 @@ describe('groups', () => {
   });
 });
 
+describe('the end of the list', () => {
+  const repeatSchedule = { unit: 'week', interval: 1, endDate: null } as const;
+
+  it.each([
+    ['Nothing due after this', createTaskFixture()],
+    ['Only repeats after this', createTaskFixture({ repeatSchedule })],
+    ['Nothing else is due', createTaskFixture({ deadlineUtc: getInstantFromNow(-HOUR_MS) })],
+  ])('says "%s"', async (expectedText, task) => {
+    await renderApp({ tasks: [task] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
 describe('ruler', () => {
   const tasks = createTasks({
     Lab: 3 * HOUR_MS,

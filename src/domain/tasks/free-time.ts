@@ -21,6 +21,15 @@ function formatFreeDays(dayCount: number): string {
   return `${Math.floor(monthCount / 12)} years free`;
 }
 
+/** Returns whether an occurrence that does not exist yet falls strictly inside the range. */
+export function hasOccurrenceIn(
+  { startMs, endMs }: TimeRange,
+  seriesList: readonly Series[],
+): boolean {
+  const range = { nowMs: startMs, untilMs: endMs - 1, maxCountPerSeries: 1 };
+  return seriesList.some((series) => listFutureOccurrences([series], range).length > 0);
+}
+
 /**
  * Returns "4 weeks free" for the range between two deadlines. Returns null when it is under two
  * weeks of calendar days, or when a future occurrence of one of `seriesList` falls inside it.
@@ -32,9 +41,5 @@ export function describeFreeTime(
 ): string | null {
   const dayCount = countDaysBetween(getZonedDate(startMs, timeZone), getZonedDate(endMs, timeZone));
   if (dayCount < MIN_FREE_DAY_COUNT) return null;
-  const range = { nowMs: startMs, untilMs: endMs - 1, maxCountPerSeries: 1 };
-  const hasOccurrence = seriesList.some(
-    (series) => listFutureOccurrences([series], range).length > 0,
-  );
-  return hasOccurrence ? null : formatFreeDays(dayCount);
+  return hasOccurrenceIn({ startMs, endMs }, seriesList) ? null : formatFreeDays(dayCount);
 }

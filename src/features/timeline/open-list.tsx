@@ -84,7 +84,14 @@ export function OpenList(props: OpenListProps): ReactElement {
         renderItem={renderItem}
         query={query}
         revealedTaskId={revealedTaskId}
-        footer={!isSearching && <ListEnd hasNextDeadline={nextTask !== undefined} />}
+        footer={
+          !isSearching && (
+            <ListEnd
+              lastDeadlineUtc={nextTask && tasks.at(-1)?.deadlineUtc}
+              seriesList={seriesList}
+            />
+          )
+        }
       />
     </View>
   );

@@ -11,6 +11,7 @@ import type { Task } from '@/domain/types';
 import { useTheme } from '@/hooks/use-theme';
 import type { ForegroundName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
+import { TYPOGRAPHY } from '@/theme/typography';
 
 export interface RowMarker {
   readonly icon: IconName;
@@ -65,6 +66,11 @@ export function RowMarkers({ markers }: { markers: readonly RowMarker[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  markers: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  markers: {
+    minHeight: TYPOGRAPHY.caption.lineHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   marker: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

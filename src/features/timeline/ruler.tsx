@@ -55,6 +55,18 @@ export function Ruler({ tasks, scaleMs, formatContext, onPress }: RulerProps): R
       <View style={styles.dots}>
         <RulerDots dots={listRulerDots(tasks, scaleMs, formatContext)} scaleWidth={width} />
       </View>
+      {taskCount === 0 && (
+        <Text
+          variant="footnote"
+          weight="medium"
+          color="mutedText"
+          isCentered
+          isCompact
+          style={[styles.emptyLabel, { width }]}
+        >
+          Nothing due in this time
+        </Text>
+      )}
       {getScaleTicks(scaleMs).map(({ label, fraction }) => (
         <View
           key={label}
@@ -149,6 +161,7 @@ const useStyles = createStylesHook((colors) => ({
     height: LINE_Y - 4,
     justifyContent: 'flex-end',
   },
+  emptyLabel: { position: 'absolute', top: LINE_Y - 22, left: BAR_LEFT },
   tick: { position: 'absolute', top: LINE_Y, width: TICK_LABEL_WIDTH, alignItems: 'center' },
   tickLine: {
     width: LINE_WIDTH,

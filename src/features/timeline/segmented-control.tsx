@@ -81,7 +81,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.round,
   },
   selectedSegment: {

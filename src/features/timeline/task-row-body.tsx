@@ -101,10 +101,10 @@ const styles = StyleSheet.create({
   deadlineLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     columnGap: SPACING.sm,
     marginBottom: 7,
   },
-  deadline: { flexShrink: 1 },
+  deadline: { flexGrow: 1, flexBasis: '60%' },
 });

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
+import { useTheme } from '@/hooks/use-theme';
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 interface TimelineHeaderProps extends PropsWithChildren {
@@ -21,6 +22,7 @@ export function TimelineHeader({
   onSearchTextChange,
   children,
 }: TimelineHeaderProps): ReactElement {
+  const { isLargeText } = useTheme();
   const isSearching = searchText !== null;
   return (
     <View style={styles.header}>
@@ -38,7 +40,12 @@ export function TimelineHeader({
           <TextButton label="Cancel" isCompact onPress={() => onSearchTextChange(null)} />
         </View>
       ) : (
-        <Text role="heading" variant="screenTitle" isCompact style={styles.title}>
+        <Text
+          role="heading"
+          variant="screenTitle"
+          isCompact
+          style={[styles.title, isLargeText && styles.stackedTitle]}
+        >
           Timeline
         </Text>
       )}
@@ -64,13 +71,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.xs,
     paddingHorizontal: SCREEN_GUTTER,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
   // The title takes nearly all spare width in a shared row. On their own row the controls take it.
   title: { flexGrow: 1000, paddingLeft: SPACING.xs },
+  // With large text the row would wrap and unwrap as the counts change, which moves the list.
+  stackedTitle: { width: '100%' },
   controls: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_TARGET,
@@ -78,7 +87,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: '100%',
   },
-  searchButton: { marginLeft: SPACING.sm, marginRight: -SPACING.sm },
+  searchButton: { marginLeft: SPACING.xs, marginRight: -SPACING.sm },
   searchBar: {
     width: '100%',
     flexDirection: 'row',

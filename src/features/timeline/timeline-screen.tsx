@@ -63,7 +63,7 @@ export function TimelineScreen(): ReactElement {
         <SegmentPane isActive={segment === 'open'}>
           <OpenSegment
             tasks={openTasks}
-            furthestDeadlineUtc={allOpenTasks.at(-1)?.deadlineUtc}
+            allTasks={allOpenTasks}
             seriesList={seriesList}
             hasDoneTasks={allDoneTasks.length > 0}
             query={query}
