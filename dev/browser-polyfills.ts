@@ -31,6 +31,7 @@ function installShareSheet(): void {
 export function installBrowserPolyfills(fontScale = 1): void {
   AccessibilityInfo.sendAccessibilityEvent = () => {};
   suppressClickAfterLongPress();
+  installShareSheet();
   supportSubmitBehavior();
 
   if (fontScale !== 1) {

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { EDITOR_STATES } from './editor-states';
 import { FOCUS_STATES } from './focus-states';
+import { IMPORT_STATES } from './import-states';
 import { LAUNCH_STATES } from './launch-states';
 import { PRESET_STATES } from './preset-states';
 import { REMINDER_STATES } from './reminder-states';
@@ -17,6 +18,7 @@ export const SCREEN_STATES: readonly ScreenState[] = [
   ...SHELL_STATES,
   ...TIMELINE_STATES,
   ...EDITOR_STATES,
+  ...IMPORT_STATES,
   ...FOCUS_STATES,
   ...PRESET_STATES,
   ...REMINDER_STATES,

@@ -11,8 +11,6 @@ export type ImportSource =
 
 export interface ImportRequest {
   readonly source: ImportSource;
-  /** Runs when the user adds deadlines, before every modal closes to show the Timeline. */
-  readonly onAdded?: () => void;
 }
 
 let pendingRequest: ImportRequest | null = null;

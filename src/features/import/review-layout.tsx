@@ -4,7 +4,9 @@ import { DiscardGuard } from '@/components/overlay/discard-guard';
 import { ModalStack } from '@/components/overlay/modal-stack';
 import { clearImportRequest, getImportRequest } from '@/hooks/import-request';
 import { openRoute } from '@/hooks/navigation';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useRuntime } from '@/hooks/use-runtime';
+import { waitForPaint } from '@/hooks/wait-for-paint';
 
 import { createReviewStore, ReviewStoreContext, useReviewState } from './review-store';
 
@@ -28,11 +30,15 @@ export function ReviewLayout(): ReactElement {
 function ReviewExitGuard(): ReactElement {
   const hasEdits = useReviewState((state) => state.hasEdits);
   const isFinished = useReviewState((state) => state.isFinished);
+  const closeScreen = useCloseScreen();
 
-  // The guard's effect has closed this stack by now, so an editor below it can show its dialog.
   useEffect(() => {
-    if (isFinished) openRoute('timeline');
-  }, [isFinished]);
+    if (!isFinished) return;
+    openRoute('timeline');
+    // An editor with unsaved changes blocks that, and asks in a dialog that this stack would cover.
+    void waitForPaint().then(closeScreen);
+  }, [isFinished, closeScreen]);
 
-  return <DiscardGuard hasChanges={hasEdits} isFinished={isFinished} />;
+  // The effect above closes every modal in one transition, which the guard's own exit would not.
+  return <DiscardGuard hasChanges={hasEdits && !isFinished} isFinished={false} />;
 }

@@ -23,7 +23,6 @@ export interface RowDraft {
 export interface ReviewState {
   /** It is null when a link opened the screen. */
   readonly source: ImportSource | null;
-  readonly onAdded: (() => void) | undefined;
   readonly isLoading: boolean;
   readonly error: ImportError | null;
   readonly rows: readonly ReviewRow[];
@@ -45,7 +44,6 @@ export const ReviewStoreContext = createContext<ReviewStore | null>(null);
 export function createReviewStore(request: ImportRequest | null, deviceZone: string): ReviewStore {
   return createStore<ReviewState>(() => ({
     source: request?.source ?? null,
-    onAdded: request?.onAdded,
     isLoading: request !== null,
     error: null,
     rows: [],

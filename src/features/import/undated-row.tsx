@@ -19,13 +19,12 @@ export function UndatedRow({ line }: { line: UndatedLine }): ReactElement {
   const title = fitTitle(line.text);
 
   function openDeadlineSheet(): void {
-    const { defaultTime, defaultTimeZone: timeZone } = reviewStore.getState();
+    const { defaultTime: initialTime, defaultTimeZone: timeZone } = reviewStore.getState();
     const onSubmit = (wallClock: string, hasOwnTime: boolean): void => {
       const reading = resolveReading({ wallClock, timeZone, hasOwnTime, hasOwnZone: false });
       setLineDeadline(reviewStore, line, reading);
       closeSheet();
     };
-    const initialTime = defaultTime ?? undefined;
     openSheet(createDeadlineSheet({ initialWallClock: null, initialTime, timeZone, onSubmit }));
   }
 

@@ -20,7 +20,7 @@ export function useAddRows(): () => void {
   const reviewStore = useReviewStore();
 
   return function addRows() {
-    const { rows, isFinished, onAdded } = reviewStore.getState();
+    const { rows, isFinished } = reviewStore.getState();
     // The button stays on screen while the stack closes.
     if (isFinished) return;
     const statusContext = selectStatusContext(store.getState(), device.getNowMs());
@@ -30,7 +30,6 @@ export function useAddRows(): () => void {
 
     const counts = countSelection(selectedRows, taskIndex);
     const defaultReminders = getDefaultReminders(selectPresets(store.getState()));
-    onAdded?.();
     reviewStore.setState({ isFinished: true });
     const changes = store.actions.importTasks(
       selectedRows.map((row) => buildImportedTask(row, taskIndex, defaultReminders)),
