@@ -1,4 +1,5 @@
 import { DEMO_DATA, type ScreenState } from './screen-state';
+import { getButton } from '../support/locators';
 
 export const LAUNCH_STATES: readonly ScreenState[] = [
   {
@@ -6,6 +7,18 @@ export const LAUNCH_STATES: readonly ScreenState[] = [
     options: { storage: 'unreadable' },
     expectedText: 'Couldn’t open your deadlines',
     isCapturedAtEverySize: true,
+  },
+  {
+    name: 'launch-item-unreadable',
+    options: { storage: 'partly-unreadable' },
+    expectedText: /^1 saved item couldn’t be read/,
+    isCapturedAtEverySize: true,
+  },
+  {
+    name: 'launch-item-erase',
+    options: { storage: 'partly-unreadable' },
+    runSteps: (page) => getButton(page, 'Open the rest').tap(),
+    expectedText: 'Erase 1 unreadable item?',
   },
   {
     name: 'launch-render-error',

@@ -1,7 +1,14 @@
+import type { Page } from '@playwright/test';
+
 import { serializeBackup } from '@/domain/records/backup';
 
 import { DEMO_DATA, type ScreenState } from './screen-state';
-import { createPresetFixture, NOW_MS } from '../../test/support/fixtures';
+import {
+  createPresetFixture,
+  createRemoteEdit,
+  createTaskFixture,
+  NOW_MS,
+} from '../../test/support/fixtures';
 import { chooseBackupFile } from '../support/backup';
 import { getButton } from '../support/locators';
 
@@ -9,6 +16,17 @@ const BACKUP_TEXT = serializeBackup(
   { tasks: DEMO_DATA.tasks, presets: [createPresetFixture()] },
   NOW_MS,
 );
+
+const editedTask = createTaskFixture({ notes: 'Outline' });
+const damagedTask = { ...createTaskFixture(), deadlineUtc: 'tomorrow' };
+const FAULTY_BACKUP_TEXT = serializeBackup(
+  { tasks: [...DEMO_DATA.tasks, editedTask, editedTask, damagedTask], presets: [] },
+  NOW_MS,
+);
+
+async function openRecoverySheet(page: Page): Promise<void> {
+  await getButton(page, /^Recovery copies/).tap();
+}
 
 const STATES: readonly ScreenState[] = [
   {
@@ -74,6 +92,55 @@ const STATES: readonly ScreenState[] = [
     name: 'settings-restore-refusal',
     runSteps: (page) => chooseBackupFile(page, BACKUP_TEXT.slice(0, 400)),
     expectedText: 'Can’t restore this file',
+  },
+  {
+    name: 'settings-restore-problems',
+    tasks: [createRemoteEdit(editedTask, { notes: 'Draft' })],
+    runSteps: (page) => chooseBackupFile(page, FAULTY_BACKUP_TEXT),
+    expectedText: /1 damaged task can’t be restored/,
+    isCapturedAtEverySize: true,
+  },
+  {
+    name: 'settings-export-destination',
+    options: { cloud: 'none' },
+    runSteps: (page) => getButton(page, 'Export backup').tap(),
+    expectedText: 'Save to this device',
+  },
+  {
+    name: 'settings-changes-not-saved',
+    options: { storage: 'full', cloud: 'unreachable' },
+    async runSteps(page) {
+      await getButton(page, /^Show first/).tap();
+      await page.getByRole('radio', { name: /^Task’s time zone/ }).tap();
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+      await getButton(page, 'Export').scrollIntoViewIfNeeded();
+    },
+    expectedText: /^Your latest changes aren’t saved/,
+    isCapturedAtEverySize: true,
+  },
+  {
+    name: 'settings-unreadable-items',
+    options: { storage: 'damaged' },
+    async runSteps(page) {
+      await page.getByText('Couldn’t read 2 saved items').waitFor({ state: 'detached' });
+      await page.getByText(/^Dueline collects nothing/).scrollIntoViewIfNeeded();
+    },
+    expectedText: /^2 saved items couldn’t be read/,
+  },
+  {
+    name: 'settings-recovery-copies',
+    options: { storage: 'damaged' },
+    runSteps: openRecoverySheet,
+    expectedText: 'Export copies',
+  },
+  {
+    name: 'settings-recovery-removal',
+    options: { storage: 'damaged' },
+    async runSteps(page) {
+      await openRecoverySheet(page);
+      await getButton(page, /^Remove copies/).tap();
+    },
+    expectedText: 'Remove the recovery copies?',
   },
 ];
 
