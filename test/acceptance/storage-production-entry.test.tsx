@@ -56,7 +56,10 @@ function listTaskIds(backupText: string) {
 }
 
 async function launchWithUnreadableValue() {
-  await AsyncStorage.multiSet([...encodeStoredData({ tasks: [storedTask] }), [UNREADABLE_KEY, '{}']]);
+  await AsyncStorage.multiSet([
+    ...encodeStoredData({ tasks: [storedTask] }),
+    [UNREADABLE_KEY, '{}'],
+  ]);
   const readValues = jest.mocked(AsyncStorage.multiGet).getMockImplementation();
   jest
     .mocked(AsyncStorage.multiGet)

@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { PRESS_DURATION_MS, RADIUS, SPACING } from '@/theme/metrics';
 
+import { DialogItems } from './dialog-items';
 import type { DialogOptions, DialogResult } from './overlay-context';
 import { TopToastLayer } from './toast-layer';
 import { useDismissTriggers } from './use-dismiss-triggers';
@@ -23,6 +24,7 @@ export function Dialog({
   icon,
   title,
   message,
+  items = [],
   confirmLabel,
   cancelLabel,
   tone = 'accent',
@@ -76,6 +78,7 @@ export function Dialog({
           <Text color="mutedText" isCentered style={styles.message}>
             {message}
           </Text>
+          {items.length > 0 && <DialogItems items={items} />}
           {cancelLabel === undefined ? (
             confirmButton
           ) : (

@@ -11,10 +11,18 @@ export interface SheetOptions {
   readonly isContentPanDisabled?: boolean;
 }
 
+export interface DialogItem {
+  readonly icon: IconName;
+  readonly text: string;
+  readonly isWarning?: boolean;
+}
+
 export interface DialogOptions {
   readonly icon: IconName;
   readonly title: string;
   readonly message: string;
+  /** Listed under the message. */
+  readonly items?: readonly DialogItem[];
   readonly confirmLabel: string;
   /** Omit for a dialog that only informs. */
   readonly cancelLabel?: string;

@@ -20,7 +20,7 @@ export function UnsavedChangesNotice({
     <Notice
       icon="storage"
       tone="overdue"
-      message="Your latest changes aren’t saved on this device, and could be lost when Dueline closes. Free up some space."
+      message="Your latest changes aren’t saved on this device. Free up space before you close Dueline."
       action={{ label: isExporting ? 'Preparing…' : 'Export', onPress: startExport }}
       style={style}
     />

@@ -24,7 +24,7 @@ export function RecoverySheet({ onExport, onRemove }: RecoverySheetProps): React
         <ActionRow
           icon="export"
           title="Export copies"
-          subtitle="You can look for your text in the file. It isn’t a backup."
+          subtitle="The file holds raw text, not a backup."
           onPress={() => closeSheet(onExport)}
         />
         <Divider />

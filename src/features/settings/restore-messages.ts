@@ -1,6 +1,7 @@
-import type { DialogOptions } from '@/components/overlay/overlay-context';
+import type { DialogItem, DialogOptions } from '@/components/overlay/overlay-context';
+import type { IconName } from '@/components/ui/icon';
 import type { BackupError, ValidBackup } from '@/domain/records/backup';
-import type { RestorePlan } from '@/domain/records/restore-plan';
+import type { RestoreCounts, RestorePlan } from '@/domain/records/restore-plan';
 import { formatCount } from '@/domain/text/number-format';
 
 export type RestoreError = BackupError | 'too-large' | 'unreadable' | 'all-damaged' | 'unexpected';
@@ -19,41 +20,55 @@ const ERROR_MESSAGES: Readonly<Record<RestoreError, string>> = {
   unexpected: 'Something went wrong in Dueline while reading it.',
 };
 
-/** A sentence about `count` of `noun`. `format` receives the two together, such as "3 tasks". */
-type CountedSentence = readonly [count: number, noun: string, format: (items: string) => string];
-
-function listSentences(sentences: readonly CountedSentence[]): string[] {
-  return sentences
-    .filter(([count]) => count > 0)
-    .map(([count, noun, format]) => format(formatCount(count, noun)));
+/** Returns no item when `count` is 0. `formatSentence` receives text such as "3 tasks". */
+function describeCount(
+  icon: IconName,
+  count: number,
+  noun: string,
+  formatSentence: (countText: string) => string,
+): DialogItem[] {
+  return count > 0 ? [{ icon, text: formatSentence(formatCount(count, noun)) }] : [];
 }
 
-function describeChanges({ tasks, presets, conflictedTaskCount }: RestorePlan): string[] {
-  return listSentences([
-    [tasks.addedCount, 'task', (items) => `${items} will be added.`],
-    [tasks.undeletedCount, 'deleted task', (items) => `${items} will be brought back.`],
-    [tasks.updatedCount, 'task', (items) => `${items} will be updated.`],
-    [
+function describeRecordChanges(counts: RestoreCounts, noun: 'task' | 'preset'): DialogItem[] {
+  const { addedCount, undeletedCount, updatedCount } = counts;
+  return [
+    ...describeCount('add', addedCount, noun, (records) => `${records} will be added.`),
+    ...describeCount(
+      'undo',
+      undeletedCount,
+      `deleted ${noun}`,
+      (records) => `${records} will be brought back.`,
+    ),
+    ...describeCount('past', updatedCount, noun, (records) => `${records} will be updated.`),
+  ];
+}
+
+function describeChanges({ tasks, presets, conflictedTaskCount }: RestorePlan): DialogItem[] {
+  return [
+    ...describeRecordChanges(tasks, 'task'),
+    ...describeCount(
+      'conflict',
       conflictedTaskCount,
       'task',
-      (items) => `Notes or details differ in ${items}, so both versions will be kept.`,
-    ],
-    [presets.addedCount, 'preset', (items) => `${items} will be added.`],
-    [presets.undeletedCount, 'deleted preset', (items) => `${items} will be brought back.`],
-    [presets.updatedCount, 'preset', (items) => `${items} will be updated.`],
-  ]);
+      (records) => `Notes or details differ in ${records}, so both versions will be kept.`,
+    ),
+    ...describeRecordChanges(presets, 'preset'),
+  ];
 }
 
-function describeProblems(backup: ValidBackup): string[] {
-  return listSentences([
-    [backup.invalidTaskCount, 'damaged task', (items) => `${items} can’t be restored.`],
-    [backup.invalidPresetCount, 'damaged preset', (items) => `${items} can’t be restored.`],
-    [
+function describeProblems(backup: ValidBackup): DialogItem[] {
+  const formatDamage = (records: string): string => `${records} can’t be restored.`;
+  return [
+    ...describeCount('warning', backup.invalidTaskCount, 'damaged task', formatDamage),
+    ...describeCount('warning', backup.invalidPresetCount, 'damaged preset', formatDamage),
+    ...describeCount(
+      'duplicate',
       backup.duplicateIdCount,
       'duplicate',
-      (items) => `The file has ${items}. Items that share an ID count as one.`,
-    ],
-  ]);
+      (records) => `The file has ${records}. Items that share an ID count as one.`,
+    ),
+  ].map((item) => ({ ...item, isWarning: true }));
 }
 
 export function hasDamagedRecords(backup: ValidBackup): boolean {
@@ -87,29 +102,24 @@ export function createNoChangeDialog(backup: ValidBackup, backupDate: string): D
     icon: isDamaged ? 'warning' : 'done',
     tone: isDamaged ? 'near' : 'accent',
     title: 'Nothing to restore',
-    message: [summary, ...describeProblems(backup)].join('\n'),
+    message: summary,
+    items: describeProblems(backup),
     confirmLabel: 'OK',
   };
 }
 
-/** Lists what `plan` does, one sentence a line. */
 export function createSummaryDialog(
   backup: ValidBackup,
   backupDate: string,
   plan: RestorePlan,
 ): DialogOptions {
   const isDamaged = hasDamagedRecords(backup);
-  const sentences = [
-    `It was made on ${backupDate}.`,
-    ...describeChanges(plan),
-    ...describeProblems(backup),
-    'Nothing will be deleted.',
-  ];
   return {
     icon: isDamaged ? 'warning' : 'restore',
     tone: isDamaged ? 'near' : 'accent',
     title: 'Restore this backup?',
-    message: sentences.join('\n'),
+    message: `It was made on ${backupDate}. Nothing will be deleted.`,
+    items: [...describeChanges(plan), ...describeProblems(backup)],
     cancelLabel: 'Cancel',
     confirmLabel: 'Restore',
   };

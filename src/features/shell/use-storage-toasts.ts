@@ -23,7 +23,7 @@ export function useStorageToasts(): void {
     if (!hasNewSkippedEntries || skippedEntries.length === 0) return;
     showToast({
       title: `Couldn’t read ${formatCount(skippedEntries.length, 'saved item')}`,
-      message: 'Everything else is here. See Your data in Settings.',
+      message: 'Everything else is here. Settings has the details.',
       isError: true,
     });
   }, [store]);
