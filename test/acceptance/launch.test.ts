@@ -59,7 +59,7 @@ it('leads from an unknown link to the Timeline', async () => {
 it('returns to the Timeline from an editor opened by the empty widget', async () => {
   await renderApp({ launchUrl: 'dueline://editor' });
 
-  enterText('Title', 'Essay');
+  enterText('Title', 'Essay tomorrow');
   await pressButton('Save');
 
   expect(listRowTitles()).toEqual(['Essay']);
