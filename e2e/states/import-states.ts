@@ -26,10 +26,10 @@ const CALL_FOR_PAPERS = [
   '- Workshop: summer 2027',
 ];
 const UNCERTAIN_LIST = [
-  'Quiz: Jan 18 at 11:59',
+  'Poster: next Saturday',
   'Essay: Feb 1',
   'Grant report: Feb 12, 5pm IST',
-  'Thesis: Nov 30',
+  'Thesis: Apr 30',
 ];
 
 const COURSE_CALENDAR = createCalendar(

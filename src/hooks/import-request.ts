@@ -9,24 +9,20 @@ export type ImportSource =
   | { readonly kind: 'list'; readonly text: string }
   | { readonly kind: 'calendar'; readonly file: Exclude<PickResult, { status: 'canceled' }> };
 
-export interface ImportRequest {
-  readonly source: ImportSource;
-}
-
-let pendingRequest: ImportRequest | null = null;
+let pendingSource: ImportSource | null = null;
 
 /** Opens the review screen above the current screen, to which Cancel returns. */
-export function openReview(request: ImportRequest): void {
-  pendingRequest = request;
+export function openReview(source: ImportSource): void {
+  pendingSource = source;
   Keyboard.dismiss();
   openRoute('import');
 }
 
 /** Returns null when the review screen was opened by a link. */
-export function getImportRequest(): ImportRequest | null {
-  return pendingRequest;
+export function getPendingSource(): ImportSource | null {
+  return pendingSource;
 }
 
-export function clearImportRequest(): void {
-  pendingRequest = null;
+export function clearPendingSource(): void {
+  pendingSource = null;
 }

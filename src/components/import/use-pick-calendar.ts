@@ -35,5 +35,5 @@ export function usePickCalendar(onPicked: (source: ImportSource) => void): () =>
 
 /** Returns a function that lets the user pick a calendar file, and opens it on the review screen. */
 export function useImportCalendar(): () => void {
-  return usePickCalendar((source) => openReview({ source }));
+  return usePickCalendar(openReview);
 }

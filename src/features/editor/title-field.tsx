@@ -50,7 +50,7 @@ export function TitleField(): ReactElement {
     const pastedText = isDeletion ? '' : (findInsertion(draft.title, text)?.text ?? text);
 
     if (isNewTask && hasSeveralDeadlines(pastedText, parseContext)) {
-      openReview({ source: { kind: 'list', text: pastedText } });
+      openReview({ kind: 'list', text: pastedText });
       return;
     }
     const divertedPaste = isNewTask ? divertLongPaste(draft, pastedText, parseContext) : null;

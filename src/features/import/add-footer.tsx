@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { PinnedFooter } from '@/components/overlay/pinned-footer';
 import { Button } from '@/components/ui/button';
 import { countSelection, listSelectedRows } from '@/domain/import/review-selection';
 import { useBottomInset } from '@/hooks/use-screen-metrics';
+import { createStylesHook } from '@/hooks/use-theme';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { getAddButtonLabel } from './review-messages';
@@ -13,6 +13,7 @@ import { useAddRows } from './use-add-rows';
 import { useStatusContext } from './use-status-context';
 
 export function AddFooter(): ReactElement {
+  const styles = useStyles();
   const addRows = useAddRows();
   const statusContext = useStatusContext();
   const selectedRows = listSelectedRows(
@@ -31,6 +32,11 @@ export function AddFooter(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.md },
-});
+const useStyles = createStylesHook((colors) => ({
+  footer: {
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -13,6 +13,7 @@ import {
 } from '@/domain/import/review-status';
 import type { FormatContext } from '@/domain/time/date-format';
 import { openRoute } from '@/hooks/navigation';
+import { useContentWidth } from '@/hooks/use-screen-metrics';
 import { useTheme } from '@/hooks/use-theme';
 import type { ForegroundName } from '@/theme/colors';
 import { CARD_PADDING, SPACING } from '@/theme/metrics';
@@ -27,6 +28,8 @@ import {
 import { commitRowDraft, setSelection, useReviewStore } from './review-store';
 import { CHECKBOX_TARGET_WIDTH, RowCheckbox } from './row-checkbox';
 
+/** On a narrower screen, the tag goes under the deadline. */
+const MIN_INLINE_TAG_WIDTH = 360;
 const STATUS_COLORS: Partial<Record<RowStatus, ForegroundName>> = {
   moved: 'accent',
   uncertain: 'near',
@@ -42,6 +45,7 @@ interface DeadlineRowProps {
 export function DeadlineRow({ row, statusContext, formatContext }: DeadlineRowProps): ReactElement {
   const reviewStore = useReviewStore();
   const { isLargeText } = useTheme();
+  const isTagInline = useContentWidth() >= MIN_INLINE_TAG_WIDTH && !isLargeText;
   const { title, reading, choices, uncertaintyReason } = row;
   const status = getRowStatus(row, statusContext);
   const statusColor = STATUS_COLORS[status];
@@ -77,9 +81,9 @@ export function DeadlineRow({ row, statusContext, formatContext }: DeadlineRowPr
           unstable_pressDelay={ROW_PRESS_DELAY_MS}
           onPress={openRowEditor}
           targetStyle={styles.fill}
-          style={[styles.body, !isLargeText && styles.bodyInline]}
+          style={[styles.body, isTagInline && styles.bodyInline]}
         >
-          <View style={!isLargeText && styles.fill}>
+          <View style={isTagInline && styles.fill}>
             <UserText weight="semibold" color={isSelected ? 'text' : 'mutedText'} numberOfLines={3}>
               {title}
             </UserText>
@@ -99,7 +103,7 @@ export function DeadlineRow({ row, statusContext, formatContext }: DeadlineRowPr
               variant="caption"
               weight={statusColor && 'semibold'}
               color={statusColor ?? 'mutedText'}
-              style={!isLargeText && styles.tagInline}
+              style={isTagInline && styles.tagInline}
             >
               {tag}
             </Text>

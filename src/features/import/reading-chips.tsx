@@ -5,7 +5,7 @@ import { Chip, ChipGroup } from '@/components/ui/chip';
 import type { ImportedReading } from '@/domain/import/import-result';
 import type { FormatContext } from '@/domain/time/date-format';
 
-import { formatRowDeadline } from './review-messages';
+import { formatChoice } from './review-messages';
 
 interface ReadingChipsProps {
   /** What a screen reader calls the group. */
@@ -32,7 +32,7 @@ export function ReadingChips({
           <Chip
             key={index}
             role="radio"
-            label={formatRowDeadline(reading, formatContext)}
+            label={formatChoice(reading, choices, formatContext)}
             state={reading.deadlineUtc === selectedReading?.deadlineUtc ? 'selected' : 'unselected'}
             onPress={() => onSelect(reading)}
           />

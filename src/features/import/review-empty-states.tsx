@@ -17,8 +17,7 @@ import { setSource, useReviewState, useReviewStore } from './review-store';
 const NOTHING_FOUND_TEXTS = {
   calendar: {
     title: 'No deadlines found',
-    message:
-      'Nothing in this calendar is still open. Cancelled, completed and ended items are left out.',
+    message: 'This calendar has nothing still open. Cancelled and completed items are left out.',
   },
   list: {
     title: 'No deadlines found',

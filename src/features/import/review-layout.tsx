@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { DiscardGuard } from '@/components/overlay/discard-guard';
 import { ModalStack } from '@/components/overlay/modal-stack';
-import { clearImportRequest, getImportRequest } from '@/hooks/import-request';
+import { clearPendingSource, getPendingSource } from '@/hooks/import-request';
 import { openRoute } from '@/hooks/navigation';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -14,9 +14,9 @@ import { createReviewStore, ReviewStoreContext, useReviewState } from './review-
 export function ReviewLayout(): ReactElement {
   const { store } = useRuntime();
   const [reviewStore] = useState(() =>
-    createReviewStore(getImportRequest(), store.getState().region.timeZone),
+    createReviewStore(getPendingSource(), store.getState().region.timeZone),
   );
-  useEffect(() => clearImportRequest(), []);
+  useEffect(() => clearPendingSource(), []);
 
   return (
     <ReviewStoreContext value={reviewStore}>

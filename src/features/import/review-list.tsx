@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CardSegment } from '@/components/ui/card';
+import { HelpText } from '@/components/ui/field-message';
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { ReviewRow, UndatedLine } from '@/domain/import/review-rows';
@@ -66,7 +67,14 @@ export function ReviewList(): ReactElement {
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<DefaultsCard />}
-      ListFooterComponent={<KeyboardSpacer minHeight={SPACING.lg} />}
+      ListFooterComponent={
+        <>
+          {rows.length > 0 && (
+            <HelpText>Tap a deadline to change its title, date or time zone.</HelpText>
+          )}
+          <KeyboardSpacer minHeight={SPACING.lg} />
+        </>
+      }
     />
   );
 }

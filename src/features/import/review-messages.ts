@@ -75,13 +75,36 @@ export const UNCERTAINTY_MESSAGES: Readonly<Record<UncertaintyReason, string>> =
   'unclear-repeat': 'Its repeat couldn’t be read. Check the date.',
 };
 
-/** Returns "Thu 28 Jan 23:59", with the zone's name when that is not the device's zone. */
-export function formatRowDeadline(deadline: Deadline, formatContext: FormatContext): string {
+/** Returns the date, the time and the zone's name. */
+function listDeadlineParts(deadline: Deadline, formatContext: FormatContext): string[] {
   const { region } = formatContext;
   const timeZone = getUsableZone(deadline.timeZone, region.timeZone);
   const wallClock = getWallClock(deadline.deadlineUtc, timeZone);
-  const text = `${formatDate(getDatePart(wallClock), formatContext)} ${formatTime(getTimePart(wallClock), region)}`;
-  return timeZone === region.timeZone ? text : `${text} ${getZoneName(timeZone)}`;
+  return [
+    formatDate(getDatePart(wallClock), formatContext),
+    formatTime(getTimePart(wallClock), region),
+    getZoneName(timeZone),
+  ];
+}
+
+/** Returns "Thu 28 Jan 23:59", with the zone's name when that is not the device's zone. */
+export function formatRowDeadline(deadline: Deadline, formatContext: FormatContext): string {
+  const parts = listDeadlineParts(deadline, formatContext);
+  const isDeviceZone = parts.at(-1) === getZoneName(formatContext.region.timeZone);
+  return (isDeviceZone ? parts.slice(0, -1) : parts).join(' ');
+}
+
+/** Returns only the parts of `choice` in which `choices` differ, such as "11:59 PM" or "Dublin". */
+export function formatChoice(
+  choice: Deadline,
+  choices: readonly Deadline[],
+  formatContext: FormatContext,
+): string {
+  const partLists = choices.map((other) => listDeadlineParts(other, formatContext));
+  const distinctParts = listDeadlineParts(choice, formatContext).filter((part, index) =>
+    partLists.some((parts) => parts[index] !== part),
+  );
+  return distinctParts.join(' ') || formatRowDeadline(choice, formatContext);
 }
 
 /** Returns what the user should know about how `row` was read. */

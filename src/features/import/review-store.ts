@@ -10,7 +10,7 @@ import {
   type ReviewRow,
   type UndatedLine,
 } from '@/domain/import/review-rows';
-import type { ImportRequest, ImportSource } from '@/hooks/import-request';
+import type { ImportSource } from '@/hooks/import-request';
 
 /** The unsaved title and deadline on the screen that edits one row. */
 export interface RowDraft {
@@ -41,10 +41,10 @@ export type ReviewStore = StoreApi<ReviewState>;
 
 export const ReviewStoreContext = createContext<ReviewStore | null>(null);
 
-export function createReviewStore(request: ImportRequest | null, deviceZone: string): ReviewStore {
+export function createReviewStore(source: ImportSource | null, deviceZone: string): ReviewStore {
   return createStore<ReviewState>(() => ({
-    source: request?.source ?? null,
-    isLoading: request !== null,
+    source,
+    isLoading: source !== null,
     error: null,
     rows: [],
     undatedLines: [],

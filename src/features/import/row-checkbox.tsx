@@ -25,6 +25,7 @@ export function RowCheckbox({ label, isChecked, onPress }: RowCheckboxProps): Re
       label={label}
       aria-checked={isChecked}
       unstable_pressDelay={ROW_PRESS_DELAY_MS}
+      isRepeatable
       onPress={onPress}
       targetStyle={styles.target}
       style={styles.surface}
@@ -44,8 +45,8 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: BOX_RADIUS,
-    borderWidth: 2,
-    borderColor: colors.decorativeIcon,
+    borderWidth: 1.5,
+    borderColor: colors.mutedText,
   },
   checkedBox: { borderColor: colors.accent.solid, backgroundColor: colors.accent.solid },
 }));

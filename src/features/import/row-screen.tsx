@@ -1,18 +1,21 @@
 import { Redirect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DiscardGuard } from '@/components/overlay/discard-guard';
 import { FieldMessage, HelpText } from '@/components/ui/field-message';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { BackButton, ModalHeader, SubmitButton } from '@/components/ui/modal-header';
 import { Screen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
 import { UserText } from '@/components/ui/text';
-import { TextInput } from '@/components/ui/text-input';
+import { CardTextInput } from '@/components/ui/text-input';
 import { findTaskToUpdate } from '@/domain/import/review-status';
 import { MAX_TITLE_LENGTH } from '@/domain/limits';
 import { formatRoutePath } from '@/domain/links';
 import { validateTitle } from '@/domain/tasks/task-validation';
 import { normalizeLine } from '@/domain/text/strings';
+import { SPACING } from '@/theme/metrics';
 
 import {
   commitRowDraft,
@@ -57,17 +60,20 @@ function RowForm({ draft }: { draft: RowDraft }): ReactElement {
       <FormScrollView>
         {existingTask ? (
           <>
-            <UserText variant="taskHeading">{existingTask.title}</UserText>
-            <HelpText>Only the deadline changes. Your title, notes and status stay.</HelpText>
+            <UserText variant="taskHeading" style={styles.heading}>
+              {existingTask.title}
+            </UserText>
+            <HelpText>Only the deadline changes. Your notes and status stay.</HelpText>
           </>
         ) : (
           <>
-            <TextInput
+            <SectionHeader title="Title" style={styles.firstHeader} />
+            <CardTextInput
               label="Title"
-              variant="taskHeading"
               placeholder="What’s due?"
               value={title}
               onChangeText={(text) => updateRowDraft(reviewStore, { title: text })}
+              hasError={titleError !== null}
               multiline
               submitBehavior="blurAndSubmit"
               returnKeyType="done"
@@ -81,3 +87,8 @@ function RowForm({ draft }: { draft: RowDraft }): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
+  firstHeader: { paddingTop: SPACING.sm },
+});
