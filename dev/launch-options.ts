@@ -1,30 +1,32 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const launchOptionsSchema = z.object({
+const launchOptionsSchema = v.object({
   /** Sample tasks, which are added only to a profile that has no data. */
-  scenario: z.enum(['demo', 'large']).optional(),
+  scenario: v.optional(v.picklist(['demo', 'large'])),
   /** Defaults to granted with a scenario. Otherwise it is undetermined, and a request is granted. */
-  permission: z.enum(['undetermined', 'granted', 'denied']).optional(),
+  permission: v.optional(v.picklist(['undetermined', 'granted', 'denied'])),
   /** `failing` refuses to schedule any notification. */
-  notifier: z.enum(['available', 'failing']).default('available'),
+  notifier: v.optional(v.picklist(['available', 'failing']), 'available'),
   /** `none` is a platform without iCloud. */
-  cloud: z
-    .enum(['available', 'slow', 'signed-out', 'full', 'unreachable', 'none'])
-    .default('available'),
+  cloud: v.optional(
+    v.picklist(['available', 'slow', 'signed-out', 'full', 'unreachable', 'none']),
+    'available',
+  ),
   /** Profiles with the same account are devices of one user. The profile remembers it. */
-  account: z.string().min(1).optional(),
+  account: v.optional(v.pipe(v.string(), v.nonEmpty())),
   /** `damaged` adds two invalid tasks, and `partly-unreadable` one whose value fails to read. */
-  storage: z
-    .enum(['available', 'unreadable', 'partly-unreadable', 'damaged', 'full'])
-    .default('available'),
+  storage: v.optional(
+    v.picklist(['available', 'unreadable', 'partly-unreadable', 'damaged', 'full']),
+    'available',
+  ),
   /** The system text size that the app is told. The screenshots enlarge the text to match. */
-  fontScale: z.coerce.number().positive().optional(),
+  fontScale: v.optional(v.pipe(v.string(), v.toNumber(), v.gtValue(0))),
 });
 
-export type LaunchOptions = z.infer<typeof launchOptionsSchema>;
+export type LaunchOptions = v.InferOutput<typeof launchOptionsSchema>;
 
 /** Reads the query of the launch URL. Throws, listing the valid values, on an unknown one. */
 export function parseLaunchOptions(launchUrl: string | null): LaunchOptions {
   const query = launchUrl === null ? [] : new URL(launchUrl).searchParams;
-  return launchOptionsSchema.parse(Object.fromEntries(query));
+  return v.parse(launchOptionsSchema, Object.fromEntries(query));
 }

@@ -1,6 +1,6 @@
 /** Converts between `ReminderNotification` and the requests of expo-notifications. */
 import * as Notifications from 'expo-notifications';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { instantSchema } from '@/domain/records/value-schemas';
 import type { ReminderNotification } from '@/domain/reminders/notification';
@@ -12,10 +12,10 @@ export const CHANNEL_ID = 'reminders';
 export const TASK_CATEGORY_ID = 'taskReminder';
 
 /** The fire time is stored here because an iOS date trigger reads back as an interval. */
-const dataSchema = z.object({
+const dataSchema = v.object({
   fireAtUtc: instantSchema,
-  taskId: z.string().optional(),
-  deadlineUtc: instantSchema.optional(),
+  taskId: v.optional(v.string()),
+  deadlineUtc: v.optional(instantSchema),
 });
 
 export function buildRequest(
@@ -48,7 +48,7 @@ export function parseRequest({
   identifier,
   content,
 }: Notifications.NotificationRequest): ReminderNotification | null {
-  const { success, data } = dataSchema.safeParse(content.data);
+  const { success, output: data } = v.safeParse(dataSchema, content.data);
   if (!success) return null;
   return {
     id: identifier,

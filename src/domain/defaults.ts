@@ -1,4 +1,6 @@
 /** The state of a fresh install. */
+import * as v from 'valibot';
+
 import { settingsSchema } from './records/device-schemas';
 import { createPresetRecord } from './records/preset-edits';
 import { createStamp } from './records/stamps';
@@ -6,7 +8,7 @@ import type { FocusState, ReminderPreset, Settings, SyncMetadata } from './types
 
 export const NO_FOCUS: FocusState = { taskId: null, startedAt: null };
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});
 
 export const INITIAL_SYNC_METADATA: SyncMetadata = { lastSyncAt: null, accountId: null };
 

@@ -1,5 +1,5 @@
 /** Converts between the stored state and storage entries. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   DEFAULT_SETTINGS,
@@ -36,10 +36,10 @@ const FOCUS_KEY = `${STATE_KEY_PREFIX}focus`;
 const SETTINGS_KEY = `${STATE_KEY_PREFIX}settings`;
 const SNOOZES_KEY = `${STATE_KEY_PREFIX}snoozes`;
 
-const presetListSchema = z.object({ presets: z.array(z.unknown()) });
-const snoozeListSchema = z.object({ snoozes: z.array(snoozeSchema) });
+const presetListSchema = v.object({ presets: v.array(v.unknown()) });
+const snoozeListSchema = v.object({ snoozes: v.array(snoozeSchema) });
 /** The two share a key, so that their migration from version 1's one object is a single write. */
-const settingsDocumentSchema = z.object({
+const settingsDocumentSchema = v.object({
   settings: settingsSchema,
   syncMetadata: syncMetadataSchema,
 });

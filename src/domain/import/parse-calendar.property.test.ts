@@ -1,5 +1,7 @@
+
 import fc from 'fast-check';
 import ICAL from 'ical.js';
+import * as v from 'valibot';
 
 import { parseCalendar } from './parse-calendar';
 import { createReviewRows } from './review-rows';
@@ -107,7 +109,7 @@ function listViolations(text: string) {
       validateTitle(title),
       validateNotes(notes),
       ...details.map(validateDetail),
-      instantSchema.safeParse(deadlineUtc).success ? null : deadlineUtc,
+      v.safeParse(instantSchema, deadlineUtc).success ? null : deadlineUtc,
       isKnownZone(timeZone) ? null : timeZone,
     ])
     .filter((violation) => violation !== null);

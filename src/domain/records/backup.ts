@@ -1,5 +1,5 @@
 /** The backup file. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isActiveRecord } from './deletion';
 import {
@@ -36,11 +36,11 @@ const BACKUP_FORMAT = 'dueline-backup';
 /** Identifies a backup in text that cannot be parsed or validated. */
 const FORMAT_FIELD_PATTERN = new RegExp(`"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
 
-const backupSchema = z.object({
-  format: z.literal(BACKUP_FORMAT),
+const backupSchema = v.object({
+  format: v.literal(BACKUP_FORMAT),
   exportedAt: instantSchema,
-  tasks: z.array(z.unknown()),
-  presets: z.array(z.unknown()),
+  tasks: v.array(v.unknown()),
+  presets: v.array(v.unknown()),
 });
 
 /** Omits deleted records, so a shared file holds nothing that the user deleted. */

@@ -1,38 +1,43 @@
 /** The shape of the data that stays on one device. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { idSchema, instantSchema, timeSchema } from './value-schemas';
+import {
+  createIntegerSchema,
+  instantSchema,
+  nonEmptyStringSchema,
+  timeSchema,
+} from './value-schemas';
 
 export const DEFAULT_HEADS_UP_TIME = '08:00';
 const MAX_ARCHIVE_DELAY_DAYS = 36_500;
 
-export const focusStateSchema = z.object({
-  taskId: idSchema.nullable(),
-  startedAt: instantSchema.nullable(),
+export const focusStateSchema = v.object({
+  taskId: v.nullable(nonEmptyStringSchema),
+  startedAt: v.nullable(instantSchema),
 });
 
 /** A missing setting takes its default, so adding one needs no migration. */
-export const settingsSchema = z.object({
-  syncEnabled: z.boolean().default(true),
+export const settingsSchema = v.object({
+  syncEnabled: v.optional(v.boolean(), true),
   /** When null, done tasks are never archived. */
-  hideDoneAfterDays: z.number().int().min(1).max(MAX_ARCHIVE_DELAY_DAYS).nullable().default(30),
-  zoneDisplay: z.enum(['device', 'task']).default('device'),
-  isGestureHintDismissed: z.boolean().default(false),
+  hideDoneAfterDays: v.optional(v.nullable(createIntegerSchema(1, MAX_ARCHIVE_DELAY_DAYS)), 30),
+  zoneDisplay: v.optional(v.picklist(['device', 'task']), 'device'),
+  isGestureHintDismissed: v.optional(v.boolean(), false),
   /** A time in the device's zone. When null, there is no morning heads-up. */
-  headsUpTime: timeSchema.nullable().default(DEFAULT_HEADS_UP_TIME),
+  headsUpTime: v.optional(v.nullable(timeSchema), DEFAULT_HEADS_UP_TIME),
 });
 
-export const syncMetadataSchema = z.object({
-  lastSyncAt: instantSchema.nullable(),
+export const syncMetadataSchema = v.object({
+  lastSyncAt: v.nullable(instantSchema),
   /** The opaque identity of the iCloud account that this device last merged with. */
-  accountId: z.string().nullable(),
+  accountId: v.nullable(v.string()),
   /** Whether this device has had a document in that account, and so must replace a missing one. */
-  hasDocument: z.boolean().optional(),
+  hasDocument: v.optional(v.boolean()),
 });
 
 /** One more notification for a task, which holds only while the task is due at `deadlineUtc`. */
-export const snoozeSchema = z.object({
-  taskId: idSchema,
+export const snoozeSchema = v.object({
+  taskId: nonEmptyStringSchema,
   deadlineUtc: instantSchema,
   fireAt: instantSchema,
   /** The fire time of the notification that was snoozed. */

@@ -1,8 +1,9 @@
 /** A document is a JSON object with a `schemaVersion`. Storage, sync and backup all use them. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { migrateValue, type ValueKind } from './migrations';
 import { presetRecordSchema, SCHEMA_VERSION, taskRecordSchema } from './schemas';
+import { createIntegerSchema } from './value-schemas';
 import type { PresetRecord, TaskRecord } from '../types';
 
 export type DocumentError = 'not-json' | 'newer-version' | 'invalid-content';
@@ -16,9 +17,15 @@ export interface ParsedContent<Content> {
 export type ParsedDocument<Content> =
   ParsedContent<Content> | { readonly isValid: false; readonly error: DocumentError };
 
-export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
+export type Schema<Output> = v.GenericSchema<unknown, Output>;
 
-const versionSchema = z.object({ schemaVersion: z.number().int().positive() });
+const versionSchema = v.object({ schemaVersion: createIntegerSchema(1) });
+
+/** Returns undefined when `value` is invalid. */
+function parseValue<Output>(schema: Schema<Output>, value: unknown): Output | undefined {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  return result.success ? result.output : undefined;
+}
 
 export function serializeDocument(content: object): string {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...content });
@@ -41,23 +48,22 @@ export function parseDocument<Content>(
     return { isValid: false, error: 'not-json' };
   }
 
-  const version = versionSchema.safeParse(json);
-  if (!version.success) return { isValid: false, error: 'invalid-content' };
-  const { schemaVersion } = version.data;
+  const schemaVersion = parseValue(versionSchema, json)?.schemaVersion;
+  if (schemaVersion === undefined) return { isValid: false, error: 'invalid-content' };
   if (schemaVersion > SCHEMA_VERSION) return { isValid: false, error: 'newer-version' };
 
-  const content = contentSchema.safeParse(kind ? migrateValue(kind, json, schemaVersion) : json);
-  return content.success
-    ? { isValid: true, content: content.data, schemaVersion }
+  const content = parseValue(contentSchema, kind ? migrateValue(kind, json, schemaVersion) : json);
+  return content !== undefined
+    ? { isValid: true, content, schemaVersion }
     : { isValid: false, error: 'invalid-content' };
 }
 
 /** Migrates and validates one record. Returns undefined when it is invalid. */
 export function parseTaskRecord(value: unknown, schemaVersion: number): TaskRecord | undefined {
-  return taskRecordSchema.safeParse(migrateValue('task', value, schemaVersion)).data;
+  return parseValue(taskRecordSchema, migrateValue('task', value, schemaVersion));
 }
 
 /** Migrates and validates one record. Returns undefined when it is invalid. */
 export function parsePresetRecord(value: unknown, schemaVersion: number): PresetRecord | undefined {
-  return presetRecordSchema.safeParse(migrateValue('preset', value, schemaVersion)).data;
+  return parseValue(presetRecordSchema, migrateValue('preset', value, schemaVersion));
 }

@@ -2,81 +2,97 @@
  * The shape of the records that are stored, synced and exported. Any change to their fields must
  * raise `SCHEMA_VERSION` and add a migration, or an older device would strip the field.
  */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_OFFSET_MINUTES } from '../limits';
-import { dateSchema, idSchema, instantSchema, wallClockSchema } from './value-schemas';
+import {
+  createIntegerSchema,
+  dateSchema,
+  instantSchema,
+  nonEmptyStringSchema,
+  wallClockSchema,
+} from './value-schemas';
 
 export const SCHEMA_VERSION = 2;
 export const MAX_OCCURRENCE_INDEX = 999_999;
 
-const counterSchema = z.number().int().min(0).max(Number.MAX_SAFE_INTEGER);
+const counterSchema = createIntegerSchema(0);
 const stampSchema = counterSchema;
-const offsetMinutesSchema = z.number().int().min(0).max(MAX_OFFSET_MINUTES);
-const detailsSchema = z.array(z.object({ label: z.string(), value: z.string() }));
+const offsetMinutesSchema = createIntegerSchema(0, MAX_OFFSET_MINUTES);
+const detailsSchema = v.array(v.object({ label: v.string(), value: v.string() }));
 
-const recordSchema = z.object({ id: idSchema, updatedAt: instantSchema, deleted: z.boolean() });
-const deletionStampsSchema = z.object({ deleted: stampSchema, undeleted: stampSchema });
+/** An id goes into links, which cannot encode an unpaired surrogate. */
+const recordIdSchema = v.pipe(v.string(), v.regex(/^[^\ud800-\udfff]+$/u));
 
-export const tombstoneSchema = recordSchema.extend({
-  deleted: z.literal(true),
-  stamps: z.object({ deleted: stampSchema }),
+const recordSchema = v.object({
+  id: recordIdSchema,
+  updatedAt: instantSchema,
+  deleted: v.boolean(),
+});
+const deletionStampsSchema = v.object({ deleted: stampSchema, undeleted: stampSchema });
+
+export const tombstoneSchema = v.object({
+  ...recordSchema.entries,
+  deleted: v.literal(true),
+  stamps: v.object({ deleted: stampSchema }),
   // A damaged record that still has content must be reported, not read as a tombstone.
-  title: z.undefined(),
-  label: z.undefined(),
+  title: v.optional(v.never()),
+  label: v.optional(v.never()),
 });
 
-const writeIdSchema = z.object({ writerId: idSchema, sequence: counterSchema });
+const writeIdSchema = v.object({ writerId: nonEmptyStringSchema, sequence: counterSchema });
 
 /** See `text-history.ts`. */
-const textHistorySchema = z.object({
-  writeId: writeIdSchema.nullable(),
-  versionVector: z.record(counterSchema),
+const textHistorySchema = v.object({
+  writeId: v.nullable(writeIdSchema),
+  versionVector: v.record(v.string(), counterSchema),
 });
-const conflictSchema = z.object({ writeId: writeIdSchema, stamp: stampSchema });
+const conflictSchema = v.object({ writeId: writeIdSchema, stamp: stampSchema });
 
-export const repeatRuleSchema = z.object({
+export const repeatRuleSchema = v.object({
   anchorWallClock: wallClockSchema,
-  timeZone: z.string().min(1),
-  unit: z.enum(['week', 'month']),
-  interval: z.number().int().min(1).max(12),
+  timeZone: nonEmptyStringSchema,
+  unit: v.picklist(['week', 'month']),
+  interval: createIntegerSchema(1, 12),
   /** The last date in `timeZone` on which an occurrence may fall. */
-  endDate: dateSchema.nullable(),
+  endDate: v.nullable(dateSchema),
 });
 
-export const taskSchema = recordSchema.extend({
-  title: z.string().min(1),
+export const taskSchema = v.object({
+  ...recordSchema.entries,
+  title: nonEmptyStringSchema,
   deadlineUtc: instantSchema,
   /** An IANA id, which this device may not know. See `getUsableZone`. */
-  timeZone: z.string().min(1),
-  notes: z.string(),
+  timeZone: nonEmptyStringSchema,
+  notes: v.string(),
   details: detailsSchema,
-  reminders: z.array(
-    z.object({
-      id: idSchema,
-      taskId: idSchema,
+  reminders: v.array(
+    v.object({
+      id: nonEmptyStringSchema,
+      taskId: nonEmptyStringSchema,
       offsetMinutes: offsetMinutesSchema,
       /** It may name a preset that has since been deleted, which reads as null. */
-      presetId: idSchema.nullable(),
+      presetId: v.nullable(nonEmptyStringSchema),
     }),
   ),
-  status: z.enum(['open', 'done']),
+  status: v.picklist(['open', 'done']),
   createdAt: instantSchema,
-  completedAt: instantSchema.nullable(),
+  completedAt: v.nullable(instantSchema),
   /** Every occurrence of a series holds the same value. It is null if the task never repeated. */
-  repeat: z
-    .object({
+  repeat: v.nullable(
+    v.object({
       /** The index of the occurrence at which the rule was set or stopped. */
-      anchorIndex: z.number().int().min(0).max(MAX_OCCURRENCE_INDEX),
+      anchorIndex: createIntegerSchema(0, MAX_OCCURRENCE_INDEX),
       /** When null, the series was stopped. */
-      rule: repeatRuleSchema.nullable(),
-    })
-    .nullable(),
+      rule: v.nullable(repeatRuleSchema),
+    }),
+  ),
   /** The deadline that the task's calendar gave at its latest import. */
-  importedDeadlineUtc: instantSchema.nullable(),
+  importedDeadlineUtc: v.nullable(instantSchema),
 
   // Only `domain/records` reads the merge metadata below.
-  stamps: deletionStampsSchema.extend({
+  stamps: v.object({
+    ...deletionStampsSchema.entries,
     title: stampSchema,
     deadline: stampSchema,
     notes: stampSchema,
@@ -86,20 +102,34 @@ export const taskSchema = recordSchema.extend({
     status: stampSchema,
     importedDeadline: stampSchema,
   }),
-  notesHistory: textHistorySchema.extend({
-    conflicts: z.array(conflictSchema.extend({ value: z.string() })),
+  notesHistory: v.object({
+    ...textHistorySchema.entries,
+    conflicts: v.array(
+      v.object({
+        ...conflictSchema.entries,
+        value: v.string(),
+      }),
+    ),
   }),
-  detailsHistory: textHistorySchema.extend({
-    conflicts: z.array(conflictSchema.extend({ value: detailsSchema })),
+  detailsHistory: v.object({
+    ...textHistorySchema.entries,
+    conflicts: v.array(
+      v.object({
+        ...conflictSchema.entries,
+        value: detailsSchema,
+      }),
+    ),
   }),
 });
 
-export const presetSchema = recordSchema.extend({
-  label: z.string().min(1),
+export const presetSchema = v.object({
+  ...recordSchema.entries,
+  label: nonEmptyStringSchema,
   offsetMinutes: offsetMinutesSchema,
-  sortOrder: z.number().int(),
-  isDefault: z.boolean(),
-  stamps: deletionStampsSchema.extend({
+  sortOrder: createIntegerSchema(Number.MIN_SAFE_INTEGER),
+  isDefault: v.boolean(),
+  stamps: v.object({
+    ...deletionStampsSchema.entries,
     label: stampSchema,
     offsetMinutes: stampSchema,
     sortOrder: stampSchema,
@@ -107,5 +137,5 @@ export const presetSchema = recordSchema.extend({
   }),
 });
 
-export const taskRecordSchema = z.union([taskSchema, tombstoneSchema]);
-export const presetRecordSchema = z.union([presetSchema, tombstoneSchema]);
+export const taskRecordSchema = v.union([taskSchema, tombstoneSchema]);
+export const presetRecordSchema = v.union([presetSchema, tombstoneSchema]);

@@ -2,12 +2,13 @@
  * A synced document is JSON Lines, so that it can be parsed in batches: a header with the record
  * counts, then one line for each task, then one for each preset. Every line ends in a newline.
  */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { forEachBatch, mapInBatches } from '../batches';
 import { parseDocument, parsePresetRecord, parseTaskRecord, serializeDocument } from './documents';
 import { EMPTY_RECORD_SET } from './merge';
 import { SCHEMA_VERSION } from './schemas';
+import { createIntegerSchema } from './value-schemas';
 import type { PresetRecord, RecordSet, SyncRecord, TaskRecord } from '../types';
 
 export type DocumentProblem = 'invalid' | 'newer-version';
@@ -24,8 +25,8 @@ export interface LineIndex {
   readonly presets: Map<string, PresetRecord>;
 }
 
-const countSchema = z.number().int().nonnegative();
-const headerSchema = z.object({ taskCount: countSchema, presetCount: countSchema });
+const countSchema = createIntegerSchema(0);
+const headerSchema = v.object({ taskCount: countSchema, presetCount: countSchema });
 
 /** Records are immutable, so each is serialized once. */
 const linesByRecord = new WeakMap<SyncRecord, string>();

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { instantSchema } from './value-schemas';
 
 it.each([
@@ -10,13 +12,13 @@ it.each([
   '2027-01-15t10:00:00z',
   '20270115T100000Z',
 ])('instantSchema reads %s in UTC', (text) => {
-  expect(instantSchema.parse(text)).toBe('2027-01-15T10:00:00.000Z');
+  expect(v.parse(instantSchema, text)).toBe('2027-01-15T10:00:00.000Z');
 });
 
 it.each(['2027-01-15', '2027-01-15T10:00:00', '2027-02-30T10:00:00.000Z', 'tomorrow', ''])(
   'instantSchema rejects "%s"',
   (text) => {
-    expect(instantSchema.safeParse(text).success).toBe(false);
+    expect(v.safeParse(instantSchema, text).success).toBe(false);
   },
 );
 
@@ -24,5 +26,5 @@ it.each([
   ['9999-12-31T23:59:59.999Z', '9000-01-01T00:00:00.000Z'],
   ['0001-01-01T00:00:00.000Z', '1900-01-01T00:00:00.000Z'],
 ])('instantSchema clamps %s to %s', (text, expectedUtc) => {
-  expect(instantSchema.parse(text)).toBe(expectedUtc);
+  expect(v.parse(instantSchema, text)).toBe(expectedUtc);
 });

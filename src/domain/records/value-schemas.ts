@@ -1,30 +1,49 @@
 /** Schemas of the values that several documents hold. */
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { formatClampedInstant, MAX_INSTANT_UTC, MIN_INSTANT_UTC } from '../time/instant';
+import { formatClampedInstant } from '../time/instant';
 
-const CANONICAL_INSTANT_PATTERN = z.datetimeRegex({ precision: 3 });
+/** A canonical instant that is valid in every month and in range, so it needs no parsing. */
+const COMMON_INSTANT_PATTERN =
+  /^2\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 /** A date and time without an offset is not an instant. */
-const TIME_WITH_OFFSET_PATTERN = /[T ]\d[\d:.,]*(Z|[+-]\d\d(:?\d\d)?)$/;
+const TIME_WITH_OFFSET_PATTERN = /[T ]\d[\d:.,]*(Z|[+-]\d\d(:?\d\d)?)$/i;
+/** A supported instant can fall on a local date just outside the supported range. */
+const LOCAL_YEAR_PATTERN = /^(1899|19\d\d|[2-8]\d{3}|90\d\d)-/;
 
-function isSupportedInstant(text: string): boolean {
-  return CANONICAL_INSTANT_PATTERN.test(text) && text >= MIN_INSTANT_UTC && text <= MAX_INSTANT_UTC;
+/** Returns any ISO 8601 instant in UTC and within the supported range, and null for other text. */
+function normalizeInstant(text: string): string | null {
+  if (COMMON_INSTANT_PATTERN.test(text)) return text;
+  if (!TIME_WITH_OFFSET_PATTERN.test(text)) return null;
+  const instantMs = parseISO(text.toUpperCase()).getTime();
+  return Number.isNaN(instantMs) ? null : formatClampedInstant(instantMs);
 }
 
-/** Accepts any ISO 8601 instant, and yields it in UTC, clamped to the supported range. */
-export const instantSchema = z.string().transform((text, refinementContext) => {
-  if (isSupportedInstant(text)) return text;
-  const upperCaseText = text.toUpperCase();
-  const instantMs = TIME_WITH_OFFSET_PATTERN.test(upperCaseText)
-    ? parseISO(upperCaseText).getTime()
-    : NaN;
-  if (!Number.isNaN(instantMs)) return formatClampedInstant(instantMs);
-  refinementContext.addIssue({ code: 'custom', message: 'value must be an ISO 8601 instant' });
-  return z.NEVER;
-});
+/** Accepts local text that `suffix` completes to a canonical instant. */
+function createLocalTimeSchema(suffix: string): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.regex(LOCAL_YEAR_PATTERN),
+    v.check((text) => new Date(text + suffix).toJSON() === text + suffix),
+  );
+}
 
-export const wallClockSchema = z.string().refine((text) => isSupportedInstant(`${text}:00.000Z`));
-export const dateSchema = z.string().refine((text) => isSupportedInstant(`${text}T00:00:00.000Z`));
-export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
-export const idSchema = z.string().min(1);
+export const instantSchema = v.pipe(v.string(), v.transform(normalizeInstant), v.string());
+export const wallClockSchema = createLocalTimeSchema(':00.000Z');
+export const dateSchema = createLocalTimeSchema('T00:00:00.000Z');
+export const timeSchema = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
+
+// Every task is validated at launch, and one custom check costs a third as much as a pipe.
+export const nonEmptyStringSchema = v.custom<string>(
+  (value) => typeof value === 'string' && value !== '',
+);
+
+export function createIntegerSchema(
+  min: number,
+  max = Number.MAX_SAFE_INTEGER,
+): v.GenericSchema<number> {
+  return v.custom<number>(
+    (value) => typeof value === 'number' && value >= min && value <= max && value % 1 === 0,
+  );
+}

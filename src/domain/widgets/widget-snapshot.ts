@@ -1,5 +1,5 @@
 /** What the app hands to the home-screen widgets. No field depends on the time of rendering. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { parseDocument } from '../records/documents';
 import { instantSchema } from '../records/value-schemas';
@@ -32,26 +32,26 @@ export interface WidgetPayload {
   readonly zoneDisplay: ZoneDisplay;
 }
 
-const itemListSchema = z.array(
-  z.object({
-    taskId: z.string(),
-    title: z.string(),
+const itemListSchema = v.array(
+  v.object({
+    taskId: v.string(),
+    title: v.string(),
     deadlineUtc: instantSchema,
-    timeZone: z.string(),
-    visibleFrom: instantSchema.optional(),
+    timeZone: v.string(),
+    visibleFrom: v.optional(instantSchema),
   }),
 );
 
-const payloadSchema: z.ZodType<WidgetPayload> = z.object({
-  snapshot: z.object({ generatedAt: instantSchema, items: itemListSchema }),
+const payloadSchema: v.GenericSchema<unknown, WidgetPayload> = v.object({
+  snapshot: v.object({ generatedAt: instantSchema, items: itemListSchema }),
   queuedItems: itemListSchema,
-  region: z.object({
-    timeZone: z.string(),
-    locale: z.string(),
-    uses24HourClock: z.boolean(),
-    firstWeekday: z.number(),
+  region: v.object({
+    timeZone: v.string(),
+    locale: v.string(),
+    uses24HourClock: v.boolean(),
+    firstWeekday: v.number(),
   }),
-  zoneDisplay: z.enum(['device', 'task']),
+  zoneDisplay: v.picklist(['device', 'task']),
 });
 
 /** Returns `items` in deadline order. Equal deadlines keep their order. */
