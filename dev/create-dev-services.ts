@@ -17,6 +17,7 @@ import { createFakeCloudSync } from './fakes/fake-cloud-sync';
 import { FakeNotifier } from './fakes/fake-notifier';
 import { FileWidgetHost } from './fakes/file-widget-host';
 import { HttpFiles } from './fakes/http-files';
+import { createIndexedDbStorage } from './fakes/indexed-db-storage';
 import type { LaunchOptions } from './launch-options';
 import { createDemoTasks } from './sample-data/demo-tasks';
 import { generateTasks } from './sample-data/generated-tasks';
@@ -40,16 +41,17 @@ async function createStorage(
   { scenario, storage: mode }: LaunchOptions,
   device: Device,
 ): Promise<KeyValueStorage> {
-  if (scenario && (await asyncKeyValueStorage.readEntries(TASK_KEY_PREFIX)).length === 0) {
+  const storage = Platform.OS === 'web' ? await createIndexedDbStorage() : asyncKeyValueStorage;
+  if (scenario && (await storage.listKeys(TASK_KEY_PREFIX)).length === 0) {
     const tasks =
       scenario === 'demo'
         ? createDemoTasks(device.getNowMs(), device.getRegion().timeZone)
         : generateTasks({ taskCount: LARGE_TASK_COUNT, seed: 1, nowMs: device.getNowMs() });
-    await asyncKeyValueStorage.writeEntries(encodeStoredData({ tasks }));
+    await storage.writeEntries(encodeStoredData({ tasks }));
   }
-  if (mode === 'available') return asyncKeyValueStorage;
+  if (mode === 'available') return storage;
 
-  return createFailingStorage(mode, await asyncKeyValueStorage.readEntries(STATE_KEY_PREFIX));
+  return createFailingStorage(mode, await storage.readEntries(STATE_KEY_PREFIX));
 }
 
 export async function createDevServices(options: LaunchOptions): Promise<DevServices> {

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { launchApp } from '../support/launch-app';
 import { getButton } from '../support/locators';
 import { getDragHandle } from '../support/presets';
+import { waitForStoredText } from '../support/storage';
 import { test } from '../support/test';
 import { dragElement } from '../support/touch';
 
@@ -12,9 +13,7 @@ test('a preset dragged as soon as its handle appears keeps its position after a 
   await launchApp(page, { path: '/presets' });
 
   await dragElement(getDragHandle(page, '1 day before'), 0, 75);
-  await page.waitForFunction(() =>
-    localStorage.getItem('dueline/state/presets')?.includes('starter-1-day'),
-  );
+  await waitForStoredText(page, 'dueline/state/presets', 'starter-1-day');
   await page.reload();
 
   await expect(getButton(page, /before/).first()).toContainText('2 hours before');

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { seedStorage } from './storage';
 import { installTapPacing } from './tap-pacing';
 import type { LaunchOptions } from '../../dev/launch-options';
-import { encodeStoredData, type StoredData } from '../../dev/sample-data/stored-data';
+import type { StoredData } from '../../dev/sample-data/stored-data';
 import { NOW_MS } from '../../test/support/fixtures';
 
 export interface AppLaunch extends StoredData {
@@ -10,15 +11,8 @@ export interface AppLaunch extends StoredData {
   readonly options?: Partial<LaunchOptions>;
   /** The page's clock starts here and runs. */
   readonly nowMs?: number;
-}
-
-/** Replaces the stored data of the page's profile, without starting the app. */
-export async function seedStorage(page: Page, data: StoredData): Promise<void> {
-  await page.goto('/preview.css');
-  await page.evaluate((entries) => {
-    localStorage.clear();
-    entries.forEach(([key, value]) => localStorage.setItem(key, value));
-  }, encodeStoredData(data));
+  /** Lets two quick taps at one position reach the app. */
+  readonly isTapPacingDisabled?: boolean;
 }
 
 export async function launchApp(page: Page, launch: AppLaunch = {}): Promise<void> {
@@ -27,7 +21,7 @@ export async function launchApp(page: Page, launch: AppLaunch = {}): Promise<voi
     ([name, value]) => `${name}=${value}`,
   );
   await page.clock.install({ time: nowMs });
-  await installTapPacing(page);
+  if (!launch.isTapPacingDisabled) await installTapPacing(page);
   await seedStorage(page, launch);
   await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query.join('&')}`);
   await page.getByRole('heading').first().waitFor();
