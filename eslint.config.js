@@ -72,6 +72,15 @@ const localDateRestrictions = [
   message: "Date's local zone is stale after travel on Hermes. Use src/domain/time/time-zone.ts.",
 }));
 
+const replacedImportRestrictions = [
+  ['memo|useMemo|useCallback', 'React Compiler memoizes components and hooks.'],
+  ['Pressable|Touchable[A-Z].*(?<!Props)', 'Use GuardedPressable, which ignores a double tap.'],
+  ['router|use(Local|Global)SearchParams', 'Use the typed routes of src/hooks/navigation.ts.'],
+].map(([namePattern, message]) => ({
+  selector: `ImportSpecifier[imported.name=/^(${namePattern})$/]`,
+  message,
+}));
+
 module.exports = defineConfig([
   { ignores: ['dist', 'ios', 'android', 'test-results', '**/.expo', '**/expo-env.d.ts'] },
   expoConfig,
@@ -129,5 +138,11 @@ module.exports = defineConfig([
         })),
       ],
     },
+  },
+  {
+    files: ['src/**'],
+    // These two wrap the APIs that the rest of the app may not import.
+    ignores: ['src/components/ui/guarded-pressable.tsx', 'src/hooks/navigation.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...replacedImportRestrictions] },
   },
 ]);

@@ -12,15 +12,15 @@ export interface Toast {
 }
 
 /** The two toasts have separate slots, so that a notice never cuts an offer of Undo short. */
-interface ToastState {
+interface ToastSlots {
   readonly undoToast: Toast | null;
   readonly noticeToast: Toast | null;
 }
 
-const NO_TOASTS: ToastState = { undoToast: null, noticeToast: null };
+const NO_TOASTS: ToastSlots = { undoToast: null, noticeToast: null };
 
 /** Toasts and their timeouts live outside every screen, so navigation does not affect them. */
-export const toastStore = createStore<ToastState>(() => NO_TOASTS);
+export const toastStore = createStore<ToastSlots>(() => NO_TOASTS);
 
 /** Shows `content` for `TOAST_TIMEOUT_MS`, and returns the toast that `removeToast` accepts. */
 export function addToast(content: Toast): Toast {

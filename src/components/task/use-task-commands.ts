@@ -18,32 +18,21 @@ import { showToast } from '../overlay/show-toast';
  * read the current record, and show a notice when the task is gone.
  */
 export interface TaskCommands extends StatusCommands {
-  deleteTask(taskId: string | Task): void;
+  deleteTask(taskId: string): void;
   /** Deletes one occurrence of a repeating task, after which the next one appears. */
   skipOccurrence(taskId: string): void;
   /** Deletes an occurrence and ends its series there. */
   stopRepeating(taskId: string): void;
   undeleteTask(taskId: string): void;
-  moveDeadline(taskId: string | Task, deadlineUtc: string, toastTitle: string): void;
+  moveDeadline(taskId: string, deadlineUtc: string, toastTitle: string): void;
   /** Focuses the task that a link or a notification names. Any other focus stays if it cannot. */
   focusLinkedTask(taskId: string): void;
-  showAddedToast(taskId: string | Task): void;
-  /** @deprecated Call `completeTask`. */
-  completeTasks(tasks: readonly Task[]): void;
-  /** @deprecated Call `reopenTask`. */
-  reopenTasks(tasks: readonly Task[]): void;
-  /** @deprecated Call `completeTask`. */
-  showCompletedToast(tasks: readonly Task[]): void;
-  /** @deprecated Call `moveDeadline`. */
-  showMovedToast(task: Task, previousDeadlineUtc: string, toastTitle: string): void;
+  showAddedToast(taskId: string): void;
 }
-
-const getTaskId = (task: string | Task): string => (typeof task === 'string' ? task : task.id);
 
 export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): TaskCommands {
   const { store, device } = runtime;
   const { actions } = store;
-  const statusCommands = createStatusCommands(runtime);
 
   /** Returns what `selectRecord` finds, and shows a notice when it finds nothing. */
   function findTask(taskId: string, selectRecord = selectTask): Task | undefined {
@@ -97,18 +86,9 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
     });
   }
 
-  function showMovedToast(task: Task, previousDeadlineUtc: string, toastTitle: string): void {
-    showToast({
-      title: toastTitle,
-      taskTitle: task.title,
-      message: `Now due ${formatDeviceTime(task.deadlineUtc)}`,
-      onUndo: () => undoMove(task.id, task.deadlineUtc, previousDeadlineUtc),
-    });
-  }
-
   return {
-    ...statusCommands,
-    deleteTask: (taskId) => deleteWithUndo(getTaskId(taskId), 'Deleted'),
+    ...createStatusCommands(runtime),
+    deleteTask: (taskId) => deleteWithUndo(taskId, 'Deleted'),
     skipOccurrence: (taskId) => deleteWithUndo(taskId, 'Skipped this one'),
     stopRepeating: (taskId) =>
       deleteWithUndo(taskId, 'Stopped repeating', actions.stopRepeating, (task) =>
@@ -127,10 +107,15 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
     },
 
     moveDeadline(taskId, deadlineUtc, toastTitle) {
-      const task = findTask(getTaskId(taskId));
+      const task = findTask(taskId);
       if (!task) return;
-      actions.moveDeadline(task.id, deadlineUtc);
-      showMovedToast({ ...task, deadlineUtc }, task.deadlineUtc, toastTitle);
+      actions.moveDeadline(taskId, deadlineUtc);
+      showToast({
+        title: toastTitle,
+        taskTitle: task.title,
+        message: `Now due ${formatDeviceTime(deadlineUtc)}`,
+        onUndo: () => undoMove(taskId, deadlineUtc, task.deadlineUtc),
+      });
     },
 
     focusLinkedTask(taskId) {
@@ -139,7 +124,7 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
     },
 
     showAddedToast(taskId) {
-      const task = findTask(getTaskId(taskId));
+      const task = findTask(taskId);
       if (!task) return;
       showToast({
         title: 'Deadline added',
@@ -147,16 +132,6 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
         message: `Due ${formatDeviceTime(task.deadlineUtc)}`,
       });
     },
-
-    completeTasks: (tasks) => tasks.forEach(({ id }) => statusCommands.completeTask(id)),
-    reopenTasks: (tasks) => tasks.forEach(({ id }) => statusCommands.reopenTask(id)),
-    showCompletedToast: (tasks) =>
-      showToast({
-        title: 'Marked done',
-        taskTitle: tasks[0]?.title,
-        onUndo: () => tasks.forEach(({ id }) => actions.reopenTask(id)),
-      }),
-    showMovedToast,
   };
 }
 
