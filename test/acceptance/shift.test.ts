@@ -111,10 +111,10 @@ describe('an overdue task', () => {
   });
 
   it.each([
-    ['1 hour from now, 15:20', 'Tue 15:20'],
+    ['1 hour, 15:20', 'Tue 15:20'],
     ['Tonight, 23:59', 'Tue 23:59'],
     ['Tomorrow, Wed 11:00', 'Wed 11:00'],
-    ['1 week from now, 19 Jan', 'Tue 19 Jan 11:00'],
+    ['1 week, 19 Jan', 'Tue 19 Jan 11:00'],
   ])('moves with "%s" to %s', async (chipLabel, expectedDeadline) => {
     await pressButton(chipLabel);
 

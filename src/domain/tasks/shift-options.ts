@@ -128,7 +128,7 @@ export function listFromNowOptions(
   const options: ShiftOption[] = [
     {
       label: '1 hour',
-      description: '1 hour from now',
+      description: '1 hour',
       toastTitle: 'Moved to 1 hour from now',
       ...describeInstant(formatInstant(truncateToMinute(nowMs) + HOUR_MS), 'time'),
     },
@@ -149,7 +149,7 @@ export function listFromNowOptions(
     },
     {
       label: '1 week',
-      description: '1 week from now',
+      description: '1 week',
       toastTitle: 'Moved to 1 week from now',
       ...describeInstant(shiftToDate(deadline, addDays(today, 7), region.timeZone), 'date'),
     },

@@ -64,10 +64,12 @@ export function OpenTaskRow({
   const tone = colors[getUrgency(remainingMs)];
   const backgroundColor = isNext ? tone.tint : colors.surface;
   const markers = listRowMarkers(task, hasDefaultReminders);
+  const deadline = getDeadlineParts(task, displayContext).join(', ');
   const label = [
     task.title,
     formatSpokenCountdown(remainingMs),
-    `due ${getDeadlineParts(task, displayContext).join(', ')}`,
+    // In the deadline's own minute the countdown already says "due".
+    remainingMs === 0 ? deadline : `due ${deadline}`,
     ...markers.map(({ description }) => description),
   ].join(', ');
 
