@@ -174,7 +174,10 @@ export const EDITOR_STATES: readonly ScreenState[] = [
         CONFLICT_WRITTEN_AT_MS,
       ),
     ),
-    runSteps: scrollToEnd,
+    runSteps: (page) =>
+      getButton(page, 'Add to notes').evaluate((button) =>
+        button.scrollIntoView({ block: 'center' }),
+      ),
     expectedText: 'Add to notes',
     isCapturedAtEverySize: true,
   },

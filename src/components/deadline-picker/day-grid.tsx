@@ -79,6 +79,6 @@ export function DayGrid({
 
 const styles = StyleSheet.create({
   weekdays: { height: WEEKDAY_HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center' },
-  week: { flexDirection: 'row' },
+  week: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
 });

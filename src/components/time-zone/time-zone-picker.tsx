@@ -34,6 +34,14 @@ interface TimeZonePickerProps {
   readonly onSelect: (timeZone: string) => void;
 }
 
+function useSuggestedZones(selectedZone: string): readonly TimeZoneOption[] {
+  const deviceZone = useAppState((state) => state.region.timeZone);
+  const openTasks = useAppState(selectOpenTasks);
+  const doneTasks = useAppState(selectDoneTasks);
+  const taskZones = [...openTasks, ...doneTasks].map((task) => task.timeZone);
+  return listSuggestedZones(deviceZone, [selectedZone, ...taskZones]);
+}
+
 function listItems(query: string, suggestedZones: readonly TimeZoneOption[]): ZoneListItem[] {
   const options = searchTimeZones(query);
   if (query.trim() === '') return ['Suggested', ...suggestedZones, 'All time zones', ...options];
@@ -49,15 +57,10 @@ export function TimeZonePicker({
   const closeScreen = useCloseScreen();
   const displayContext = useDisplayContext();
   const bottomInset = useBottomInset();
-  const openTasks = useAppState(selectOpenTasks);
-  const doneTasks = useAppState(selectDoneTasks);
+  const suggestedZones = useSuggestedZones(selectedZone);
   const [query, setQuery] = useState('');
   const listRef = useRef<FlashListRef<ZoneListItem>>(null);
 
-  const suggestedZones = listSuggestedZones(displayContext.region.timeZone, [
-    selectedZone,
-    ...[...openTasks, ...doneTasks].map((task) => task.timeZone),
-  ]);
   const items = listItems(query, suggestedZones);
 
   function selectZone(timeZone: string): void {

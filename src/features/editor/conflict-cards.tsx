@@ -18,7 +18,7 @@ import { createStylesHook } from '@/hooks/use-theme';
 import { selectTask } from '@/store/selectors';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
 
-import { formatInDeviceZone } from './deadline-text';
+import { formatPastInstant } from './deadline-text';
 import { DetailText } from './detail-row';
 import { useEditorState, useEditorStore } from './editor-store';
 import { appendDetails, type TaskDraft } from './task-draft';
@@ -90,7 +90,7 @@ function ConflictCard({ conflict, addLabel, addText, children }: ConflictCardPro
       <Icon name="conflict" color="near" />
       <View style={styles.content}>
         <Text variant="caption" weight="semibold" color="near">
-          {`Also written on another device, ${formatInDeviceZone(conflict.writtenAt, displayContext)}`}
+          {`Also written on another device, ${formatPastInstant(conflict.writtenAt, displayContext)}`}
         </Text>
         <View style={styles.text}>{children}</View>
         <View style={styles.buttons}>

@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { listDayShortcuts } from '@/domain/tasks/day-shortcuts';
+import { getDatePart } from '@/domain/time/wall-clock';
 import { useCurrentMinute } from '@/hooks/use-current-time';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
+import { FONT_FAMILIES } from '@/theme/typography';
 
 import { applyReading, getEntryDeadline, getEntryParts } from './deadline-entry';
-import { formatInOwnZone } from './deadline-text';
+import { formatInOwnZone, formatWithDate } from './deadline-text';
 import { useEditorState, useEditorStore, usePickParts } from './editor-store';
 import type { TypedDeadline } from './task-draft';
 import { ignorePhrase, listReadings } from './typed-deadline';
@@ -24,7 +26,7 @@ export function DeadlineSuggestions(): ReactElement | null {
   const typedDeadline = useEditorState((state) => state.typedDeadline);
   const appliedReading = useEditorState((state) => state.deadlineEntry.appliedReading);
 
-  if (!typedDeadline || typedDeadline.isIgnored) {
+  if (!typedDeadline) {
     return isNewTask ? (
       <View style={styles.container}>
         <DayChips />
@@ -69,20 +71,24 @@ function ReadingChips({ typedDeadline }: { typedDeadline: TypedDeadline }): Reac
   const editorStore = useEditorStore();
   const displayContext = useDisplayContext();
   const deadlineEntry = useEditorState((state) => state.deadlineEntry);
-  const readings = listReadings(typedDeadline);
+  const options = listReadings(typedDeadline).map((reading) => {
+    const nextEntry = applyReading(deadlineEntry, reading, displayContext.nowMs);
+    return { reading, nextEntry, deadline: getEntryDeadline(nextEntry) ?? reading };
+  });
+  const dateCount = new Set(options.map(({ deadline }) => getDatePart(deadline.wallClock))).size;
+  const formatDeadline = dateCount > 1 ? formatWithDate : formatInOwnZone;
 
   return (
     <ChipGroup>
       <Text variant="caption" color="mutedText" style={styles.question}>
-        {readings.length > 1 ? 'Which?' : 'Due then?'}
+        {options.length > 1 ? 'Which?' : 'Due then?'}
       </Text>
-      {readings.map((reading) => {
-        const nextEntry = applyReading(deadlineEntry, reading, displayContext.nowMs);
+      {options.map(({ reading, nextEntry, deadline }) => {
         const isApplied = deadlineEntry.appliedReading?.reading.deadlineUtc === reading.deadlineUtc;
         return (
           <Chip
             key={reading.deadlineUtc}
-            label={formatInOwnZone(getEntryDeadline(nextEntry) ?? reading, displayContext)}
+            label={formatDeadline(deadline, displayContext)}
             role="radio"
             state={isApplied ? 'selected' : 'unselected'}
             onPress={() => editorStore.setState({ deadlineEntry: nextEntry })}
@@ -101,10 +107,7 @@ function PhraseStrip({ phrase }: { phrase: string }): ReactElement {
     <View style={styles.strip}>
       <Icon name="calendarCheck" color="accent" />
       <Text variant="chip" weight="regular" color="accent" style={styles.stripText}>
-        Due date from{' '}
-        <Text variant="chip" weight="semibold" color="accent">
-          {phrase}
-        </Text>
+        Due date from <NativeText style={styles.phrase}>{phrase}</NativeText>
       </Text>
       <IconButton
         label={`Ignore “${phrase}”`}
@@ -127,5 +130,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.accent.tint,
   },
+  phrase: { fontFamily: FONT_FAMILIES.semibold },
   stripText: { flex: 1, paddingLeft: 10, paddingVertical: SPACING.sm },
 }));

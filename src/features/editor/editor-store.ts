@@ -15,7 +15,7 @@ import {
   getDraftChanges,
   type TaskDraft,
 } from './task-draft';
-import { createParseContext, ignoreExistingPhrase, ignorePhrase } from './typed-deadline';
+import { createParseContext, ignoreExistingPhrases, ignorePhrase } from './typed-deadline';
 
 /** A field that can hold an error. A number is the `key` of a detail. */
 export type FieldKey = 'title' | 'endDate' | 'notes' | 'details' | number;
@@ -60,7 +60,7 @@ export function createEditorStore(
   const draft = createInitialDraft(params, appState, nowMs);
   return createStore<EditorState>(() => ({
     ...draft,
-    ...ignoreExistingPhrase(draft.title, createParseContext(draft, appState.region, nowMs)),
+    ...ignoreExistingPhrases(draft.title, createParseContext(draft, appState.region, nowMs)),
     taskId: selectTask(appState, params.taskId ?? null)?.id ?? null,
     baseDraft: draft,
     resolvedConflictIds: [],

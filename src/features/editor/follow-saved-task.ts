@@ -5,7 +5,7 @@ import { selectTask } from '@/store/selectors';
 import { type DeadlineParts, getEntryDeadline, getEntryRepeat } from './deadline-entry';
 import { type EditorState, type EditorStore, selectDraftContext } from './editor-store';
 import { createDraftFromTask, type TaskDraft } from './task-draft';
-import { createParseContext, ignoreExistingPhrase } from './typed-deadline';
+import { createParseContext, ignoreExistingPhrases } from './typed-deadline';
 
 interface DraftUpdate {
   readonly fields: Partial<TaskDraft>;
@@ -55,7 +55,7 @@ export function followSavedTask(editorStore: EditorStore, { store, device }: Run
     editorStore.setState({
       ...draft,
       ...(draft.title !== state.title &&
-        ignoreExistingPhrase(draft.title, createParseContext(draft, appState.region, nowMs))),
+        ignoreExistingPhrases(draft.title, createParseContext(draft, appState.region, nowMs))),
       baseDraft: applyUpdate(state.baseDraft, update),
     });
   });

@@ -32,13 +32,13 @@ export interface DraftDetail extends Detail {
 /** A deadline that was found in the title, or in a paste that went into the notes. */
 export interface TypedDeadline extends ParsedDeadline {
   readonly source: 'title' | 'notes';
-  /** An ignored phrase is neither applied nor offered. */
-  readonly isIgnored: boolean;
 }
 
 export interface TaskDraft {
   readonly title: string;
   readonly typedDeadline: TypedDeadline | null;
+  /** These phrases are neither applied nor offered for as long as the title contains them. */
+  readonly ignoredPhrases: readonly string[];
   readonly deadlineEntry: DeadlineEntry;
   readonly reminders: readonly ReminderFields[];
   readonly notes: string;
@@ -60,6 +60,7 @@ export function createEmptyDraft({ presets, deviceZone, nowMs }: DraftContext): 
   return {
     title: '',
     typedDeadline: null,
+    ignoredPhrases: [],
     deadlineEntry: createEmptyEntry(deviceZone, nowMs),
     reminders: getDefaultReminders(presets),
     notes: '',
@@ -77,6 +78,7 @@ export function createDraftFromTask(
   return {
     title: task.title,
     typedDeadline: null,
+    ignoredPhrases: [],
     deadlineEntry: {
       ...createEmptyEntry(timeZone, nowMs),
       pickedParts: {

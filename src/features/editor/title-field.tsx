@@ -21,9 +21,8 @@ import { changeTitle, commitPhrase, createParseContext, divertLongPaste } from '
 /** The tip stays while the user types, so that the form does not move under the first letter. */
 function selectHint({ taskId, typedDeadline, baseDraft }: EditorState): string | null {
   if (typedDeadline?.source === 'notes') return 'The pasted text was long, so it’s in Notes.';
-  const hasPhrase = typedDeadline !== null && !typedDeadline.isIgnored;
   const isDuplicate = baseDraft.title !== '';
-  if (taskId !== null || hasPhrase || isDuplicate) return null;
+  if (taskId !== null || typedDeadline !== null || isDuplicate) return null;
   return 'Try “Essay fri 5pm”, or paste a list.';
 }
 

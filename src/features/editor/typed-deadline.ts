@@ -9,7 +9,7 @@ import { MAX_TITLE_LENGTH } from '@/domain/limits';
 import { countCodePoints, normalizeLine } from '@/domain/text/strings';
 import type { Region } from '@/domain/types';
 
-import { applyReading, mergeLayers, removeReading } from './deadline-entry';
+import { applyReading, type DeadlineEntry, mergeLayers, removeReading } from './deadline-entry';
 import { getSavedTitle, type TaskDraft, type TypedDeadline } from './task-draft';
 
 type DraftUpdate = Partial<TaskDraft>;
@@ -23,10 +23,14 @@ export function listReadings(parsed: ParsedDeadline): DeadlineReading[] {
   return [parsed, ...parsed.alternatives];
 }
 
-/** Marks a phrase that is already in the title as ignored, since the user did not just type it. */
-export function ignoreExistingPhrase(title: string, parseContext: ParseContext): DraftUpdate {
-  const parsed = parseDeadline(title, parseContext);
-  return { title, typedDeadline: parsed && { ...parsed, source: 'title', isIgnored: true } };
+function listPhrases(parsed: ParsedDeadline | null): string[] {
+  return parsed ? listReadings(parsed).map(({ phrase }) => phrase) : [];
+}
+
+/** Sets a title that the user did not just type, whose phrases are therefore ignored. */
+export function ignoreExistingPhrases(title: string, parseContext: ParseContext): DraftUpdate {
+  const ignoredPhrases = listPhrases(parseDeadline(title, parseContext));
+  return { title, typedDeadline: null, ignoredPhrases };
 }
 
 function isSamePhrase(left: ParsedDeadline, right: ParsedDeadline): boolean {
@@ -38,31 +42,26 @@ function isSamePhrase(left: ParsedDeadline, right: ParsedDeadline): boolean {
 }
 
 function startPhrase(
-  draft: TaskDraft,
+  entry: DeadlineEntry,
   typedDeadline: TypedDeadline,
   isApplied: boolean,
   nowMs: number,
 ): DraftUpdate {
   const deadlineEntry = isApplied
-    ? applyReading(draft.deadlineEntry, typedDeadline, nowMs)
-    : removeReading(draft.deadlineEntry);
+    ? applyReading(entry, typedDeadline, nowMs)
+    : removeReading(entry);
   return { typedDeadline, deadlineEntry };
 }
 
-/** Keeps what the user decided about the phrase, and takes the rest of the title from `parsed`. */
-function keepPhrase(
-  draft: TaskDraft,
-  previous: TypedDeadline,
-  parsed: ParsedDeadline,
-): DraftUpdate {
-  const typedDeadline = { ...previous, ...parsed };
+/** Keeps what the user decided about the phrase, and takes the rest of the title from `typedDeadline`. */
+function keepPhrase(draft: TaskDraft, typedDeadline: TypedDeadline): DraftUpdate {
   const { appliedReading } = draft.deadlineEntry;
   if (!appliedReading) return { typedDeadline };
 
-  const sameReading = listReadings(parsed).find(
+  const sameReading = listReadings(typedDeadline).find(
     ({ wallClock }) => wallClock === appliedReading.reading.wallClock,
   );
-  const reading = { ...appliedReading.reading, title: (sameReading ?? parsed).title };
+  const reading = { ...appliedReading.reading, title: (sameReading ?? typedDeadline).title };
   return {
     typedDeadline,
     deadlineEntry: { ...draft.deadlineEntry, appliedReading: { ...appliedReading, reading } },
@@ -76,23 +75,25 @@ export function changeTitle(
   isNewTask: boolean,
   parseContext: ParseContext,
 ): DraftUpdate {
-  const previous = draft.typedDeadline;
-  const parsed = parseDeadline(title, parseContext);
-  if (!parsed) {
-    const isKept =
-      previous?.source === 'notes' || (previous?.isIgnored && title.includes(previous.phrase));
-    return isKept
-      ? { title }
-      : { title, typedDeadline: null, deadlineEntry: removeReading(draft.deadlineEntry) };
-  }
-  if (previous?.source === 'title' && isSamePhrase(previous, parsed))
-    return { title, ...keepPhrase(draft, previous, parsed) };
+  const { typedDeadline: previous, deadlineEntry } = draft;
+  const isFromNotes = previous?.source === 'notes';
+  const ignoredPhrases = draft.ignoredPhrases.filter((phrase) => title.includes(phrase));
+  const update = { title, ignoredPhrases };
 
-  const typedDeadline = { ...parsed, source: 'title', isIgnored: false } as const;
-  return {
-    title,
-    ...startPhrase(draft, typedDeadline, isNewTask && parsed.isCertain, parseContext.nowMs),
-  };
+  const parsed = parseDeadline(title, parseContext);
+  if (!parsed || listPhrases(parsed).every((phrase) => ignoredPhrases.includes(phrase))) {
+    if (isFromNotes) return update;
+    return { ...update, typedDeadline: null, deadlineEntry: removeReading(deadlineEntry) };
+  }
+
+  const typedDeadline = { ...parsed, source: 'title' } as const;
+  if (previous?.source === 'title' && isSamePhrase(previous, parsed))
+    return { ...update, ...keepPhrase(draft, typedDeadline) };
+
+  // A pasted deadline must outlast a phrase that is only the start of a word, as "Mon" of "Money".
+  const lowerEntry = isFromNotes ? mergeLayers(deadlineEntry) : deadlineEntry;
+  const isApplied = isNewTask && parsed.isCertain;
+  return { ...update, ...startPhrase(lowerEntry, typedDeadline, isApplied, parseContext.nowMs) };
 }
 
 /** Moves `pastedText` to the notes if it has a deadline and is too long for a title; else null. */
@@ -106,17 +107,18 @@ export function divertLongPaste(
   const parsed = isTooLong(pastedText) ? parseDeadline(pastedText, parseContext) : null;
   if (!parsed || !isTooLong(parsed.title)) return null;
 
-  const typedDeadline = { ...parsed, source: 'notes', isIgnored: false } as const;
+  const typedDeadline = { ...parsed, source: 'notes' } as const;
   return {
     notes: [draft.notes.trimEnd(), pastedText.trim()].filter(Boolean).join('\n\n'),
-    ...startPhrase(draft, typedDeadline, parsed.isCertain, parseContext.nowMs),
+    ...startPhrase(draft.deadlineEntry, typedDeadline, parsed.isCertain, parseContext.nowMs),
   };
 }
 
-export function ignorePhrase({ typedDeadline, deadlineEntry }: TaskDraft): DraftUpdate {
+export function ignorePhrase(draft: TaskDraft): DraftUpdate {
   return {
-    typedDeadline: typedDeadline && { ...typedDeadline, isIgnored: true },
-    deadlineEntry: removeReading(deadlineEntry),
+    typedDeadline: null,
+    ignoredPhrases: [...draft.ignoredPhrases, ...listPhrases(draft.typedDeadline)],
+    deadlineEntry: removeReading(draft.deadlineEntry),
   };
 }
 
@@ -124,7 +126,7 @@ export function ignorePhrase({ typedDeadline, deadlineEntry }: TaskDraft): Draft
 export function commitPhrase(draft: TaskDraft, parseContext: ParseContext): DraftUpdate {
   if (!draft.deadlineEntry.appliedReading) return {};
   return {
-    ...ignoreExistingPhrase(getSavedTitle(draft), parseContext),
+    ...ignoreExistingPhrases(getSavedTitle(draft), parseContext),
     deadlineEntry: mergeLayers(draft.deadlineEntry),
   };
 }
