@@ -121,6 +121,21 @@ describe('two devices on version 2', () => {
     expect(listDetailsConflicts(mergedTask)).toMatchObject([{ missingValue: phoneDetails }]);
   });
 
+  it('keep notes written after the text was removed and restored from a backup', async () => {
+    const { actions } = phone.store;
+    actions.updateTask(task.id, { notes: 'Removed' });
+    await syncDevices();
+
+    const mergedTask = await editConcurrently(() => {
+      actions.deleteTask(task.id);
+      actions.purgeTask(task.id);
+      actions.restoreBackup({ tasks: [task], presets: [] });
+      actions.updateTask(task.id, { notes: 'From the phone' });
+    }, updateTask({ notes: 'From the tablet' }));
+
+    expect(listNotesConflicts(mergedTask)).toMatchObject([{ missingValue: 'From the phone' }]);
+  });
+
   it('raise no conflict for equal notes', async () => {
     const editNotes = updateTask({ notes: 'Draft' });
 

@@ -217,7 +217,12 @@ export function createStepsArbitrary(operations: Record<string, Operation>, maxL
     /** How far the runs in progress get, so that the next step can interrupt one at any point. */
     microtaskCount: fc.nat(200),
   });
-  return fc.array(fc.noBias(stepArbitrary), { maxLength, size: 'max' });
+  const stepsArbitrary = fc.array(fc.noBias(stepArbitrary), { maxLength, size: 'max' });
+  // Each history leaves out about half of the operations, so that the others meet more often.
+  const omittedNamesArbitrary = fc.subarray(names.filter((name) => !frequentNames.includes(name)));
+  return fc
+    .tuple(stepsArbitrary, omittedNamesArbitrary)
+    .map(([steps, omittedNames]) => steps.filter(({ name }) => !omittedNames.includes(name)));
 }
 
 export type Step =
@@ -246,5 +251,7 @@ export async function runStep(
   { name, clientIndex, choice, microtaskCount }: Step,
 ) {
   await ALL_OPERATIONS[name]!(history.clients[clientIndex]!, choice, history);
-  for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
+  let microtasks = Promise.resolve();
+  for (let index = 0; index < microtaskCount; index += 1) microtasks = microtasks.then();
+  await microtasks;
 }
