@@ -9,6 +9,7 @@ import { REMINDER_STATES } from './reminder-states';
 import type { ScreenState } from './screen-state';
 import { SETTINGS_STATES } from './settings-states';
 import { SHELL_STATES } from './shell-states';
+import { SYNC_STATES } from './sync-states';
 import { TIMELINE_STATES } from './timeline-states';
 import { waitForAnimations } from '../support/animations';
 import { launchApp } from '../support/launch-app';
@@ -23,6 +24,7 @@ export const SCREEN_STATES: readonly ScreenState[] = [
   ...PRESET_STATES,
   ...REMINDER_STATES,
   ...SETTINGS_STATES,
+  ...SYNC_STATES,
 ];
 
 export async function enterState(page: Page, state: ScreenState): Promise<void> {
