@@ -57,10 +57,11 @@ export function createAppStore(device: Device): AppStore {
   }));
   // A stored id could be cloned by a device backup or outlive a lost write, so each launch has its own.
   const writerId = createUuid().slice(-WRITER_ID_LENGTH);
+  let editCount = 0;
   const actionContext: ActionContext = {
     ...store,
     getNowMs: () => device.getNowMs(),
-    getEditContext: () => ({ writerId, nowMs: device.getNowMs() }),
+    getEditContext: () => ({ writerId, minSequence: ++editCount, nowMs: device.getNowMs() }),
   };
   const automaticActions = createActions(actionContext);
   const userActions = createActions({

@@ -126,12 +126,15 @@ describe('two devices on version 2', () => {
     actions.updateTask(task.id, { notes: 'Removed' });
     await syncDevices();
 
-    const mergedTask = await editConcurrently(() => {
-      actions.deleteTask(task.id);
-      actions.purgeTask(task.id);
-      actions.restoreBackup({ tasks: [task], presets: [] });
-      actions.updateTask(task.id, { notes: 'From the phone' });
-    }, updateTask({ notes: 'From the tablet' }));
+    const mergedTask = await editConcurrently(
+      () => {
+        actions.deleteTask(task.id);
+        actions.purgeTask(task.id);
+        actions.restoreBackup({ tasks: [task], presets: [] });
+        actions.updateTask(task.id, { notes: 'From the phone' });
+      },
+      updateTask({ notes: 'From the tablet' }),
+    );
 
     expect(listNotesConflicts(mergedTask)).toMatchObject([{ missingValue: 'From the phone' }]);
   });

@@ -121,7 +121,9 @@ beforeAll(async () => {
 });
 
 it("replaces version 1's account hash with the identity token", async () => {
-  expect(await AsyncStorage.getItem('dueline/state/settings')).toContain(`"accountId":"${account.id}#`);
+  expect(await AsyncStorage.getItem('dueline/state/settings')).toContain(
+    `"accountId":"${account.id}#`,
+  );
 });
 
 it("deletes a retired device's file", () => {
@@ -139,7 +141,10 @@ it('uploads an edit when the app goes to the background', () => {
 });
 
 it('runs that upload in a background task', () => {
-  expect(results.afterBackground.backgroundCalls).toEqual(['beginBackgroundTask', 'endBackgroundTask']);
+  expect(results.afterBackground.backgroundCalls).toEqual([
+    'beginBackgroundTask',
+    'endBackgroundTask',
+  ]);
 });
 
 it('retries a write that hung', () => {

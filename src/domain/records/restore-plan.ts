@@ -10,7 +10,7 @@ import {
   TASK_FIELDS,
 } from './stamped-fields';
 import type { EditContext } from './task-edits';
-import { addConflict, type TextHistory, type TextRegister } from './text-history';
+import { addConflict, type TextHistory, type TextRegister, type Writer } from './text-history';
 import { getDetailsRegister, getNotesRegister } from './text-registers';
 import type { RecordSet, Task, Tombstone } from '../types';
 
@@ -35,13 +35,13 @@ function keepMissingText<Value extends { readonly length: number }>(
   register: TextRegister<Value>,
   versions: readonly TextRegister<Value>[],
   findMissingValue: (value: Value, otherValue: Value) => Value,
-  writerId: string,
+  writer: Writer,
 ): TextHistory<Value> {
   return versions.reduce((history, version) => {
     const isHeld = [register, ...history.conflicts].some(
       ({ value }) => findMissingValue(value, version.value).length === 0,
     );
-    return isHeld ? history : addConflict(history, writerId, version);
+    return isHeld ? history : addConflict(history, writer, version);
   }, register.history);
 }
 
@@ -49,7 +49,7 @@ function keepMissingText<Value extends { readonly length: number }>(
  * Merges `backup` into `local`, and keeps the backup's text even where a later edit replaced it.
  * The local text is kept too when the stamps are equal, as they are in a backup edited by hand.
  */
-function mergeBackupTask(local: Task, backup: Task, writerId: string): Task {
+function mergeBackupTask(local: Task, backup: Task, writer: Writer): Task {
   const task = mergeTasks(local, backup);
   const listVersions = <Value>(
     getRegister: (task: Task) => TextRegister<Value>,
@@ -62,13 +62,13 @@ function mergeBackupTask(local: Task, backup: Task, writerId: string): Task {
     getNotesRegister(task),
     listVersions(getNotesRegister),
     findMissingNotes,
-    writerId,
+    writer,
   );
   const detailsHistory = keepMissingText(
     getDetailsRegister(task),
     listVersions(getDetailsRegister),
     findMissingDetails,
-    writerId,
+    writer,
   );
   const isUnchanged = notesHistory === task.notesHistory && detailsHistory === task.detailsHistory;
   return isUnchanged ? task : { ...task, notesHistory, detailsHistory };
@@ -118,14 +118,14 @@ function listConflictIds(record: Task | Tombstone | undefined): string[] {
 export function planRestore(
   localRecordSet: RecordSet,
   backupRecordSet: RecordSet,
-  { writerId, nowMs }: EditContext,
+  { nowMs, ...writer }: EditContext,
 ): RestorePlan {
   const localTasksById = indexRecords(localRecordSet.tasks);
   const localPresetsById = indexRecords(localRecordSet.presets);
   const tasks = buildRestoredRecords<Task>(
     localTasksById,
     backupRecordSet.tasks,
-    (local, backup) => mergeBackupTask(local, backup, writerId),
+    (local, backup) => mergeBackupTask(local, backup, writer),
     nowMs,
   );
   const presets = buildRestoredRecords(

@@ -1,15 +1,13 @@
 import { findMissingDetails, findMissingNotes } from './missing-text';
 import { editFields, TASK_FIELDS } from './stamped-fields';
 import { createStamp, getStampInstant, NO_STAMP } from './stamps';
-import { createHistory, GENERATED_HISTORY, recordWrite } from './text-history';
+import { createHistory, GENERATED_HISTORY, recordWrite, type Writer } from './text-history';
 import { getDetailsRegister, getNotesRegister } from './text-registers';
 import { formatClampedInstant } from '../time/instant';
 import type { Reminder, ReminderFields, Task } from '../types';
 
 /** Who makes an edit, and when. */
-export interface EditContext {
-  /** No two running apps may share one, or their concurrent edits would look sequential. */
-  readonly writerId: string;
+export interface EditContext extends Writer {
   readonly nowMs: number;
 }
 
@@ -94,7 +92,7 @@ export function createTaskRecord(
 export function editTask(
   task: Task,
   changes: TaskChanges,
-  { writerId, nowMs }: EditContext,
+  { nowMs, ...writer }: EditContext,
   { notes: seenNotes = task.notes, details: seenDetails = task.details }: SeenText = {},
 ): Task {
   const values = {
@@ -109,7 +107,7 @@ export function editTask(
   if (editedTask.stamps.notes !== task.stamps.notes) {
     const notesHistory = recordWrite(
       getNotesRegister(task),
-      writerId,
+      writer,
       (notes) => findMissingNotes(seenNotes, notes) === '',
     );
     editedTask = { ...editedTask, notesHistory };
@@ -117,7 +115,7 @@ export function editTask(
   if (editedTask.stamps.details !== task.stamps.details) {
     const detailsHistory = recordWrite(
       getDetailsRegister(task),
-      writerId,
+      writer,
       (details) => findMissingDetails(seenDetails, details).length === 0,
     );
     editedTask = { ...editedTask, detailsHistory };

@@ -11,6 +11,13 @@ export interface WriteId {
   readonly sequence: number;
 }
 
+export interface Writer {
+  /** No two running apps may share one, or their concurrent edits would look sequential. */
+  readonly writerId: string;
+  /** It must exceed the writer's earlier sequences, which a record forgets with its tombstone. */
+  readonly minSequence?: number;
+}
+
 export interface TextWrite<Value> {
   readonly writeId: WriteId;
   readonly stamp: number;
@@ -67,9 +74,9 @@ export function listWrites<Value>({
 
 function addWriteId<Value>(
   history: TextHistory<Value>,
-  writerId: string,
+  { writerId, minSequence = 0 }: Writer,
 ): { writeId: WriteId; versionVector: Record<string, number> } {
-  const sequence = getSeenSequence(history, writerId) + 1;
+  const sequence = Math.max(getSeenSequence(history, writerId) + 1, minSequence);
   return {
     writeId: { writerId, sequence },
     versionVector: { ...history.versionVector, [writerId]: sequence },
@@ -84,20 +91,20 @@ export function createHistory(writeId: WriteId): TextHistory<never> {
 /** Returns the history after a new value. It replaces the earlier writes for which `wasSeen` holds. */
 export function recordWrite<Value>(
   register: TextRegister<Value>,
-  writerId: string,
+  writer: Writer,
   wasSeen: (value: Value) => boolean,
 ): TextHistory<Value> {
   const conflicts = listWrites(register).filter(({ value }) => !wasSeen(value));
-  return { ...addWriteId(register.history, writerId), conflicts: sortWrites(conflicts) };
+  return { ...addWriteId(register.history, writer), conflicts: sortWrites(conflicts) };
 }
 
 /** Adds `value` as a conflict that no device has seen, whatever its age. */
 export function addConflict<Value>(
   history: TextHistory<Value>,
-  writerId: string,
+  writer: Writer,
   { value, stamp }: Pick<TextWrite<Value>, 'value' | 'stamp'>,
 ): TextHistory<Value> {
-  const { writeId, versionVector } = addWriteId(history, writerId);
+  const { writeId, versionVector } = addWriteId(history, writer);
   const conflicts = sortWrites([...history.conflicts, { writeId, stamp, value }]);
   return { writeId: history.writeId, versionVector, conflicts };
 }
