@@ -1,8 +1,10 @@
+import { expect } from '@playwright/test';
+
 import { createLargeCalendar } from '../../test/support/calendar-fixtures';
 import { chooseCalendarFile, pasteList } from '../support/import';
 import { launchApp } from '../support/launch-app';
 import { getButton, getTaskRow } from '../support/locators';
-import { expect, test } from '../support/test';
+import { test } from '../support/test';
 
 test('a pasted list ends on the Timeline, with Undo in reach', async ({ page }) => {
   await launchApp(page);

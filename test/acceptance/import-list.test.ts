@@ -102,6 +102,7 @@ describe('adding', () => {
     await advanceClock();
 
     await pressButton('Add 2 deadlines');
+    await advanceClock();
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Ask about the format');

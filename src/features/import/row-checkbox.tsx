@@ -25,7 +25,6 @@ export function RowCheckbox({ label, isChecked, onPress }: RowCheckboxProps): Re
       label={label}
       aria-checked={isChecked}
       unstable_pressDelay={ROW_PRESS_DELAY_MS}
-      isRepeatable
       onPress={onPress}
       targetStyle={styles.target}
       style={styles.surface}
