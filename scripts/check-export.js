@@ -8,7 +8,7 @@ const { buildReleaseBundle, HAS_HERMES_COMPILER } = require('./release-bundle');
 
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|e2e)\//;
-const MAX_IOS_BYTECODE_BYTES = 6_000_000;
+const MAX_IOS_BYTECODE_BYTES = 5_600_000;
 
 const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'dueline-export-'));
 const bundlesByPlatform = {};
