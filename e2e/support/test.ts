@@ -23,4 +23,4 @@ export const test = baseTest.extend<{ pageGuard: void }>({
 
 /** Some states fail on purpose, and the wheel library asks for a driver that browsers lack. */
 const EXPECTED_PROBLEM_PATTERN =
-  /Simulated render error|iCloud sync failed (CloudError|Error: Simulated)|`useNativeDriver` is not supported/;
+  /Simulated (render error|read failure|write failure)|"dueline\/state\/task\/unreadable"|iCloud sync failed (CloudError|Error: Simulated)|`useNativeDriver` is not supported/;

@@ -19,7 +19,7 @@ export class UnreadableValuesError extends Error {
   readonly keys: readonly string[];
 
   constructor(keys: readonly string[], cause: unknown) {
-    super(`The values of ${keys.length} keys cannot be read, starting with "${keys[0]}"`, {
+    super(`The value of key "${keys[0]}" cannot be read (unreadable key count: ${keys.length})`, {
       cause,
     });
     this.keys = keys;
