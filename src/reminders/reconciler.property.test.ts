@@ -98,7 +98,10 @@ async function applyStep(app: App, step: Step) {
   const { actions } = store;
   switch (step.type) {
     case 'create':
-      return actions.createTask(createTaskFixture(step.fields));
+      return actions.createTask({
+        ...createTaskFixture(step.fields),
+        repeat: step.fields.repeatSchedule,
+      });
     case 'edit': {
       const { title, deadlineUtc, reminders } = createTaskFixture(step.fields);
       return actions.updateTask(step.taskId, { title, deadlineUtc, reminders });

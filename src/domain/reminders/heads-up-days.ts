@@ -53,6 +53,14 @@ function createCalendar(headsUpTime: string, formatContext: FormatContext): Cale
   };
 }
 
+function hasReminder(task: Task): boolean {
+  return task.reminders.length > 0;
+}
+
+function findNextRemindedTask(tasks: readonly Task[], earliestUtc: string): Task | undefined {
+  return tasks.slice(findDeadlineIndex(tasks, earliestUtc)).find(hasReminder);
+}
+
 function wasAddedDaysAhead({ deadlineUtc, createdAt }: Task, dayCount: number): boolean {
   return getRemainingMs(deadlineUtc, Date.parse(createdAt)) >= dayCount * DAY_MS;
 }
@@ -60,22 +68,16 @@ function wasAddedDaysAhead({ deadlineUtc, createdAt }: Task, dayCount: number): 
 function buildDay(tasks: readonly Task[], calendar: Calendar, dayIndex: number): HeadsUpDay {
   const { getStartUtc, getHeadsUpUtc } = calendar;
   const fireAtUtc = getHeadsUpUtc(dayIndex);
+  const listTasksDue = (startUtc: string, endUtc: string): Task[] =>
+    sliceByDeadline(tasks, startUtc, endUtc).filter(hasReminder);
   const listTasksDueIn = (dayOffset: number): Task[] =>
-    sliceByDeadline(
-      tasks,
-      getStartUtc(dayIndex + dayOffset),
-      getStartUtc(dayIndex + dayOffset + 1),
-    );
+    listTasksDue(getStartUtc(dayIndex + dayOffset), getStartUtc(dayIndex + dayOffset + 1));
 
   return {
     date: calendar.getDayDate(dayIndex),
     fireAtMs: Date.parse(fireAtUtc),
-    dueTasks: sliceByDeadline(tasks, fireAtUtc, getStartUtc(dayIndex + 1)),
-    overdueTasks: sliceByDeadline(
-      tasks,
-      getHeadsUpUtc(dayIndex - OVERDUE_MORNING_COUNT),
-      fireAtUtc,
-    ),
+    dueTasks: listTasksDue(fireAtUtc, getStartUtc(dayIndex + 1)),
+    overdueTasks: listTasksDue(getHeadsUpUtc(dayIndex - OVERDUE_MORNING_COUNT), fireAtUtc),
     busyDays: BUSY_DAY_OFFSETS.map((dayOffset) => ({
       dayOffset,
       tasks: listTasksDueIn(dayOffset),
@@ -97,18 +99,17 @@ export function listHeadsUpDays(
   { headsUpTime, maxCount }: { readonly headsUpTime: string; readonly maxCount: number },
   formatContext: FormatContext,
 ): HeadsUpDay[] {
-  const remindedTasks = tasks.filter((task) => task.reminders.length > 0);
   const calendar = createCalendar(headsUpTime, formatContext);
   const days: HeadsUpDay[] = [];
 
   let dayIndex = Date.parse(calendar.getHeadsUpUtc(0)) > formatContext.nowMs ? 0 : 1;
   while (days.length < maxCount) {
     const earliestUtc = calendar.getHeadsUpUtc(dayIndex - OVERDUE_MORNING_COUNT);
-    const nextTask = remindedTasks[findDeadlineIndex(remindedTasks, earliestUtc)];
+    const nextTask = findNextRemindedTask(tasks, earliestUtc);
     if (!nextTask) break;
     // The next task may be years away, and no day before its first milestone has content.
     dayIndex = Math.max(dayIndex, calendar.getDayIndex(nextTask.deadlineUtc) - MAX_DAY_OFFSET);
-    const day = buildDay(remindedTasks, calendar, dayIndex);
+    const day = buildDay(tasks, calendar, dayIndex);
     if (hasContent(day)) days.push(day);
     dayIndex += 1;
   }

@@ -1,7 +1,7 @@
 /** Finds the reminders that fire next. It does no formatting and no zone lookup. */
 import { formatReminderId, formatSnoozeId } from './notification';
-import { findTaskWithDeadline } from './sorted-tasks';
-import { MINUTE_MS } from '../time/instant';
+import { findDeadlineIndex, findTaskWithDeadline } from './sorted-tasks';
+import { formatInstant, MINUTE_MS } from '../time/instant';
 import type { Snooze, Task } from '../types';
 
 export interface QueuedReminder {
@@ -16,6 +16,16 @@ export interface QueueSources {
   readonly snoozes: readonly Snooze[];
 }
 
+function findMaxOffsetMs(tasks: readonly Task[]): number {
+  let maxOffsetMinutes = 0;
+  for (const { reminders } of tasks) {
+    for (const { offsetMinutes } of reminders) {
+      if (offsetMinutes > maxOffsetMinutes) maxOffsetMinutes = offsetMinutes;
+    }
+  }
+  return maxOffsetMinutes * MINUTE_MS;
+}
+
 function listTaskReminders(
   tasks: readonly Task[],
   afterMs: number,
@@ -23,9 +33,12 @@ function listTaskReminders(
 ): QueuedReminder[] {
   // Only the editor rejects a repeated offset, so a merged or restored task can have one.
   const remindersById = new Map<string, QueuedReminder>();
+  const upcomingTasks = tasks.slice(findDeadlineIndex(tasks, formatInstant(afterMs)));
+  const maxOffsetMs = findMaxOffsetMs(upcomingTasks);
   let cutoffMs = Infinity;
-  for (const task of tasks) {
+  for (const task of upcomingTasks) {
     const deadlineMs = Date.parse(task.deadlineUtc);
+    if (deadlineMs - maxOffsetMs > cutoffMs) break;
     for (const { offsetMinutes } of task.reminders) {
       const fireAtMs = deadlineMs - offsetMinutes * MINUTE_MS;
       if (fireAtMs <= afterMs || fireAtMs > cutoffMs) continue;
