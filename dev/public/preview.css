@@ -28,6 +28,11 @@ body,
   touch-action: pan-y !important;
 }
 
+/* The sortable list lets the browser scroll from a drag handle, which would cancel a quick drag. */
+[aria-hidden='true'] [style*='touch-action: pan-y'] {
+  touch-action: none !important;
+}
+
 input,
 textarea {
   outline: none;

@@ -17,8 +17,7 @@ import { SPACING } from '@/theme/metrics';
 
 export const HEADS_UP_TITLE = 'Morning heads-up';
 const COMMON_TIMES = ['06:00', '07:00', '08:00', '09:00'];
-const EXPLANATION =
-  'One notification about what’s due, overdue or coming up, only on days with something to say.';
+const EXPLANATION = 'One summary of what’s due, overdue or coming up. Quiet days get none.';
 
 export function createHeadsUpSheet(): SheetOptions {
   return { label: HEADS_UP_TITLE, content: <HeadsUpSheet />, isContentPanDisabled: true };
