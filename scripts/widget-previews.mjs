@@ -18,9 +18,10 @@ const SAMPLE_TASKS = [
  * @param {string} fileName
  * @param {number} widthDp
  * @param {string} contentHtml
+ * @param {string} [background]
  * @returns {import('./generate-icons.mjs').ImagePage}
  */
-function createPreviewPage(fileName, widthDp, contentHtml) {
+function createPreviewPage(fileName, widthDp, contentHtml, background = palette.surface) {
   const html = `
     <style>
       @font-face { font-family: Inter; src: url(data:font/ttf;base64,${fontBase64}); }
@@ -28,9 +29,9 @@ function createPreviewPage(fileName, widthDp, contentHtml) {
       main {
         display: flex; flex-direction: column; justify-content: space-between;
         box-sizing: border-box; height: ${HEIGHT_DP}px; padding: 18px 16px;
-        border-radius: 22px; background: ${palette.surface};
+        border-radius: 22px; background: ${background};
       }
-      .bar { height: 6px; border-radius: 3px; }
+      .bar { height: 4px; border-radius: 2px; }
     </style>
     <main>${contentHtml}</main>`;
   return { fileName, html, width: widthDp * PIXELS_PER_DP, height: HEIGHT_DP * PIXELS_PER_DP };
@@ -67,6 +68,11 @@ function renderTaskRow({ title, countdown, tone, barPercent }) {
 
 /** Illustrations for Android's widget picker, which otherwise shows only the app icon. */
 export const WIDGET_PREVIEW_PAGES = [
-  createPreviewPage('widget-preview-small.png', 160, renderNextDeadline(SAMPLE_TASKS[0])),
+  createPreviewPage(
+    'widget-preview-small.png',
+    160,
+    renderNextDeadline(SAMPLE_TASKS[0]),
+    SAMPLE_TASKS[0].tone.tint,
+  ),
   createPreviewPage('widget-preview-medium.png', 340, SAMPLE_TASKS.map(renderTaskRow).join('')),
 ];

@@ -25,6 +25,9 @@ const visa = createTaskDueIn('Visa application', 5 * DAY_MS - 140 * MINUTE_MS);
 const thesis = createTaskDueIn('Thesis, chapter 3', 23 * DAY_MS + 160 * MINUTE_MS);
 const expenses = createTaskDueIn('Expense report', -200 * MINUTE_MS);
 const slides = createTaskDueIn('Upload slides', 40 * MINUTE_MS);
+const problemSet = createTaskDueIn('Problem set', 2 * DAY_MS + 579 * MINUTE_MS, {
+  repeatSchedule: { unit: 'week', interval: 1, endDate: null },
+});
 const longTitle =
   'Submit the revised grant proposal with the budget appendix and both letters of support';
 
@@ -45,6 +48,11 @@ const COMMON_STATES: readonly WidgetState[] = [
   { name: 'One task', payload: createPayloadFixture([thesis]) },
   { name: 'Overdue', payload: overduePayload },
   { name: 'Long title, second zone, 12-hour clock', payload: longTextPayload },
+  {
+    name: 'Weekly task, app not opened for three weeks',
+    payload: createPayloadFixture([problemSet, thesis]),
+    options: { nowMs: NOW_MS + 21 * DAY_MS },
+  },
   { name: 'Empty', payload: createPayloadFixture([]) },
   {
     name: 'App not opened for two weeks',

@@ -30,6 +30,18 @@ describe.each([
     return renderWidgetTree(platform, payload, { family: 'small', nowMs: NOW_MS, ...options });
   }
 
+  it.each([
+    ['small', true],
+    ['medium', false],
+  ] as const)(
+    'in the %s family, tints the background for the next deadline: %s',
+    (family, isTinted) => {
+      const tree = renderTasks([invoice, report], { family });
+
+      expect(JSON.stringify(tree).includes(PALETTES.light.urgent.tint)).toBe(isTinted);
+    },
+  );
+
   it('links each of the nearest three tasks to Focus in the medium family', () => {
     const payload = createPayloadFixture([invoice, report, visa, thesis]);
 

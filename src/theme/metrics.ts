@@ -14,7 +14,7 @@ export const CARD_PADDING = 14;
 export const MAX_CONTENT_WIDTH = 600;
 export const MIN_TOUCH_TARGET = 44;
 /** The height of a countdown bar, and also its minimum length. */
-export const BAR_HEIGHT = 6;
+export const BAR_HEIGHT = 4;
 
 export const PRESS_SCALE_FACTOR = 0.98;
 export const PRESS_DURATION_MS = 150;

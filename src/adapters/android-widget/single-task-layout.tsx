@@ -25,11 +25,15 @@ export function SingleTaskLayout({ row, canvas }: SingleTaskLayoutProps): ReactE
   const titleLineCount = canvas.height < TWO_LINE_TITLE_HEIGHT * canvas.fontScale ? 1 : 2;
   const deadlineLines = isCompact ? [row.shortDeadlineText] : row.deadlineLines;
 
+  // The next deadline is tinted, as on the Timeline.
+  const tone = canvas.palette[row.urgency];
+  const backgroundColor = row.urgency === 'overdue' ? canvas.palette.surface : tone.tint;
+
   return (
     <WidgetLink
       url={row.url}
       label={row.accessibilityLabel}
-      style={{ ...FILL_PARENT, padding, borderRadius: RADIUS.sheet }}
+      style={{ ...FILL_PARENT, padding, backgroundColor, borderRadius: RADIUS.sheet }}
     >
       {!isCompact && (
         <WidgetText
@@ -50,7 +54,7 @@ export function SingleTaskLayout({ row, canvas }: SingleTaskLayoutProps): ReactE
           width: 'match_parent',
           height: COUNTDOWN_HEIGHT * canvas.fontScale,
           adjustsFontSizeToFit: true,
-          color: canvas.palette[row.urgency].text,
+          color: tone.text,
         }}
       />
       {deadlineLines.map((line) => (

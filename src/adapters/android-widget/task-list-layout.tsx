@@ -54,7 +54,7 @@ function TaskRow({ row, canvas, height }: TaskRowProps): ReactElement {
       {!isCompact && <WidgetText canvas={canvas} variant="caption" text={row.deadlineText} />}
       <SvgWidget
         svg={createBarSvg(row, trackWidth, canvas.palette)}
-        style={{ width: trackWidth, height: BAR_HEIGHT, marginVertical: 3 }}
+        style={{ width: trackWidth, height: BAR_HEIGHT, marginVertical: 4 }}
       />
     </FlexWidget>
   );

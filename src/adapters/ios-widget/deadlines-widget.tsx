@@ -26,7 +26,6 @@ import {
   offset,
   padding,
   progressViewStyle,
-  scaleEffect,
   tint,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
@@ -126,14 +125,14 @@ export function DeadlinesWidget(
     return <Text modifiers={titleStyle.concat(lines, label)}>{row.title}</Text>;
   }
 
-  /** A layout cannot read its width, so the bar is the 4 pt system one, scaled to 6 pt. */
+  /** A layout cannot read its width, so the bar is the system's, which is 4 pt high. */
   function renderBar(row: WidgetRow): ReactElement {
     const style = [
       progressViewStyle('linear'),
       tint(colors.bar[row.urgency]),
       accessibilityHidden(),
     ];
-    const size = [scaleEffect({ x: 1, y: 1.5 }), frame({ height: 6 })];
+    const size = frame({ height: 4 });
     return <ProgressView value={Math.max(row.barFraction, 0.02)} modifiers={style.concat(size)} />;
   }
 
@@ -153,7 +152,7 @@ export function DeadlinesWidget(
     const countdownStyle = createTextStyle('subheadline', 'bold', colors.countdown[row.urgency]);
     const modifiers = [frame({ maxHeight: Infinity }), accessibilityElement('combine')];
     return (
-      <VStack spacing={isOverdue ? 0 : 5} modifiers={modifiers}>
+      <VStack spacing={isOverdue ? 0 : 6} modifiers={modifiers}>
         <HStack spacing={0}>
           {renderTitle(row, 1)}
           <Spacer minLength={8} />
@@ -203,11 +202,14 @@ export function DeadlinesWidget(
     );
   }
 
+  const singleRow =
+    environment.widgetFamily === 'systemSmall' || rows.length === 1 ? rows[0] : null;
+  const surfaceColor = singleRow ? colors.singleTaskSurface[singleRow.urgency] : colors.surface;
   // iOS 16 provides neither content margins nor a container background.
   const hasSystemContainer = environment.widgetContentMargins !== undefined;
   const rootModifiers = [frame({ maxWidth: Infinity, maxHeight: Infinity })].concat(
-    hasSystemContainer ? [] : [padding({ all: 16 }), background(colors.surface)],
-    containerBackground(colors.surface, 'widget'),
+    hasSystemContainer ? [] : [padding({ all: 16 }), background(surfaceColor)],
+    containerBackground(surfaceColor, 'widget'),
     dynamicTypeSize({ max: 'xLarge' }),
     widgetURL((rows[0] ?? props.emptyState)?.url ?? ''),
   );

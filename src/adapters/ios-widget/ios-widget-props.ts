@@ -11,6 +11,8 @@ import { type ColorScheme, type HexColor, type Palette, PALETTES } from '@/theme
 
 export interface IosWidgetColors {
   readonly surface: HexColor;
+  /** The background of a widget that shows one task. The next deadline is tinted, as on the Timeline. */
+  readonly singleTaskSurface: Readonly<Record<Urgency, HexColor>>;
   readonly text: HexColor;
   readonly mutedText: HexColor;
   readonly markAxis: HexColor;
@@ -32,12 +34,19 @@ export interface IosWidgetEntry {
   readonly props: IosWidgetProps;
 }
 
+const DARK_SURFACE = PALETTES.dark.surface;
 const WHITE = '#FFFFFF';
 const WHITE_BY_URGENCY = { calm: WHITE, near: WHITE, urgent: WHITE, overdue: WHITE } as const;
 
 /** A tinted Home Screen replaces every hue with one color and keeps only the opacity. */
 const TINTED_COLORS: IosWidgetColors = {
-  surface: PALETTES.dark.surface,
+  surface: DARK_SURFACE,
+  singleTaskSurface: {
+    calm: DARK_SURFACE,
+    near: DARK_SURFACE,
+    urgent: DARK_SURFACE,
+    overdue: DARK_SURFACE,
+  },
   text: WHITE,
   mutedText: `${WHITE}B3`,
   markAxis: WHITE,
@@ -50,6 +59,12 @@ function selectColors(palette: Palette): IosWidgetColors {
   const { calm, near, urgent, overdue } = palette;
   return {
     surface: palette.surface,
+    singleTaskSurface: {
+      calm: calm.tint,
+      near: near.tint,
+      urgent: urgent.tint,
+      overdue: palette.surface,
+    },
     text: palette.text,
     mutedText: palette.mutedText,
     markAxis: palette.decorativeIcon,

@@ -7,13 +7,11 @@ import { getBarFraction } from '@/domain/tasks/bar-scale';
 import { getUrgency } from '@/domain/time/countdown';
 import { useTheme } from '@/hooks/use-theme';
 import { createHatchPath, HATCH_OPACITY, HATCH_STROKE_WIDTH } from '@/theme/hatch';
-import { GROWTH_DURATION_MS, LAYOUT_DURATION_MS } from '@/theme/metrics';
+import { BAR_HEIGHT, GROWTH_DURATION_MS, LAYOUT_DURATION_MS } from '@/theme/metrics';
 
 import type { RowEmphasis } from './row-emphasis';
 
-/** This is also the minimum length of a bar. */
-const BAR_THICKNESS = 4;
-const DISTANT_BAR_THICKNESS = 2;
+const DISTANT_BAR_HEIGHT = 2;
 
 const animations = css.create({
   growth: {
@@ -45,7 +43,7 @@ export function CountdownBar({
 }: CountdownBarProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const length = Math.max(Math.round(getBarFraction(remainingMs, scaleMs) * width), BAR_THICKNESS);
+  const length = Math.max(Math.round(getBarFraction(remainingMs, scaleMs) * width), BAR_HEIGHT);
   // A recycled bar takes its new task's length at once. Any other change of length is animated.
   const [drawn, setDrawn] = useState({ taskId, length, isRecycled: false });
   if (drawn.taskId !== taskId || drawn.length !== length)
@@ -97,21 +95,21 @@ interface FillProps {
 function FadingFill({ width, color }: FillProps): ReactElement {
   const gradientId = useId();
   return (
-    <Svg width={width} height={BAR_THICKNESS}>
+    <Svg width={width} height={BAR_HEIGHT}>
       <Defs>
         <LinearGradient id={gradientId}>
           <Stop offset={0.7} stopColor={color} />
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Rect width={width} height={BAR_THICKNESS} fill={`url(#${gradientId})`} />
+      <Rect width={width} height={BAR_HEIGHT} fill={`url(#${gradientId})`} />
     </Svg>
   );
 }
 
 function Hatching({ width, color }: FillProps): ReactElement {
   return (
-    <Svg width={width} height={BAR_THICKNESS}>
+    <Svg width={width} height={BAR_HEIGHT}>
       <Path
         d={createHatchPath(width)}
         stroke={color}
@@ -123,6 +121,6 @@ function Hatching({ width, color }: FillProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: BAR_THICKNESS, borderRadius: BAR_THICKNESS / 2, overflow: 'hidden' },
-  distant: { height: DISTANT_BAR_THICKNESS, opacity: 0.5 },
+  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2, overflow: 'hidden' },
+  distant: { height: DISTANT_BAR_HEIGHT, opacity: 0.5 },
 });
