@@ -6,14 +6,7 @@ import { listSeries, type Series } from '@/domain/repeat/series';
 import type { DisplayContext } from '@/domain/tasks/deadline-format';
 import { compareByDeadline, compareByLatestCompletion } from '@/domain/tasks/task-order';
 import { compareStrings } from '@/domain/text/strings';
-import type {
-  FocusState,
-  PresetRecord,
-  RecordSet,
-  ReminderPreset,
-  Task,
-  TaskRecord,
-} from '@/domain/types';
+import type { FocusState, PresetRecord, RecordSet, ReminderPreset, Task } from '@/domain/types';
 
 import type { AppState, StoredState } from './app-state';
 import { createTaskSorter } from './sorted-tasks';
