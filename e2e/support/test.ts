@@ -21,6 +21,9 @@ export const test = baseTest.extend<{ pageGuard: void }>({
   ],
 });
 
-/** Some states fail on purpose, and the wheel library asks for a driver that browsers lack. */
+/**
+ * Some states fail on purpose, the wheel library asks for a driver that browsers lack, and the
+ * sortable list adds its touch listener only after a quick drag has begun.
+ */
 const EXPECTED_PROBLEM_PATTERN =
-  /Simulated (render error|read failure|write failure)|"dueline\/state\/task\/unreadable"|iCloud sync failed (CloudError|Error: Simulated)|`useNativeDriver` is not supported/;
+  /Simulated (render error|read failure|write failure)|"dueline\/state\/task\/unreadable"|iCloud sync failed (CloudError|Error: Simulated)|of the notifier calls rejected|`useNativeDriver` is not supported|Ignored attempt to cancel a touchmove/;
