@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useToastClearance } from '@/components/overlay/toast-layout';
 import { Text, UserText } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
@@ -33,6 +34,7 @@ export function FocusTask({ task, isSuggestedTask, displayContext }: FocusTaskPr
   const actions = useActions();
   const { height } = useWindowDimensions();
   const { isLargeText } = useTheme();
+  const toastClearance = useToastClearance();
   const [dialLayout, setDialLayout] = useState({ y: Infinity, height: MIN_DIAL_SIZE });
   const [isCountdownPinned, setIsCountdownPinned] = useState(false);
 
@@ -54,6 +56,7 @@ export function FocusTask({ task, isSuggestedTask, displayContext }: FocusTaskPr
         scrollEventThrottle={32}
         contentContainerStyle={styles.content}
       >
+        <View style={styles.spacer} />
         <Text role="heading" variant="overline" color="mutedText" isCentered>
           {isSuggestedTask ? 'Nearest deadline' : 'In focus'}
           {areStepsDone && (
@@ -96,6 +99,7 @@ export function FocusTask({ task, isSuggestedTask, displayContext }: FocusTaskPr
           {task.details.length > 0 && <DetailsCard details={task.details} />}
           {hasNotes && <NotesCard taskId={task.id} notes={task.notes} />}
         </View>
+        <View style={[styles.spacer, { minHeight: toastClearance }]} />
       </ScrollView>
       {isCountdownPinned && <PinnedCountdown task={task} currentMinuteMs={displayContext.nowMs} />}
       <FocusButtons task={task} />
@@ -106,13 +110,15 @@ export function FocusTask({ task, isSuggestedTask, displayContext }: FocusTaskPr
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    justifyContent: 'center',
     paddingHorizontal: SCREEN_GUTTER,
     paddingVertical: SPACING.sm,
   },
   heading: { gap: 2, paddingVertical: SPACING.xs, borderRadius: RADIUS.control },
+  // The spacers centre the content, which moves only when a toast would otherwise cover it.
+  spacer: { flex: 1 },
   dialArea: {
-    flexGrow: 1,
+    // The dial takes spare height long before the spacers do.
+    flexGrow: 1000,
     minHeight: MIN_DIAL_SIZE,
     maxHeight: MAX_DIAL_SIZE,
     marginTop: SPACING.xs,
