@@ -82,10 +82,10 @@ function isCertainReading(
   scan: ScanText,
   candidate: Candidate,
   reading: DeadlineReading,
-  context: ParseContext,
+  parseContext: ParseContext,
 ): boolean {
   // On a device in another language, a word of the title may name the day.
-  const mayHaveForeignDay = !reading.hasDate && !/^en\b/i.test(context.locale);
+  const mayHaveForeignDay = !reading.hasDate && !/^en\b/i.test(parseContext.locale);
   const losesEndDate =
     findPart(candidate.parts, 'repeatEnd') !== undefined && !reading.repeat?.endDate;
   return (
@@ -94,15 +94,15 @@ function isCertainReading(
     !candidate.hasDetachedTime &&
     !mayHaveForeignDay &&
     !losesEndDate &&
-    !hasImplausibleYear(reading, context.nowMs) &&
+    !hasImplausibleYear(reading, parseContext.nowMs) &&
     !hasUnreadText(scan, candidate, candidate.spans)
   );
 }
 
 /** Returns the deadline that `text` states anywhere, or null when it states none. */
-export function parseDeadline(text: string, context: ParseContext): ParsedDeadline | null {
-  if (!isKnownZone(context.timeZone)) return null;
-  const settings = createParserSettings(context);
+export function parseDeadline(text: string, parseContext: ParseContext): ParsedDeadline | null {
+  if (!isKnownZone(parseContext.timeZone)) return null;
+  const settings = createParserSettings(parseContext);
   const scan = createScanText(text);
   const isFullyScanned = text.length <= MAX_SCANNED_LENGTH;
 
@@ -121,7 +121,8 @@ export function parseDeadline(text: string, context: ParseContext): ParsedDeadli
   return {
     ...best,
     isCertain:
-      isOnlyReading && (sharedPhrase !== null || isCertainReading(scan, candidate, best, context)),
+      isOnlyReading &&
+      (sharedPhrase !== null || isCertainReading(scan, candidate, best, parseContext)),
     alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
   };
 }

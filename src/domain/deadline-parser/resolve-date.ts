@@ -40,17 +40,17 @@ function listCalendarDates(
 
 function listNumericDates(
   { year, first, second, isDotted }: NumericDate,
-  context: DateContext,
+  dateContext: DateContext,
 ): string[] {
-  const monthFirstDates = listCalendarDates(year, first, second, context.earliestDate);
-  const dayFirstDates = listCalendarDates(year, second, first, context.earliestDate);
+  const monthFirstDates = listCalendarDates(year, first, second, dateContext.earliestDate);
+  const dayFirstDates = listCalendarDates(year, second, first, dateContext.earliestDate);
   // Dotted dates come from countries that write the day first.
-  if (isDotted && context.isMonthFirst && context.dayOrderSource === 'device')
+  if (isDotted && dateContext.isMonthFirst && dateContext.dayOrderSource === 'device')
     return [...dayFirstDates, ...monthFirstDates];
-  const dates = context.isMonthFirst
+  const dates = dateContext.isMonthFirst
     ? [...monthFirstDates, ...dayFirstDates]
     : [...dayFirstDates, ...monthFirstDates];
-  return context.dayOrderSource === 'conflict' ? dates : dates.slice(0, 1);
+  return dateContext.dayOrderSource === 'conflict' ? dates : dates.slice(0, 1);
 }
 
 function findWeekdayFrom(date: string, weekdayIndex: number): string {
@@ -80,13 +80,13 @@ function getMonthEnd(date: string, monthOffset = 0): string {
   return addDays(getMonthStart(date, monthOffset + 1), -1);
 }
 
-function listDatesWithDuplicates(date: DateValue, context: DateContext): string[] {
-  const { today, earliestDate } = context;
+function listDatesWithDuplicates(date: DateValue, dateContext: DateContext): string[] {
+  const { today, earliestDate } = dateContext;
   switch (date.form) {
     case 'calendar':
       return listCalendarDates(date.year, date.month, date.day, earliestDate);
     case 'numeric':
-      return listNumericDates(date, context);
+      return listNumericDates(date, dateContext);
     case 'weekday':
       return listWeekdayDates(date, today);
     case 'dayOfMonth':
@@ -105,13 +105,13 @@ function listDatesWithDuplicates(date: DateValue, context: DateContext): string[
 }
 
 /** Returns the days that `date` can mean, best first. A day that does not exist gives none. */
-export function listDates(date: DateValue, context: DateContext): string[] {
-  return [...new Set(listDatesWithDuplicates(date, context))];
+export function listDates(date: DateValue, dateContext: DateContext): string[] {
+  return [...new Set(listDatesWithDuplicates(date, dateContext))];
 }
 
 /** Returns whether `restatement`, such as the weekday in "Fri May 15", can mean `day`. */
-export function canMeanDay(restatement: DateValue, day: string, context: DateContext): boolean {
+export function canMeanDay(restatement: DateValue, day: string, dateContext: DateContext): boolean {
   return restatement.form === 'weekday'
     ? restatement.weekdayIndex === getWeekdayIndex(day)
-    : listDates(restatement, context).includes(day);
+    : listDates(restatement, dateContext).includes(day);
 }

@@ -25,14 +25,14 @@ function listZoneReadings(
   parts: readonly Part[],
   timeZone: string,
   offsetMinutes: number | null,
-  context: ResolveContext,
+  resolveContext: ResolveContext,
 ): Reading[] {
   const duration = findPart(parts, 'duration');
   if (duration) {
-    const deadlineUtc = formatInstant(truncateToMinute(context.nowMs + duration.durationMs));
+    const deadlineUtc = formatInstant(truncateToMinute(resolveContext.nowMs + duration.durationMs));
     return [{ deadlineUtc, timeZone, wallClock: getWallClock(deadlineUtc, timeZone) }];
   }
-  return listWallClocks(parts, timeZone, context).flatMap((wallClock) => {
+  return listWallClocks(parts, timeZone, resolveContext).flatMap((wallClock) => {
     if (offsetMinutes === null) {
       return [
         { deadlineUtc: resolveWallClock(wallClock, timeZone).deadlineUtc, timeZone, wallClock },
@@ -56,32 +56,32 @@ function listReadingsIn(
   parts: readonly Part[],
   zone: ZonePart,
   offsetMinutes: number | null,
-  context: ResolveContext,
+  resolveContext: ResolveContext,
 ): Reading[] {
-  return listZoneIds(zone, context).flatMap((timeZone) =>
-    listZoneReadings(parts, timeZone, offsetMinutes, context),
+  return listZoneIds(zone, resolveContext).flatMap((timeZone) =>
+    listZoneReadings(parts, timeZone, offsetMinutes, resolveContext),
   );
 }
 
 /** When the zone is named twice and the two disagree, as in "PT (UTC+1)", both are readings. */
-function listReadings(parts: readonly Part[], context: ResolveContext): Reading[] {
+function listReadings(parts: readonly Part[], resolveContext: ResolveContext): Reading[] {
   const zones = listParts(parts, 'zone');
   const [mainZone, ...restatements] = zones;
-  if (!mainZone) return listZoneReadings(parts, context.timeZone, null, context);
+  if (!mainZone) return listZoneReadings(parts, resolveContext.timeZone, null, resolveContext);
 
   const offsetMinutes = zones.find((zone) => zone.offsetMinutes !== null)?.offsetMinutes ?? null;
-  const confirmedReadings = listReadingsIn(parts, mainZone, offsetMinutes, context).filter(
+  const confirmedReadings = listReadingsIn(parts, mainZone, offsetMinutes, resolveContext).filter(
     ({ deadlineUtc, wallClock }) =>
       restatements.every(
         (zone) =>
           (zone.offsetMinutes === offsetMinutes && offsetMinutes !== null) ||
-          listZoneIds(zone, context).some(
+          listZoneIds(zone, resolveContext).some(
             (timeZone) => getWallClock(deadlineUtc, timeZone) === wallClock,
           ),
       ),
   );
   if (confirmedReadings.length > 0) return confirmedReadings;
-  return zones.flatMap((zone) => listReadingsIn(parts, zone, zone.offsetMinutes, context));
+  return zones.flatMap((zone) => listReadingsIn(parts, zone, zone.offsetMinutes, resolveContext));
 }
 
 /** Keeps the first reading of each instant. */
@@ -93,8 +93,8 @@ export function removeDuplicateReadings<Item extends Reading>(readings: readonly
 }
 
 /** Returns the distinct instants that `parts` can mean, best first. */
-export function resolvePhrase(parts: readonly Part[], context: ResolveContext): Reading[] {
-  return removeDuplicateReadings(listReadings(parts, context)).filter(
+export function resolvePhrase(parts: readonly Part[], resolveContext: ResolveContext): Reading[] {
+  return removeDuplicateReadings(listReadings(parts, resolveContext)).filter(
     ({ deadlineUtc }) => deadlineUtc >= MIN_INSTANT_UTC && deadlineUtc <= MAX_INSTANT_UTC,
   );
 }
@@ -109,14 +109,14 @@ export function hasImplausibleYear({ wallClock }: Reading, nowMs: number): boole
 export function resolveRepeat(
   parts: readonly Part[],
   reading: Reading,
-  context: ResolveContext,
+  resolveContext: ResolveContext,
 ): RepeatSchedule | null {
   const repeat = findPart(parts, 'repeat')?.repeat;
   if (!repeat) return null;
   const end = findPart(parts, 'repeatEnd');
   const firstDate = getDatePart(reading.wallClock);
   const [endDate = null] = end
-    ? listDates(end.date, createDateContext(parts, firstDate, context))
+    ? listDates(end.date, createDateContext(parts, firstDate, resolveContext))
     : [];
   return { ...repeat, endDate: endDate !== null && endDate >= firstDate ? endDate : null };
 }

@@ -69,12 +69,12 @@ function getStartKey(
 function listRegularOccurrences(
   entry: CalendarEntry,
   overrides: readonly CalendarEntry[],
-  context: SeriesContext,
+  seriesContext: SeriesContext,
 ): Occurrence[] {
   const { component, start, due } = entry;
   if (!start || !due) return [];
   const dueDayOffset = countDaysBetween(start.date, due.date);
-  const fromDate = addDays(getEarliestCurrentDate(context.nowMs), -Math.max(dueDayOffset, 0));
+  const fromDate = addDays(getEarliestCurrentDate(seriesContext.nowMs), -Math.max(dueDayOffset, 0));
   const earliestExceptionDate = addDays(fromDate, -1);
   const replacedKeys = new Set(
     [
@@ -82,26 +82,31 @@ function listRegularOccurrences(
       ...overrides.flatMap(({ recurrenceId }) => recurrenceId ?? []),
     ]
       .filter(({ date }) => date >= earliestExceptionDate)
-      .map((exception) => getStartKey(exception, start, context)),
+      .map((exception) => getStartKey(exception, start, seriesContext)),
   );
 
   const createOccurrence = (occurrenceStart: CalendarTime): Occurrence => ({
     entry,
-    startKey: getStartKey(occurrenceStart, start, context),
-    ...context.resolveTime(
+    startKey: getStartKey(occurrenceStart, start, seriesContext),
+    ...seriesContext.resolveTime(
       due === start
         ? alignWithStart(occurrenceStart, start)
         : { ...due, date: addDays(occurrenceStart.date, dueDayOffset) },
     ),
   });
   const isUpcoming = ({ startKey, reading }: Occurrence): boolean =>
-    !replacedKeys.has(startKey) && !isPastDeadline(reading.deadlineUtc, context.nowMs);
+    !replacedKeys.has(startKey) && !isPastDeadline(reading.deadlineUtc, seriesContext.nowMs);
 
   const findRuleOccurrence = ({ pattern, until }: RecurrenceRule): Occurrence | undefined => {
     if (until && until.date < earliestExceptionDate) return undefined;
-    const untilKey = until && getStartKey(until, start, context);
+    const untilKey = until && getStartKey(until, start, seriesContext);
     const startWallClock = getCalendarWallClock(start);
-    for (const wallClock of iterateOccurrences(pattern, startWallClock, fromDate, context.budget)) {
+    for (const wallClock of iterateOccurrences(
+      pattern,
+      startWallClock,
+      fromDate,
+      seriesContext.budget,
+    )) {
       const occurrence = createOccurrence(setCalendarWallClock(start, wallClock));
       if (untilKey !== null && occurrence.startKey > untilKey) break;
       if (isUpcoming(occurrence)) return occurrence;
@@ -121,15 +126,15 @@ function listRegularOccurrences(
 
 function listOverriddenOccurrences(
   { mainEntry, overrides }: EntryGroup,
-  context: SeriesContext,
+  seriesContext: SeriesContext,
 ): Occurrence[] {
-  const fromDate = getEarliestCurrentDate(context.nowMs);
+  const fromDate = getEarliestCurrentDate(seriesContext.nowMs);
   return overrides.flatMap((entry) => {
     const { recurrenceId, due, isClosed } = entry;
     if (isClosed || !recurrenceId || !due || due.date < fromDate) return [];
-    const resolvedTime = context.resolveTime(due);
-    if (isPastDeadline(resolvedTime.reading.deadlineUtc, context.nowMs)) return [];
-    const startKey = getStartKey(recurrenceId, mainEntry?.start ?? recurrenceId, context);
+    const resolvedTime = seriesContext.resolveTime(due);
+    if (isPastDeadline(resolvedTime.reading.deadlineUtc, seriesContext.nowMs)) return [];
+    const startKey = getStartKey(recurrenceId, mainEntry?.start ?? recurrenceId, seriesContext);
     return { ...resolvedTime, entry, startKey };
   });
 }
@@ -137,11 +142,13 @@ function listOverriddenOccurrences(
 /** Returns undefined when the series has ended. Throws when one of its rules cannot be expanded. */
 export function findNextOccurrence(
   group: EntryGroup,
-  context: SeriesContext,
+  seriesContext: SeriesContext,
 ): Occurrence | undefined {
   const occurrences = [
-    ...(group.mainEntry ? listRegularOccurrences(group.mainEntry, group.overrides, context) : []),
-    ...listOverriddenOccurrences(group, context),
+    ...(group.mainEntry
+      ? listRegularOccurrences(group.mainEntry, group.overrides, seriesContext)
+      : []),
+    ...listOverriddenOccurrences(group, seriesContext),
   ];
   return occurrences.sort((left, right) =>
     compareStrings(left.reading.deadlineUtc, right.reading.deadlineUtc),

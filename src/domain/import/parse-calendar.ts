@@ -68,19 +68,22 @@ function isUndated({ due }: CalendarEntry): boolean {
   return due === null || due.date <= getDatePart(MIN_INSTANT_UTC);
 }
 
-function readMainEntry(group: EntryGroup, context: SeriesContext): ImportedDeadline | null {
+function readMainEntry(group: EntryGroup, seriesContext: SeriesContext): ImportedDeadline | null {
   const { key, mainEntry } = group;
   if (!mainEntry?.due || isUndated(mainEntry)) return null;
   return createDeadline(
     mainEntry,
     mainEntry,
-    context.resolveTime(mainEntry.due),
+    seriesContext.resolveTime(mainEntry.due),
     deriveTaskId(key),
   );
 }
 
-function readNextOccurrence(group: EntryGroup, context: SeriesContext): ImportedDeadline | null {
-  const occurrence = findNextOccurrence(group, context);
+function readNextOccurrence(
+  group: EntryGroup,
+  seriesContext: SeriesContext,
+): ImportedDeadline | null {
+  const occurrence = findNextOccurrence(group, seriesContext);
   if (!occurrence) return null;
   const { entry, startKey } = occurrence;
   const taskId = deriveTaskId(group.key, startKey);
@@ -93,20 +96,23 @@ function markRepeatUnclear(deadline: ImportedDeadline | null): ImportedDeadline 
 }
 
 /** A series whose rule cannot be expanded gives its first date, as an uncertain row. */
-function readSeries(group: EntryGroup, context: SeriesContext): ImportedDeadline | null {
+function readSeries(group: EntryGroup, seriesContext: SeriesContext): ImportedDeadline | null {
   try {
-    const deadline = readNextOccurrence(group, context);
+    const deadline = readNextOccurrence(group, seriesContext);
     return hasUnsupportedRule(group) ? markRepeatUnclear(deadline) : deadline;
   } catch {
-    return markRepeatUnclear(readMainEntry(group, context));
+    return markRepeatUnclear(readMainEntry(group, seriesContext));
   }
 }
 
-function readContents(contents: readonly CalendarComponent[], context: ParseContext): ImportResult {
+function readContents(
+  contents: readonly CalendarComponent[],
+  parseContext: ParseContext,
+): ImportResult {
   const budget = createStepBudget();
   const zoneDefinitions = contents.filter(({ name }) => name === 'VTIMEZONE');
-  const resolveTime = createTimeResolver(zoneDefinitions, budget, context);
-  const seriesContext = { nowMs: context.nowMs, budget, resolveTime };
+  const resolveTime = createTimeResolver(zoneDefinitions, budget, parseContext);
+  const seriesContext = { nowMs: parseContext.nowMs, budget, resolveTime };
   const deadlinesById = new Map<string | null, ImportedDeadline>();
   const undatedLines: string[] = [];
 
@@ -126,7 +132,7 @@ function readContents(contents: readonly CalendarComponent[], context: ParseCont
 }
 
 /** Returns one deadline for each open event and to-do of an iCalendar file. It never throws. */
-export function parseCalendar(text: string, context: ParseContext): ImportResult {
+export function parseCalendar(text: string, parseContext: ParseContext): ImportResult {
   // Every UTF-16 code unit came from at least one byte.
   if (text.length > MAX_CALENDAR_SIZE_BYTES) return { isValid: false, error: 'file-too-large' };
   // trim also removes a byte order mark.
@@ -136,5 +142,5 @@ export function parseCalendar(text: string, context: ParseContext): ImportResult
 
   const rootComponents = parseComponents(trimmedText);
   if (!rootComponents) return { isValid: false, error: 'damaged-calendar' };
-  return readContents(listCalendarContents(rootComponents), context);
+  return readContents(listCalendarContents(rootComponents), parseContext);
 }

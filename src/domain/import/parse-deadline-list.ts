@@ -42,9 +42,9 @@ function findListDefaults(entries: readonly ListEntry[]): ListDefaults {
 }
 
 /** Returns the deadlines and the undated lines of `text`, or the limit that it exceeds. */
-export function parseDeadlineList(text: string, context: ParseContext): ImportResult {
+export function parseDeadlineList(text: string, parseContext: ParseContext): ImportResult {
   if (text.length > MAX_LIST_LENGTH) return { isValid: false, error: 'text-too-large' };
-  const deviceSettings = createParserSettings(context);
+  const deviceSettings = createParserSettings(parseContext);
   const lineEntries = collectEntries(text, deviceSettings);
   if (!lineEntries) return { isValid: false, error: 'too-many-deadlines' };
 
@@ -91,11 +91,11 @@ function statesDeadline(entry: ListEntry): boolean {
  * Returns whether pasted `text` belongs on the review screen: two lines hold a deadline, or it has
  * several lines and exceeds the size limit, which that screen names. It stops at the second one.
  */
-export function hasSeveralDeadlines(text: string, context: ParseContext): boolean {
+export function hasSeveralDeadlines(text: string, parseContext: ParseContext): boolean {
   if (!/[\n\r\v\u2028\u2029]/.test(text)) return false;
   if (text.length > MAX_LIST_LENGTH) return true;
   let deadlineCount = 0;
-  for (const entry of iterateEntries(text, createParserSettings(context))) {
+  for (const entry of iterateEntries(text, createParserSettings(parseContext))) {
     if (statesDeadline(entry)) deadlineCount += 1;
     if (deadlineCount === 2) return true;
   }

@@ -12,9 +12,9 @@ it.each([
   ['2027-01-19T17:00', 'en-US', 'Tue Jan 19 17:00'],
   ['2028-02-29T17:00', 'en-US', 'Tue Feb 29, 2028 17:00'],
 ])('formatWallClock writes %s in %s as "%s"', (wallClock, locale, expectedText) => {
-  const context = { nowMs: NOW_MS, region: { ...NEW_YORK_REGION, locale } };
+  const formatContext = { nowMs: NOW_MS, region: { ...NEW_YORK_REGION, locale } };
 
-  expect(formatWallClock(wallClock, context)).toBe(expectedText);
+  expect(formatWallClock(wallClock, formatContext)).toBe(expectedText);
 });
 
 it.each([

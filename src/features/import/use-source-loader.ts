@@ -14,10 +14,10 @@ import type { AppState } from '@/store/app-state';
 import { type ReviewState, useReviewState, useReviewStore } from './review-store';
 import { selectStatusContext } from './use-status-context';
 
-function parseSource(source: ImportSource, context: ParseContext): ImportResult {
-  if (source.kind === 'list') return parseDeadlineList(source.text, context);
+function parseSource(source: ImportSource, parseContext: ParseContext): ImportResult {
+  if (source.kind === 'list') return parseDeadlineList(source.text, parseContext);
   return source.file.status === 'read'
-    ? parseCalendar(source.file.text, context)
+    ? parseCalendar(source.file.text, parseContext)
     : { isValid: false, error: 'file-too-large' };
 }
 
