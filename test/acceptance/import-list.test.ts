@@ -242,7 +242,7 @@ describe('the defaults', () => {
 it('adds an undated line once it has a date, at the time of its list', async () => {
   const app = await reviewList(['Work is due at 11:59 PM.', ...SHORT_LIST, 'Field trip: TBA']);
 
-  await pressButton('Set date for Field trip: TBA');
+  await pressButton('Field trip: TBA, Set date');
   await submitDateSheet({ day: /Wednesday 20 January/ });
   await pressButton('Add 3 deadlines');
 

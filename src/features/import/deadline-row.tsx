@@ -76,7 +76,7 @@ export function DeadlineRow({ row, statusContext, formatContext }: DeadlineRowPr
           onPress={() => setSelection(reviewStore, ({ key }) => key === row.key, !isSelected)}
         />
         <Touchable
-          label={[title, ...captions, tag, warning].filter(Boolean).join(', ')}
+          label={[title, ...captions, warning, tag].filter(Boolean).join(', ')}
           accessibilityHint="Changes the title, date or time zone"
           unstable_pressDelay={ROW_PRESS_DELAY_MS}
           onPress={openRowEditor}

@@ -42,7 +42,7 @@ async function exitToTimeline(navigation: { isFocused(): boolean; goBack(): void
 function ReviewExitGuard(): ReactElement {
   const navigation = useNavigation();
   const hasEdits = useReviewState((state) => state.hasEdits);
-  const isFinished = useReviewState((state) => state.isFinished);
+  const isFinished = useReviewState((state) => state.taskIndexBeforeAdd !== null);
 
   useEffect(() => {
     if (isFinished) void exitToTimeline(navigation);

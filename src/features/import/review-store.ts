@@ -10,6 +10,7 @@ import {
   type ReviewRow,
   type UndatedLine,
 } from '@/domain/import/review-rows';
+import type { TaskIndex } from '@/domain/import/review-status';
 import type { ImportSource } from '@/hooks/import-request';
 
 /** The unsaved title and deadline on the screen that edits one row. */
@@ -33,8 +34,8 @@ export interface ReviewState {
   readonly rowDraft: RowDraft | null;
   /** Whether the user has edited a row or dated a line. Ticks and defaults do not count. */
   readonly hasEdits: boolean;
-  /** It is set once the rows are added, which closes the stack. */
-  readonly isFinished: boolean;
+  /** The tasks as they were just before Add. Once it is set, the stack closes. */
+  readonly taskIndexBeforeAdd: TaskIndex | null;
 }
 
 export type ReviewStore = StoreApi<ReviewState>;
@@ -52,7 +53,7 @@ export function createReviewStore(source: ImportSource | null, deviceZone: strin
     defaultTimeZone: deviceZone,
     rowDraft: null,
     hasEdits: false,
-    isFinished: false,
+    taskIndexBeforeAdd: null,
   }));
 }
 

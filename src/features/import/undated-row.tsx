@@ -30,7 +30,7 @@ export function UndatedRow({ line }: { line: UndatedLine }): ReactElement {
 
   return (
     <Touchable
-      label={`Set date for ${title}`}
+      label={`${title}, Set date`}
       unstable_pressDelay={ROW_PRESS_DELAY_MS}
       onPress={openDeadlineSheet}
       style={[styles.row, !isLargeText && styles.rowInline]}

@@ -20,9 +20,9 @@ export function useAddRows(): () => void {
   const reviewStore = useReviewStore();
 
   return function addRows() {
-    const { rows, isFinished } = reviewStore.getState();
+    const { rows, taskIndexBeforeAdd } = reviewStore.getState();
     // The button stays on screen while the stack closes.
-    if (isFinished) return;
+    if (taskIndexBeforeAdd) return;
     const statusContext = selectStatusContext(store.getState(), device.getNowMs());
     const { taskIndex } = statusContext;
     const selectedRows = listSelectedRows(rows, statusContext);
@@ -30,7 +30,7 @@ export function useAddRows(): () => void {
 
     const counts = countSelection(selectedRows, taskIndex);
     const defaultReminders = getDefaultReminders(selectPresets(store.getState()));
-    reviewStore.setState({ isFinished: true });
+    reviewStore.setState({ taskIndexBeforeAdd: taskIndex });
     const changes = store.actions.importTasks(
       selectedRows.map((row) => buildImportedTask(row, taskIndex, defaultReminders)),
     );

@@ -4,6 +4,8 @@ import { useCurrentMinute } from '@/hooks/use-current-time';
 import { useAppState } from '@/hooks/use-runtime';
 import type { AppState } from '@/store/app-state';
 
+import { useReviewState } from './review-store';
+
 const indexLatestTasks = memoizeLatest(indexTasks);
 
 export function selectStatusContext(state: AppState, nowMs: number): StatusContext {
@@ -12,6 +14,10 @@ export function selectStatusContext(state: AppState, nowMs: number): StatusConte
 
 /** Follows the current tasks and time, so that a sync during the review changes a row's status. */
 export function useStatusContext(): StatusContext {
-  const taskIndex = useAppState((state) => indexLatestTasks(state.taskRecords));
+  // After Add, the rows would otherwise turn to "Already added" while the screen slides away.
+  const taskIndexBeforeAdd = useReviewState((state) => state.taskIndexBeforeAdd);
+  const taskIndex = useAppState(
+    (state) => taskIndexBeforeAdd ?? indexLatestTasks(state.taskRecords),
+  );
   return { taskIndex, nowMs: useCurrentMinute() };
 }
