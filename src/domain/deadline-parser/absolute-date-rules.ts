@@ -68,9 +68,9 @@ export const ABSOLUTE_DATE_RULES: readonly PartRule[] = [
         ? [createCalendarPart(span, { year, month: readMonth(month), day, firstDay })]
         : [],
   ),
-  // "15 May", "the 16th of September 2027"
+  // "15 May", "the 16th of September 2027". A copied table can lose the space in "Paper13th June".
   createRule(
-    `(?:\\bthe )?${NUMBER_START}(${DAY})(?:${ORDINAL_SUFFIX}|\\.)?(?: of |[ -])?(?!may (?:be|not|have)\\b)(${MONTH})${YEAR}${WORD_END}`,
+    `(?:\\bthe )?(?:${NUMBER_START}|(?<=[a-z])(?=${DAY}${ORDINAL_SUFFIX} ))(${DAY})(?:${ORDINAL_SUFFIX}|\\.)?(?: of |[ -])?(?!may (?:be|not|have)\\b)(${MONTH})${YEAR}${WORD_END}`,
     ([day, month, year], span) => [
       createCalendarPart(span, { year, month: readMonth(month), day }),
     ],

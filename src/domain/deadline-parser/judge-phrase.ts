@@ -10,7 +10,13 @@ import {
   type NumericDate,
   type Phrase,
 } from './phrase';
-import { getSpanText, getTextAfter, getTextBefore, type ScanText } from './scan-text';
+import {
+  getSpanText,
+  getTextAfter,
+  getTextBefore,
+  isLeadingSpan,
+  type ScanText,
+} from './scan-text';
 import { startsWithContentWord } from './vocabulary';
 
 /**
@@ -29,7 +35,7 @@ const DETERMINER_PATTERN = /\b(?:the|an?|my|our|your|his|their|that|some) $/;
 const PAST_PATTERN = /\b(?:last|past|previous|since) $/;
 /** Words that make the date a start, a topic, an estimate or one of several. */
 const QUALIFIER_PATTERN =
-  /(?:\b(?:from|after|of|about|around|with|to|through|thru|between|or|and|not|not before|not until|except|every|each|other|following|starting|first|second|third|fourth|\d(?:st|nd|rd|th))|(?<!later )than|[&~]) $|\d[/-]$/;
+  /(?:\b(?:from|after|of|about|around|with|to|through|thru|between|or|and|not|not (?:before|until|due|by|on)|(?:weeks|a week|fortnight)(?: on)?|except|every|each|other|following|starting|first|second|third|fourth|\d(?:st|nd|rd|th))|(?<!later )than|[&~]|(?:^|due |by )20\d\d,?) $|\d[/-]$/;
 /** Text that adds another day, or moves this one: "May 15 or 16", "Friday week". */
 const TRAILING_QUALIFIER_PATTERN =
   /^(?: ?(?:or|and|&|\/|,) ?\d\d?(?:st|nd|rd|th)?(?: ?$|[,.;)]| (?:or|and|at)\b)|-\d| (?:week|after|or so|onwards?|and \d+ (?:day|hour))\b)/;
@@ -130,7 +136,7 @@ export function judgePhrase(scan: ScanText, phrase: Phrase): PhraseRole {
 
   if (DETERMINER_PATTERN.test(textBefore)) return 'descriptive';
   if (!isIntroduced && hasAmbiguousForm(phrase, surroundings)) return 'descriptive';
-  const isLeading = !/[a-z]/.test(textBefore);
+  const isLeading = isLeadingSpan(scan.text, phrase);
   const isSpecific = isAbsoluteDate(findMainDate(parts)) || hasZone(parts);
   return precedesNoun && !(isLeading && isSpecific) ? 'descriptive' : 'plain';
 }

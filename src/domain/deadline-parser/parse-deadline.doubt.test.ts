@@ -91,6 +91,16 @@ it.each([
   'Paper next week at 5pm',
   'Paper due friday before class',
   'Quiz friday of week 3',
+  'Call tomorrow 4ish',
+  'Meeting tomorrow 10-11',
+  'Essay due friday lunchtime',
+  'Essay due in the morning on friday',
+  'Call in 1 day 3 hours',
+  'Call friday 5pm +2',
+  'Essay due a week today',
+  'Essay due two weeks on friday',
+  'Essay due 2028 May 15',
+  'Abgabe 15. Mai 18:00',
 ])('only offers "%s", which leaves a date, time or zone unread', (text) => {
   expect(parseDeadline(text, CONTEXT).isCertain).toBe(false);
 });
@@ -105,6 +115,7 @@ it.each([
   'Release 10.12.27',
   'High noon',
   'Call after friday',
+  'Essay not due friday',
   'Workshop May 15 or 16',
   'Workshop Monday or Tuesday',
 ])('only offers "%s", whose date may mean something else', (text) => {

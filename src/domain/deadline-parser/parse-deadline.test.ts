@@ -143,6 +143,7 @@ it.each([
 it.each([
   ['Chapter 5 May 15', 'Chapter 5'],
   ['Lab 2 tomorrow', 'Lab 2'],
+  ['May 15 23:59 UTC - CT-RSA paper', 'CT-RSA paper'],
   ['Paper deadline (AoE): May 15', 'Paper'],
   ['Paper May 15 (23:59, firm)', 'Paper (firm)'],
   ['Movie night friday', 'Movie night'],

@@ -52,7 +52,10 @@ function joinAroundPhrase(textBefore: string, phraseText: string, textAfter: str
       ? joinAroundPhrase(head.slice(0, -1), '', bareTail.slice(1))
       : head + bareTail;
   }
-  if (head === '') return removeLabel(bareTail.replace(/^(?:due|deadline)\s*:\s*/i, ''));
+  if (head === '')
+    return removeLabel(
+      bareTail.replace(/^(?:due|deadline)\s*:\s*/i, '').replace(/(?<=\bdue)\.$/i, ''),
+    );
   if (bareTail === '') return head;
   return /^[\s,;:.!?)\]]/.test(tail) ? head + tail : `${head} ${tail}`;
 }

@@ -83,6 +83,11 @@ export function getTextBetween(text: string, left: Span, right: Span): string {
   return text.slice(left.endIndex, right.startIndex);
 }
 
+/** Returns whether no word comes before `span`, so that the title follows it: "May 15 Essay". */
+export function isLeadingSpan(text: string, span: Span): boolean {
+  return !/[a-z]/.test(getTextBefore(text, span));
+}
+
 /** Returns the pieces of `text` around `spans`, which may overlap. */
 export function splitAroundSpans(text: string, spans: readonly Span[]): string[] {
   const pieces: string[] = [];

@@ -11,6 +11,7 @@ import {
 import {
   getTextAfter,
   getTextBefore,
+  isLeadingSpan,
   type ScanText,
   type Span,
   splitAroundSpans,
@@ -18,12 +19,12 @@ import {
 import { MONTH, startsWithContentWord, WEEKDAY } from './vocabulary';
 
 const TIME_PATTERN =
-  /\d:\d\d|\d ?[ap]\.?m\b|(?:\bat |@ ?)\d|\b(?:noon|midnight|o'?clock|(?:half|quarter) (?:past|to)|at (?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)|(?:before|by|after|(?:start|beginning|end) of) (?:the )?(?:class|lecture|lunch|breakfast|dinner)|first thing)\b/;
+  /\d:\d\d|\d-?ish\b|\d ?[ap]\.?m\b|(?:\bat |@ ?)\d|\b(?:noon|midnight|o'?clock|(?:half|quarter) (?:past|to)|at (?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)|(?:before|by|after|(?:start|beginning|end) of) (?:the )?(?:class|lecture|lunch|breakfast|dinner)|first thing|(?:lunch|dinner) ?time|in the (?:morning|afternoon|evening))\b/;
 const OTHER_WEEK_PATTERN = new RegExp(
   `\\b(?:(?:next|last|following) (?:week|month|year|term|semester)|(?:in|of) ${MONTH}|of week \\d|the \\d\\d?(?:st|nd|rd|th)(?! [a-z]))`,
 );
 const DATE_PATTERN = new RegExp(
-  `\\b(?:${WEEKDAY}|${MONTH}|(?:yesterday|tomorrow|weekends?|weekdays?|daily|(?:this|next|last|every|each|a) (?:day|week|month|year)|days|weeks|months|the \\d\\d?(?:st|nd|rd|th))\\b|\\d[/.-]\\d)`,
+  `\\b(?:${WEEKDAY}|${MONTH}|(?:yesterday|tomorrow|weekends?|weekdays?|daily|(?:this|next|last|every|each|a) (?:day|week|month|year)|days|weeks|months|the \\d\\d?(?:st|nd|rd|th))\\b|\\d[/.-]\\d|\\d\\. [a-z])`,
 );
 const REPEAT_PATTERN =
   /\b(?:every|each) (?:other |\w{1,6} )?(?:day|weekday|week|month|year)s?\b|\bdaily\W*$/;
@@ -33,6 +34,10 @@ const ADJACENT_MONTH_PATTERN = new RegExp(`^[ ,]*${MONTH}|^ \\d\\d?(?:st|nd|rd|t
 const UNKNOWN_ZONE_PATTERN = /^[ ,(]*(?:utc|gmt|[+-]\d\d:?\d\d|(?!local )(?:[a-z.]+ ){1,3}time\b)/;
 /** A name or an acronym straight after a time, such as "WITA" or a partly typed "Berl". */
 const CAPITALIZED_WORD_PATTERN = /^(?: [A-Z]| ?\([A-Z]{2,5}\))/;
+
+/** A number straight after a phrase may continue it: "tomorrow 10-11", "in 1 day 3 hours", "5pm +2". */
+const ADJACENT_NUMBER_PATTERN =
+  /^ ?[+-]?\d(?![\d.]{0,4} ?(?:%|(?:pages?|words|points|pts|marks)\b))/;
 
 function hasUnreadDate({ text }: ScanText, phrase: Phrase, unreadText: string): boolean {
   if (!hasDate(phrase.parts)) return DATE_PATTERN.test(unreadText);
@@ -49,13 +54,11 @@ function hasUnreadZone({ text, casedText }: ScanText, phrase: Phrase): boolean {
   if (/^[ ,(]*(?:utc|gmt)/.test(textAfter)) return true;
   const time = findPart(phrase.parts, 'time');
   if (!time || hasZone(phrase.parts)) return false;
-  // A title follows a leading phrase, as in "May 15 5pm Essay".
-  const isLeading = !/[a-z]/.test(getTextBefore(text, phrase));
   const casedTextAfter = getTextAfter(casedText, phrase);
   const isName =
     time.endIndex === phrase.endIndex &&
     CAPITALIZED_WORD_PATTERN.test(casedTextAfter) &&
-    (isLeading
+    (isLeadingSpan(text, phrase)
       ? /^\W+[A-Z]{2,4}T\b/.test(casedTextAfter)
       : startsWithContentWord(textAfter.replace('(', '')));
   return isName || UNKNOWN_ZONE_PATTERN.test(textAfter);
@@ -70,6 +73,8 @@ export function hasUnreadText(scan: ScanText, phrase: Phrase, readSpans: readonl
   return (
     (!hasTime(phrase.parts) && TIME_PATTERN.test(unreadText)) ||
     hasUnreadRepeat ||
+    (ADJACENT_NUMBER_PATTERN.test(getTextAfter(scan.text, phrase)) &&
+      !isLeadingSpan(scan.text, phrase)) ||
     hasUnreadDate(scan, phrase, unreadText) ||
     hasUnreadZone(scan, phrase)
   );

@@ -87,7 +87,10 @@ export function findZoneAfter(scan: ScanText, part: Part, nextIndex: number): Zo
 
   const name = getSpanText(scan.text, zone);
   const isPlace = zone.offsetMinutes === null && !EXPLICIT_NAME_PATTERN.test(name);
-  const mayBeAcronym = part.kind === 'date' && ABBREVIATIONS.includes(name);
+  const isAcronym = ABBREVIATIONS.includes(name);
+  // "CT-RSA" is a name.
+  if (isAcronym && /^-[a-z]/.test(getTextAfter(scan.text, zone))) return null;
+  const mayBeAcronym = isAcronym && !allowsPlace;
   const describesNoun =
     zone.endIndex + 1 < nextIndex && startsWithContentWord(getTextAfter(scan.text, zone));
   const isTentative = isPlace

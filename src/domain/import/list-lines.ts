@@ -10,7 +10,7 @@ export interface ListLine {
 const LINE_PATTERN = /([^\n\r\v\f\u0085\u2028\u2029]*)(?:\r\n|[^]|$)/g;
 const HEADING_PATTERN = /^ {0,3}#{1,6} /;
 const BULLET_PATTERN =
-  /^(?:[\s>]{0,24}(?:[-*+–—o](?=\s)|[•◦▪▫■□●○‣⁃·►▶➤✓✔☐\uf0a7\uf0b7]|\(?(?:\d{1,3}|[a-z])[.)](?=\s))|(?:> ?){1,8}) ?(?:\[[ xX]\] )?/;
+  /^(?:[\s>]{0,24}(?:[-*+–—o](?=\s)|[•◦▪▫■□●○‣⁃·►▶➤→✓✔☐\uf0a7\uf0b7]|\(?(?:\d{1,3}|[a-z])[.)](?=\s))|(?:> ?){1,8}) ?(?:\[[ xX]\] )?/;
 /** A struck-out date has been replaced by another. */
 const STRUCK_TEXT_PATTERN = /~~[^~]{1,200}~~|<(del|s|strike)>[^<]{0,200}<\/\1>/gi;
 const LINK_PATTERN = /\[([^[\]]{1,200})\]\([^()\s]{1,500}\)/g;

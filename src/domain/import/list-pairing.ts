@@ -1,14 +1,19 @@
 /** Joins a line that holds only a date to the line with its title, above or below it. */
 import { type ListEntry, type RowEntry, scanLine } from './list-entries';
 import { hasLetter } from './list-lines';
+import { START_LABEL } from './list-row-choice';
 import type { ScanOptions } from '../deadline-parser/find-parts';
 import { removePhrases } from '../deadline-parser/remove-phrases';
 
 /** The index of a title line minus that of its date line. */
 type Direction = -1 | 1;
 
-/** What may stand beside a date without being its title: "(firm)", "10 pts", "Date". */
-const ANNOTATION_PATTERN = /\([^()]*\)|\b(?:pts|points|marks|date|when)\b/gi;
+/** What may stand beside a date without being its title: "(firm)", "10 pts", "Date", "Out". */
+const ANNOTATION_PATTERN = new RegExp(
+  `\\([^()]*\\)|\\b(?:pts|points|marks|date|when|and|${START_LABEL})\\b`,
+  'gi',
+);
+const OPEN_RANGE_PATTERN = /(?:[-–—]| to)$/;
 const SECTION_TITLE_PATTERN = /\b(?:dates|deadlines|schedule|timeline|calendar)\b/i;
 
 function isDateOnly(entry: ListEntry | undefined): entry is RowEntry {
@@ -28,13 +33,32 @@ function replaceText(row: RowEntry, text: string, options: ScanOptions): RowEntr
   return { ...row, ...scanLine(text, options), text, header: null };
 }
 
-function joinTimeLines(entries: readonly ListEntry[], options: ScanOptions): ListEntry[] {
-  return entries.flatMap((entry, index) => {
-    const next = entries[index + 1];
-    if (entry.kind === 'time' && entries[index - 1]?.kind === 'row') return [];
-    const hasTimeLine = entry.kind === 'row' && next?.kind === 'time';
-    return [hasTimeLine ? replaceText(entry, `${entry.text}\t${next.text}`, options) : entry];
-  });
+/** Returns the text that joins `entry` to the row above, if it is its time or the end of its range. */
+function getContinuationSeparator(row: RowEntry, entry: ListEntry): string | null {
+  if (entry.kind === 'time') return '\t';
+  return entry.kind === 'row' && OPEN_RANGE_PATTERN.test(row.text) && isDateOnly(entry)
+    ? ' '
+    : null;
+}
+
+/** A row takes at most one further line, so no text is scanned repeatedly. */
+function joinContinuedLines(entries: readonly ListEntry[], options: ScanOptions): ListEntry[] {
+  const joinedEntries: ListEntry[] = [];
+  let openRow: RowEntry | null = null;
+  for (const entry of entries) {
+    const separator: string | null = openRow && getContinuationSeparator(openRow, entry);
+    if (openRow && separator !== null) {
+      joinedEntries[joinedEntries.length - 1] = replaceText(
+        openRow,
+        openRow.text + separator + entry.text,
+        options,
+      );
+    } else {
+      joinedEntries.push(entry);
+    }
+    openRow = separator === null && entry.kind === 'row' ? entry : null;
+  }
+  return joinedEntries;
 }
 
 /** Returns how well the neighbour of the date at `dateIndex` serves as its title. */
@@ -57,7 +81,7 @@ export function pairTitlesWithDates(
   allEntries: readonly ListEntry[],
   options: ScanOptions,
 ): ListEntry[] {
-  const entries = joinTimeLines(allEntries, options);
+  const entries = joinContinuedLines(allEntries, options);
   const dateIndexes = entries.flatMap((entry, index) => (isDateOnly(entry) ? [index] : []));
   const [aboveScore = 0, belowScore = 0] = ([-1, 1] as const).map((direction) =>
     dateIndexes.reduce((sum, index) => sum + scorePair(entries, index, direction), 0),

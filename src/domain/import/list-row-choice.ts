@@ -20,7 +20,9 @@ export interface RowChoice {
 }
 
 const DUE_LABEL_PATTERN = /\b(?:due|deadline)\b[a-z ]{0,8}[ :(|-]*$/;
-const START_LABEL_PATTERN = /[\s,:(-]{1,4}(?:out|released|assigned|posted|opens?)$/i;
+/** Words that introduce the date on which work starts. */
+export const START_LABEL = 'out|released|assigned|available|posted|opens?';
+const START_LABEL_PATTERN = new RegExp(`[\\s,:(-]{1,4}(?:${START_LABEL})(?: and)?$`, 'i');
 const EMPTY_CELL_PATTERN = new RegExp(
   `^(?:${WEEKDAY}|tb[acd]|none|n/a|[\\d./]+ (?:pts|points|marks))$`,
   'i',
@@ -68,11 +70,25 @@ function readTitle(row: RowEntry, candidates: readonly Candidate[]): string {
     row.scan,
     candidates.flatMap(({ spans }) => spans),
   );
-  const title = joinCells(splitCells(remainder).filter(isTitleCell));
-  return candidates.length > 1 ? title.replace(START_LABEL_PATTERN, '') : title;
+  const title = candidates.length > 1 ? remainder.replace(START_LABEL_PATTERN, '') : remainder;
+  return joinCells(splitCells(title).filter(isTitleCell));
 }
 
-/** A date under "Due" wins, then one after "due", and then the latest. Returns null if none exists. */
+/** A date that does not exist sorts first, so that no other date is taken in its place. */
+function findLatest(
+  candidates: readonly Candidate[],
+  settings: ParserSettings,
+): Candidate | undefined {
+  if (candidates.length === 1) return candidates[0];
+  return candidates
+    .map((candidate) => ({
+      candidate,
+      sortKey: resolvePhrase(candidate.parts, settings)[0]?.deadlineUtc ?? '~',
+    }))
+    .sort((left, right) => compareStrings(right.sortKey, left.sortKey))[0]?.candidate;
+}
+
+/** A date under "Due" wins, then one after "due", and then the latest. */
 export function chooseRowDeadline(row: RowEntry, settings: ParserSettings): RowChoice | null {
   const dates = preferMatching(row.candidates, ({ parts }) => isAbsoluteDate(findMainDate(parts)));
   const distinctDates = dates.filter(
@@ -82,15 +98,9 @@ export function chooseRowDeadline(row: RowEntry, settings: ParserSettings): RowC
     preferMatching(distinctDates, (candidate) => isInDueColumn(row, candidate)),
     (candidate) => DUE_LABEL_PATTERN.test(getTextBefore(row.scan.text, candidate)),
   );
-  const [latest] = finalists
-    .map((candidate) => ({
-      candidate,
-      deadlineUtc: resolvePhrase(candidate.parts, settings)[0]?.deadlineUtc,
-    }))
-    .sort((left, right) => compareStrings(right.deadlineUtc ?? '~', left.deadlineUtc ?? '~'));
-  if (!latest?.deadlineUtc) return null;
+  const candidate = findLatest(finalists, settings);
+  if (!candidate) return null;
 
-  const { candidate } = latest;
   const dueCellTitle = readDueCells(row, settings);
   const missesDueColumn =
     (row.header?.dueColumnIndexes.length ?? 0) > 0 &&

@@ -25,6 +25,13 @@ describe('layouts', () => {
       ['- [ ] **Sketch** due _Feb 4_', '- [ ] [Model](https://a.b/1) due Feb 18'],
     ],
     ['a quoted email', ['> Sketch is due Feb 4.', '> Model is due Feb 18.']],
+    ['sentences after dates', ['Feb 4 – Sketch is due.', 'Feb 18 – Model is due.']],
+    ['cells that have run together', ['Sketch4th of Feb', 'Model18th of Feb']],
+    ['ranges that wrap', ['1 Feb -', '4 Feb', 'Sketch', '15 Feb -', '18 Feb', 'Model']],
+    [
+      'nested bullets',
+      ['* Sketch:', '  * Available 1/28 and due 2/4.', '* Model:', '  * Out 2/4, due 2/18'],
+    ],
     ['Windows line endings', ['Sketch Feb 4\r', 'Model Feb 18\r']],
     ['dot leaders', ['Sketch.........Feb 4', 'Model..........Feb 18']],
     ['a struck-out date', ['Sketch ~~Feb 9~~ Feb 4', 'Model Feb 18']],
