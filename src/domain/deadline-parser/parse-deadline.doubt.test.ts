@@ -70,6 +70,15 @@ describe('a phrase with several readings', () => {
     ]);
   });
 
+  it('offers both nights for "tonight" after midnight', () => {
+    const offers = listOffers('Essay tonight at 2am', { nowMs: Date.parse('2027-01-13T06:00Z') });
+
+    expect(offers.map(({ wallClock }) => wallClock)).toEqual([
+      '2027-01-13T02:00',
+      '2027-01-14T02:00',
+    ]);
+  });
+
   it('reads 11:59 as written on a 24-hour device', () => {
     const deadline = parseDeadline('Quiz monday at 11:59', { ...CONTEXT, uses24HourClock: true });
 
@@ -101,6 +110,7 @@ it.each([
   'Essay due two weeks on friday',
   'Essay due 2028 May 15',
   'Abgabe 15. Mai 18:00',
+  'Essay 15.5 at 18:00',
 ])('only offers "%s", which leaves a date, time or zone unread', (text) => {
   expect(parseDeadline(text, CONTEXT).isCertain).toBe(false);
 });

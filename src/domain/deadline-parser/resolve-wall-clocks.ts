@@ -97,9 +97,14 @@ export function listWallClocks(
     );
   }
   return days.flatMap((day) =>
-    times.map((time) => {
-      const wallClock = joinWallClock(isAfterMidnight(time, parts) ? addDays(day, 1) : day, time);
-      return nextDay && wallClock <= nowWallClock ? joinWallClock(nextDay, time) : wallClock;
+    times.flatMap((time) => {
+      const wallClock = joinWallClock(day, time);
+      if (isAfterMidnight(time, parts)) {
+        // "Tonight at 2am", typed at 1am, may mean the night that is under way.
+        const isStillAhead = day === today && wallClock > nowWallClock;
+        return [...(isStillAhead ? [wallClock] : []), joinWallClock(addDays(day, 1), time)];
+      }
+      return [nextDay && wallClock <= nowWallClock ? joinWallClock(nextDay, time) : wallClock];
     }),
   );
 }

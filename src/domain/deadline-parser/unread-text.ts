@@ -24,7 +24,7 @@ const OTHER_WEEK_PATTERN = new RegExp(
   `\\b(?:(?:next|last|following) (?:week|month|year|term|semester)|(?:in|of) ${MONTH}|of week \\d|the \\d\\d?(?:st|nd|rd|th)(?! [a-z]))`,
 );
 const DATE_PATTERN = new RegExp(
-  `\\b(?:${WEEKDAY}|${MONTH}|(?:yesterday|tomorrow|weekends?|weekdays?|daily|(?:this|next|last|every|each|a) (?:day|week|month|year)|days|weeks|months|the \\d\\d?(?:st|nd|rd|th))\\b|\\d[/.-]\\d|\\d\\. [a-z])`,
+  `\\b(?:${WEEKDAY}|${MONTH}|(?:yesterday|tomorrow|weekends?|weekdays?|daily|(?:this|next|last|every|each|a) (?:day|week|month|year)|days|weeks|months|the \\d\\d?(?:st|nd|rd|th))\\b|\\d{1,4}[/.-]\\d|\\d\\d?\\. [a-z])`,
 );
 const REPEAT_PATTERN =
   /\b(?:every|each) (?:other |\w{1,6} )?(?:day|weekday|week|month|year)s?\b|\bdaily\W*$/;

@@ -79,19 +79,19 @@ export function formatFullDate(date: string, region: Region): string {
 }
 
 /** Returns "Wed 20 Jan", with the year when it is not the current one. */
-export function formatDate(date: string, context: FormatContext): string {
-  return getYear(date) === getYear(getToday(context))
-    ? formatWeekdayAndDay(date, context.region)
-    : formatFullDate(date, context.region);
+export function formatDate(date: string, formatContext: FormatContext): string {
+  return getYear(date) === getYear(getToday(formatContext))
+    ? formatWeekdayAndDay(date, formatContext.region)
+    : formatFullDate(date, formatContext.region);
 }
 
 /** Returns "Thu 17:00" for today and the next six days, and "Wed 20 Jan 17:00" otherwise. */
-export function formatWallClock(wallClock: string, context: FormatContext): string {
+export function formatWallClock(wallClock: string, formatContext: FormatContext): string {
   const date = getDatePart(wallClock);
-  const daysAhead = countDaysBetween(getToday(context), date);
+  const daysAhead = countDaysBetween(getToday(formatContext), date);
   const day =
-    daysAhead >= 0 && daysAhead < 7 ? getShortWeekdayName(date) : formatDate(date, context);
-  return `${day} ${formatTime(getTimePart(wallClock), context.region)}`;
+    daysAhead >= 0 && daysAhead < 7 ? getShortWeekdayName(date) : formatDate(date, formatContext);
+  return `${day} ${formatTime(getTimePart(wallClock), formatContext.region)}`;
 }
 
 /** Returns the time of `wallClock`, with its weekday when `referenceWallClock` is on another day. */
