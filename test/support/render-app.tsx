@@ -10,7 +10,7 @@ import { setLaunchUrl } from './linking';
 import { routeContext } from './route-context';
 
 /** Covers the app's animations and the delay of its store subscribers, but not the sync debounce. */
-const SETTLE_DURATION_MS = 500;
+const DEFAULT_ADVANCE_MS = 500;
 
 interface AppOptions extends ServiceOptions {
   nowMs?: number;
@@ -19,7 +19,7 @@ interface AppOptions extends ServiceOptions {
   services?: FakeServices;
 }
 
-export async function advanceClock(durationMs = SETTLE_DURATION_MS) {
+export async function advanceClock(durationMs = DEFAULT_ADVANCE_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
