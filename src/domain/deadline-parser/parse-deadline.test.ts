@@ -244,12 +244,12 @@ describe('a deadline anywhere in the title', () => {
   });
 
   it('takes the year from the today of the named zone', () => {
-    const context = createParseContext({
+    const parseContext = createParseContext({
       nowMs: Date.parse('2027-05-16T07:00Z'),
       timeZone: 'Europe/Berlin',
     });
 
-    expect(parseDeadline('Paper May 15, 23:59 AoE', context)).toMatchObject({
+    expect(parseDeadline('Paper May 15, 23:59 AoE', parseContext)).toMatchObject({
       title: 'Paper',
       deadlineUtc: '2027-05-16T11:59:00.000Z',
       isCertain: true,

@@ -28,17 +28,17 @@ const TODAY: DateValue = { form: 'relative', dayCount: 0, monthCount: 0 };
 export function createDateContext(
   parts: readonly Part[],
   today: string,
-  context: ResolveContext,
+  resolveContext: ResolveContext,
 ): DateContext {
   // A series starts with its next occurrence, never with a past one.
   const earliestDate = findPart(parts, 'repeat')
     ? today
-    : (context.earliestDate ?? addDays(today, -RECENT_DAY_COUNT));
+    : (resolveContext.earliestDate ?? addDays(today, -RECENT_DAY_COUNT));
   return {
     today,
     earliestDate,
-    isMonthFirst: context.isMonthFirst,
-    dayOrderSource: context.dayOrderSource,
+    isMonthFirst: resolveContext.isMonthFirst,
+    dayOrderSource: resolveContext.dayOrderSource,
   };
 }
 
@@ -78,14 +78,14 @@ function isRecurring(parts: readonly Part[]): boolean {
 export function listWallClocks(
   parts: readonly Part[],
   timeZone: string,
-  context: ResolveContext,
+  resolveContext: ResolveContext,
 ): string[] {
-  const nowWallClock = getWallClock(formatInstant(context.nowMs), timeZone);
+  const nowWallClock = getWallClock(formatInstant(resolveContext.nowMs), timeZone);
   const today = getDatePart(nowWallClock);
-  const times = listTimes(parts, context.uses24HourClock);
-  const days = listDays(parts, createDateContext(parts, today, context));
+  const times = listTimes(parts, resolveContext.uses24HourClock);
+  const days = listDays(parts, createDateContext(parts, today, resolveContext));
   const nextDay = isRecurring(parts)
-    ? listDays(parts, createDateContext(parts, addDays(today, 1), context))[0]
+    ? listDays(parts, createDateContext(parts, addDays(today, 1), resolveContext))[0]
     : undefined;
 
   if (times.length === 0) {
@@ -93,7 +93,7 @@ export function listWallClocks(
     const isLateToday = days[0] === today && getTimePart(nowWallClock) >= DEFAULT_DEADLINE_TIME;
     const laterDays = isLateToday && nextDay && findPart(parts, 'date') ? [nextDay] : [];
     return [...days, ...laterDays].map((day) =>
-      joinWallClock(day, getDefaultTime(day, timeZone, context.nowMs)),
+      joinWallClock(day, getDefaultTime(day, timeZone, resolveContext.nowMs)),
     );
   }
   return days.flatMap((day) =>
