@@ -3,7 +3,7 @@ import { createParseContext } from '../../../test/support/parse-context';
 
 const CONTEXT = createParseContext();
 
-function listOffers(text, overrides = {}) {
+function listReadings(text, overrides = {}) {
   const deadline = parseDeadline(text, createParseContext(overrides));
   return deadline.isCertain ? [] : [deadline, ...deadline.alternatives];
 }
@@ -26,9 +26,9 @@ describe('a phrase with several readings', () => {
     ['Tomorrow call Al at 4pm', 'en-US', ['01-13T16:00']],
     ['Paper May 15 11:59 AoE', 'en-GB', ['05-15T23:59', '05-15T11:59']],
   ])('offers "%s" in %s as %j', (text, locale, expectedWallClocks) => {
-    const offers = listOffers(text, { locale });
+    const readings = listReadings(text, { locale });
 
-    expect(offers.map(({ wallClock }) => wallClock.slice(5))).toEqual(expectedWallClocks);
+    expect(readings.map(({ wallClock }) => wallClock.slice(5))).toEqual(expectedWallClocks);
   });
 
   it.each([
@@ -39,16 +39,16 @@ describe('a phrase with several readings', () => {
     ['Call Berlin time fri 5pm', ['Europe/Berlin', 'America/New_York']],
     ['Call fri 5pm PT (UTC+1)', ['America/Los_Angeles', 'Etc/GMT-1']],
   ])('offers "%s" in the zones %j', (text, expectedZones) => {
-    expect(listOffers(text).map(({ timeZone }) => timeZone)).toEqual(expectedZones);
+    expect(listReadings(text).map(({ timeZone }) => timeZone)).toEqual(expectedZones);
   });
 
   it('resolves each reading from the today of its own zone', () => {
-    const offers = listOffers('Report fri 5pm IST', {
+    const readings = listReadings('Report fri 5pm IST', {
       nowMs: Date.parse('2027-07-16T12:00Z'),
       timeZone: 'Europe/Dublin',
     });
 
-    expect(offers.map(({ timeZone, wallClock }) => [timeZone, wallClock])).toEqual([
+    expect(readings.map(({ timeZone, wallClock }) => [timeZone, wallClock])).toEqual([
       ['Europe/Dublin', '2027-07-16T17:00'],
       ['Asia/Kolkata', '2027-07-23T17:00'],
       ['Asia/Jerusalem', '2027-07-16T17:00'],
@@ -56,24 +56,26 @@ describe('a phrase with several readings', () => {
   });
 
   it('gives each reading the title that its words leave', () => {
-    const offers = listOffers('Lab 3 June 28', { locale: 'en-GB' });
+    const readings = listReadings('Lab 3 June 28', { locale: 'en-GB' });
 
-    expect(offers.map(({ title }) => title)).toEqual(['Lab 28', 'Lab 3']);
+    expect(readings.map(({ title }) => title)).toEqual(['Lab 28', 'Lab 3']);
   });
 
   it("offers tonight and next week for today's weekday after 17:00", () => {
-    const offers = listOffers('Essay tuesday', { nowMs: Date.parse('2027-01-12T23:00Z') });
+    const readings = listReadings('Essay tuesday', { nowMs: Date.parse('2027-01-12T23:00Z') });
 
-    expect(offers.map(({ wallClock }) => wallClock)).toEqual([
+    expect(readings.map(({ wallClock }) => wallClock)).toEqual([
       '2027-01-12T23:59',
       '2027-01-19T17:00',
     ]);
   });
 
   it('offers both nights for "tonight" after midnight', () => {
-    const offers = listOffers('Essay tonight at 2am', { nowMs: Date.parse('2027-01-13T06:00Z') });
+    const readings = listReadings('Essay tonight at 2am', {
+      nowMs: Date.parse('2027-01-13T06:00Z'),
+    });
 
-    expect(offers.map(({ wallClock }) => wallClock)).toEqual([
+    expect(readings.map(({ wallClock }) => wallClock)).toEqual([
       '2027-01-13T02:00',
       '2027-01-14T02:00',
     ]);
