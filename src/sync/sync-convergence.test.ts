@@ -8,8 +8,8 @@ import { parseOccurrenceId } from '@/domain/repeat/occurrence-id';
 import { compareStrings } from '@/domain/text/strings';
 import type { SyncRecord, Task } from '@/domain/types';
 
-import { FakeICloudModule } from '../../dev/fakes/fake-icloud-module';
 import { FakeDevice } from '../../dev/fakes/fake-device';
+import { FakeICloudModule } from '../../dev/fakes/fake-icloud-module';
 import {
   getSyncState,
   launchClient,
@@ -112,7 +112,7 @@ it(
         await assertNoFurtherWrites(history);
         await assertCloudComplete(history);
       }),
-      { seed: SEED, numRuns: HISTORY_COUNT, endOnFailure: true },
+      { seed: SEED, numRuns: HISTORY_COUNT },
     );
   },
   TIMEOUT_MS,
