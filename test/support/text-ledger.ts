@@ -40,7 +40,8 @@ export class TextLedger {
   /** Returns a text that no other write has, to replace the value of `fieldName` in `task`. */
   recordWrite(task: Task, fieldName: 'notes' | 'details') {
     const text = `${fieldName} ${this.writes.length}`;
-    this.removedKeys.add(getKey(task.id, task[fieldName]));
+    // A generated value only copies a write's text, so replacing it does not replace that write.
+    if (task[`${fieldName}History`].writeId) this.removedKeys.add(getKey(task.id, task[fieldName]));
     const key = getKey(task.id, text);
     this.writes.push({ taskId: task.id, key, undeletedStamp: task.stamps.undeleted });
     return text;
