@@ -32,15 +32,16 @@ const DUE_PATTERN =
   /\b(?:(?:due|deadline|closes?|closing)(?: date)?(?: is)?(?: on| at)?|by|before|until|till|later than|(?:extended|postponed) to)[ :(@-]*$/;
 const PREPOSITION_PATTERN = /(?:\b(?:on|at|for) |@ ?)$/;
 const DETERMINER_PATTERN = /\b(?:the|an?|my|our|your|his|their|that|some) $/;
-const PAST_PATTERN = /\b(?:last|past|previous|since) $/;
+const PAST_PATTERN = /\b(?:last|past|previous|since|(?:was|were) due(?: on)?) $/;
 /** Words that make the date a start, a topic, an estimate or one of several. */
 const QUALIFIER_PATTERN =
-  /(?:\b(?:from|after|of|about|around|with|to|through|thru|between|or|and|not|not (?:before|until|due|by|on)|(?:weeks|a week|fortnight)(?: on)?|except|every|each|other|following|starting|first|second|third|fourth|\d(?:st|nd|rd|th))|(?<!later )than|[&~]|(?:^|due |by )20\d\d,?) $|\d[/-]$/;
+  /(?:\b(?:from|after|of|about|around|with|to|through|thru|between|or|and|not|not (?:before|until|due|by|on)|(?:weeks|a week|fortnight)(?: on)?|w\/c|except|every|each|other|following|starting|first|second|third|fourth|\d(?:st|nd|rd|th))|(?<!later )than|[&~]|(?:^|due |by )20\d\d,?) $|\d[/-]$/;
 /** Text that adds another day, or moves this one: "May 15 or 16", "Friday week". */
 const TRAILING_QUALIFIER_PATTERN =
   /^(?: ?(?:or|and|&|\/|,) ?\d\d?(?:st|nd|rd|th)?(?: ?$|[,.;)]| (?:or|and|at)\b)|-\d| (?:week|after|or so|onwards?|and \d+ (?:day|hour))\b)/;
 /** An amount of time that `dayShift` does not cover: "2 hours before". */
-const SHIFT_PATTERN = /\b(?:minute|hour|day|week|month)s? (?:before|after|prior to) $/;
+const SHIFT_PATTERN =
+  /(?:\b(?:minute|hour|day|night|evening|week|weekend|month)s?|\d ?(?:hrs?|h)) (?:before|after|prior to) $/;
 const NAMED_DAY_PATTERN =
   /\b(?:(?:black|good|casual|freaky) friday|(?:cyber|easter|blue|whit|meatless) monday|(?:super|taco|giving|shrove|fat|patch|pancake) tuesday|ash wednesday|(?:maundy|throwback) thursday|(?:holy|business) saturday|(?:easter|palm|bowl|mothering) sunday|(?:usa|psychology) today)$/;
 const COMMON_DENOMINATORS = [2, 3, 4, 8, 16];

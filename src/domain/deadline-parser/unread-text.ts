@@ -16,16 +16,48 @@ import {
   type Span,
   splitAroundSpans,
 } from './scan-text';
-import { MONTH, startsWithContentWord, WEEKDAY } from './vocabulary';
+import { COUNT, MONTH, NO_UNIT, NUMBER_WORD, startsWithContentWord, WEEKDAY } from './vocabulary';
 
-const TIME_PATTERN =
-  /\d:\d\d|\d-?ish\b|\d ?[ap]\.?m\b|(?:\bat |@ ?)\d|\b(?:noon|midnight|o'?clock|(?:half|quarter) (?:past|to)|at (?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)|(?:before|by|after|(?:start|beginning|end) of) (?:the )?(?:class|lecture|lunch|breakfast|dinner)|first thing|(?:lunch|dinner) ?time|in the (?:morning|afternoon|evening))\b/;
-const OTHER_WEEK_PATTERN = new RegExp(
-  `\\b(?:(?:next|last|following) (?:week|month|year|term|semester)|(?:in|of) ${MONTH}|of week \\d|the \\d\\d?(?:st|nd|rd|th)(?! [a-z]))`,
+function createAlternation(sources: readonly string[]): RegExp {
+  return new RegExp(sources.join('|'));
+}
+
+const TIME_PATTERN = createAlternation([
+  '\\d:\\d\\d|\\d-?ish\\b|(?:\\bat |@ ?)\\d',
+  `(?:\\d|\\b${NUMBER_WORD}) ?[ap]\\.?m\\b|\\bat ${NUMBER_WORD}\\b`,
+  "\\b(?:noon|midnight|o'?clock|(?:half|quarter) (?:past|to)|first thing)\\b",
+  '\\b(?:before|b4|by|after|(?:start|beginning|end) of) (?:the )?(?:class|lecture|lab|seminar|section|recitation|tutorial|lunch|breakfast|dinner)\\b',
+  '\\b(?:at lunch|(?:lunch|dinner) ?time|(?:in the|early|late) (?:morning|afternoon|evening|night))\\b',
+]);
+/** Words that are a time only straight after a day: "friday am", "friday from 2 to 4". */
+const ADJACENT_TIME_PATTERN = new RegExp(
+  `^,? (?:[ap]m|(?:around|by|from|half) (?:\\d\\d?|${NUMBER_WORD})|\\d\\d?-\\d\\d?)\\b${NO_UNIT}`,
 );
-const DATE_PATTERN = new RegExp(
-  `\\b(?:${WEEKDAY}|${MONTH}|(?:yesterday|tomorrow|weekends?|weekdays?|daily|(?:this|next|last|every|each|a) (?:day|week|month|year)|days|weeks|months|the \\d\\d?(?:st|nd|rd|th))\\b|\\d{1,4}[/.-]\\d|\\d\\d?\\. [a-z])`,
+const OTHER_WEEK_PATTERN = createAlternation([
+  '\\b(?:next|nxt|last|following) (?:week|wk|month|year|term|semester)',
+  `\\b(?:in|of) ${MONTH}|\\bthe \\d\\d?(?:st|nd|rd|th)(?! [a-z])`,
+  '\\bof (?:[a-z]+ )?(?:week|wk)\\b|\\bbefore (?:[a-z]+ )?break\\b|\\bfrom now\\b|\\bnxt\\b',
+]);
+/** Words beside a weekday that say which one it is: "week 5 friday", "fri (wk 5)". */
+const WEEK_BEFORE_PATTERN = /\b(?:week|wk) \d+[ ,:]+$/;
+const WEEK_AFTER_PATTERN = /^[ ,(]+(?:week|wk) ?\d/;
+/** The rest of an amount of time: "in a week and a half", "in a day or two", "friday + 2 days". */
+const AMOUNT_AFTER_PATTERN = new RegExp(
+  `^ (?:(?:and|plus|\\+) (?:a half|${COUNT} (?:hour|day|week)s?)|or ${COUNT})\\b`,
 );
+/** An offset from an event, as in "3 days before the exam on Feb 10". */
+const OFFSET_PATTERN = /\b(?:day|week|month)s? (?:before|after)\b/;
+const DATE_PATTERN = createAlternation([
+  `\\b(?:${WEEKDAY}|${MONTH})|\\b\\d{1,4}[/.-]\\d|\\b\\d\\d?\\. [a-z]|\\bthe \\d\\d?(?:st|nd|rd|th)\\b`,
+  '\\b(?:tomorrow|weekends?|daily|days|weeks|months|(?:this|last|every|each|a) (?:day|week|month|year))\\b',
+  '\\b(?:next|nxt) [a-z]',
+  // Misspelled and shortened days and months: "wensday", "tmw", "tonite", "MWF", "Febuary".
+  '\\b(?!birthday|holiday)(?:\\w{1,8}days?|(?:jan|feb)[a-z]{1,3}ry)\\b',
+  '\\b(?:tmw|tomo|(?:to|2)m{1,2}or{1,2}ow?|(?:to|2)ni(?:te|ght)|mwf?|t?th|tu)\\b',
+]);
+/** Words between "due" and a phrase may be the rest of the deadline: "due halloween 5pm". */
+const WORDS_AFTER_DUE_PATTERN =
+  /\bdue (?!diligence|dates?\b|to |back |online |via )(?!(?:(?:on|or|by|at|before|until|for|from|not?|later|than) ){1,4}$)(?:[\w/']+ ){1,4}$/;
 const REPEAT_PATTERN =
   /\b(?:every|each) (?:other |\w{1,6} )?(?:day|weekday|week|month|year)s?\b|\bdaily\W*$/;
 const REPEAT_END_PATTERN = /^[ ,(]*(?:until|till|through|for \w+ (?:week|month))/;
@@ -39,14 +71,26 @@ const CAPITALIZED_WORD_PATTERN = /^(?: [A-Z]| ?\([A-Z]{2,5}\))/;
 const ADJACENT_NUMBER_PATTERN =
   /^ ?[+-]?\d(?![\d.]{0,4} ?(?:%|(?:pages?|words|points|pts|marks)\b))/;
 
+function hasUnreadTime({ text }: ScanText, phrase: Phrase, unreadText: string): boolean {
+  if (hasTime(phrase.parts)) return false;
+  return TIME_PATTERN.test(unreadText) || ADJACENT_TIME_PATTERN.test(getTextAfter(text, phrase));
+}
+
 function hasUnreadDate({ text }: ScanText, phrase: Phrase, unreadText: string): boolean {
-  if (!hasDate(phrase.parts)) return DATE_PATTERN.test(unreadText);
   const date = findMainDate(phrase.parts);
+  const textBefore = getTextBefore(text, phrase);
   const textAfter = getTextAfter(text, phrase);
-  if (ADJACENT_MONTH_PATTERN.test(textAfter) && !isAbsoluteDate(date)) return true;
+  if (OFFSET_PATTERN.test(unreadText)) return true;
   if (isAbsoluteDate(date)) return date.year === null && YEAR_PATTERN.test(textAfter);
-  const followsWeekNumber = /\bweek \d+[ ,:]+$/.test(getTextBefore(text, phrase));
-  return date?.form !== 'relative' && (followsWeekNumber || OTHER_WEEK_PATTERN.test(unreadText));
+  if (WORDS_AFTER_DUE_PATTERN.test(textBefore)) return true;
+  if (!hasDate(phrase.parts)) return DATE_PATTERN.test(unreadText);
+  if (ADJACENT_MONTH_PATTERN.test(textAfter) || AMOUNT_AFTER_PATTERN.test(textAfter)) return true;
+  return (
+    date?.form !== 'relative' &&
+    (WEEK_BEFORE_PATTERN.test(textBefore) ||
+      WEEK_AFTER_PATTERN.test(textAfter) ||
+      OTHER_WEEK_PATTERN.test(unreadText))
+  );
 }
 
 function hasUnreadZone({ text, casedText }: ScanText, phrase: Phrase): boolean {
@@ -71,7 +115,7 @@ export function hasUnreadText(scan: ScanText, phrase: Phrase, readSpans: readonl
     ? REPEAT_END_PATTERN.test(getTextAfter(scan.text, phrase))
     : REPEAT_PATTERN.test(unreadText);
   return (
-    (!hasTime(phrase.parts) && TIME_PATTERN.test(unreadText)) ||
+    hasUnreadTime(scan, phrase, unreadText) ||
     hasUnreadRepeat ||
     (ADJACENT_NUMBER_PATTERN.test(getTextAfter(scan.text, phrase)) &&
       !isLeadingSpan(scan.text, phrase)) ||

@@ -20,7 +20,8 @@ export const FULL_WEEKDAY = `(?:${WEEKDAY_NAMES.join('|').toLowerCase()})`;
 export const WEEKDAY = `(?:${FULL_WEEKDAY}${WORD_END}|(?:tues|weds|thurs?|${WEEKDAY_PREFIXES.join('|')})${WORD_END}\\.?)`;
 export const DAY = '(?:3[01]|[12]\\d|0?[1-9])';
 export const ORDINAL_SUFFIX = '(?:st|nd|rd| ?th)';
-export const COUNT = `(?:\\d{1,3}|an?|${NUMBER_WORDS.join('|')})`;
+export const NUMBER_WORD = `(?:${NUMBER_WORDS.join('|')})`;
+export const COUNT = `(?:\\d{1,3}|an?|${NUMBER_WORD})`;
 
 /** Words that follow a complete phrase. Any other word may be a noun that the phrase describes. */
 const FUNCTION_WORDS =

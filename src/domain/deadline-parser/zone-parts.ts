@@ -11,6 +11,10 @@ const ABBREVIATIONS = ZONE_ABBREVIATIONS.flatMap(([names]) => names.toLowerCase(
 /** These abbreviations are ordinary words unless they are in upper case. */
 const WORD_LIKE_PATTERN = /^(?:art|cat|eat|wat|west|wet|us)(?: time)?$/;
 
+/** An abbreviation before a number may be a label, as in "pt. 2" and the course "ART 101". */
+const LABEL_NUMBER_PATTERN = /^\.? ?\d+\b(?![:.]\d| ?[ap]\.?m\b)/;
+const COURSE_NUMBER_PATTERN = /^ \d{3,4}\b/;
+
 const ANYWHERE_ON_EARTH = '(?:aoe|anywhere[ -]on[ -]earth)';
 const OFFSET = '(?:etc/)?(?:utc|gmt) ?[+-] ?\\d{1,4}(?:[:.]\\d\\d?)?(?: ?(?:hours|hrs?|h)\\b)?';
 const OFFSET_PATTERN = new RegExp(`^${OFFSET}`);
@@ -93,10 +97,20 @@ export function findZoneAfter(scan: ScanText, part: Part, nextIndex: number): Zo
   const mayBeAcronym = isAcronym && !allowsPlace;
   const describesNoun =
     zone.endIndex + 1 < nextIndex && startsWithContentWord(getTextAfter(scan.text, zone));
+  const isLabel = isAcronym && LABEL_NUMBER_PATTERN.test(getTextAfter(scan.text, zone));
   const isTentative = isPlace
     ? describesNoun || inWord !== undefined
-    : mayBeAcronym && describesNoun;
+    : (mayBeAcronym && describesNoun) || isLabel;
   return isTentative ? { ...zone, zoneIds: zone.zoneIds.slice(0, 1), isTentative } : zone;
+}
+
+/** Returns whether an abbreviation is a word ("est") or a course code ("ART 101"), and no zone. */
+function isOtherAcronym({ text, casedText }: ScanText, zone: Span): boolean {
+  if (!ABBREVIATIONS.includes(getSpanText(text, zone))) return false;
+  return (
+    /[a-z]/.test(getSpanText(casedText, zone)) ||
+    COURSE_NUMBER_PATTERN.test(getTextAfter(text, zone))
+  );
 }
 
 /** Returns the first zone outside `spans`, as in "Paper (AoE): May 15" or "All times are Pacific Time". */
@@ -106,10 +120,7 @@ export function findDetachedZone(scan: ScanText, spans: readonly Span[]): ZonePa
       ({ startIndex, endIndex }) => index >= startIndex && index < endIndex,
     );
     const zone = isRead ? null : readZone(scan, index, false);
-    const casedName = zone ? getSpanText(scan.casedText, zone) : '';
-    const isLowerCaseAbbreviation =
-      ABBREVIATIONS.includes(casedName.toLowerCase()) && /[a-z]/.test(casedName);
-    if (zone && !isLowerCaseAbbreviation) return zone;
+    if (zone && !isOtherAcronym(scan, zone)) return zone;
   }
   return null;
 }

@@ -4,10 +4,11 @@ import { hasLetter, iterateLines, type ListLine, splitCells } from './list-lines
 import { readTableHeader, type TableHeader } from './list-table';
 import { type Candidate, findCandidates } from '../deadline-parser/find-candidates';
 import type { ScanOptions } from '../deadline-parser/find-parts';
-import { hasDate } from '../deadline-parser/phrase';
+import { findMainDate, hasDate, isAbsoluteDate } from '../deadline-parser/phrase';
 import { removePhrases } from '../deadline-parser/remove-phrases';
 import { createScanText, type ScanText } from '../deadline-parser/scan-text';
 import { findSharedPhrase } from '../deadline-parser/shared-phrase';
+import { MONTH } from '../deadline-parser/vocabulary';
 
 export interface ScannedLine {
   readonly scan: ScanText;
@@ -23,6 +24,8 @@ export interface RowEntry extends ListLine, ScannedLine {
   readonly defaults: ListDefaults;
   /** True when its title could also be the line on its other side. */
   readonly hasDoubtfulTitle: boolean;
+  /** True when a line above names a date, a month or a week, to which a weekday here may belong. */
+  readonly followsPeriod: boolean;
 }
 
 export type ListEntry =
@@ -34,6 +37,16 @@ export type ListEntry =
 
 /** Lines whose date says when an email or a page was written. */
 const METADATA_PATTERN = /^(?:sent:|(?:last )?(?:updated|modified)\b|on .{1,200} wrote:$)/i;
+const PERIOD_HEADING_PATTERN = new RegExp(
+  `^(?:(?:week|wk|module|unit) ?\\d|${MONTH}(?: \\d{4})?:?$)`,
+);
+
+function namesPeriod({ scan, candidates }: ScannedLine): boolean {
+  return (
+    PERIOD_HEADING_PATTERN.test(scan.text) ||
+    candidates.some(({ parts }) => isAbsoluteDate(findMainDate(parts)))
+  );
+}
 
 export function scanLine(text: string, options: ScanOptions): ScannedLine {
   const scan = createScanText(text);
@@ -48,12 +61,15 @@ export function* iterateEntries(text: string, options: ScanOptions): Generator<L
   let header: TableHeader | null = null;
   let defaults = NO_DEFAULTS;
   let followsTableRow = false;
+  let hasSeenPeriod = false;
   for (const line of iterateLines(text)) {
     const scannedLine = scanLine(line.text, options);
     const [candidate] = scannedLine.candidates;
     const isTableRow = splitCells(line.text).length > 1;
     const canBeHeader = !followsTableRow || line.followsBlankLine;
+    const followsPeriod = hasSeenPeriod;
     followsTableRow = isTableRow;
+    if (namesPeriod(scannedLine)) hasSeenPeriod = true;
 
     if (candidate && hasDate(candidate.parts) && !METADATA_PATTERN.test(line.text)) {
       const rowHeader: TableHeader | null = isTableRow ? header : null;
@@ -64,6 +80,7 @@ export function* iterateEntries(text: string, options: ScanOptions): Generator<L
         header: rowHeader,
         defaults,
         hasDoubtfulTitle: false,
+        followsPeriod,
       };
       continue;
     }

@@ -10,7 +10,7 @@ type Direction = -1 | 1;
 
 /** What may stand beside a date without being its title: "(firm)", "10 pts", "Date", "Out". */
 const ANNOTATION_PATTERN = new RegExp(
-  `\\([^()]*\\)|\\b(?:pts|points|marks|date|when|and|${START_LABEL})\\b`,
+  `\\([^()]*\\)|\\b(?:pts|points|marks|date|when|and|not|${START_LABEL})\\b`,
   'gi',
 );
 const OPEN_RANGE_PATTERN = /(?:[-–—]| to)$/;

@@ -3,16 +3,16 @@ import { type RowEntry, scanLine } from './list-entries';
 import { hasLetter, joinCells, splitCells } from './list-lines';
 import type { Candidate } from '../deadline-parser/find-candidates';
 import type { ParserSettings } from '../deadline-parser/parse-context';
-import { findMainDate, isAbsoluteDate } from '../deadline-parser/phrase';
+import { findMainDate, isAbsoluteDate, listDateParts } from '../deadline-parser/phrase';
 import { removePhrases } from '../deadline-parser/remove-phrases';
 import { resolvePhrase } from '../deadline-parser/resolve-phrase';
-import { getTextBefore, type Span } from '../deadline-parser/scan-text';
+import { getTextBefore, getTextBetween, type Span } from '../deadline-parser/scan-text';
 import { WEEKDAY } from '../deadline-parser/vocabulary';
 import { compareStrings } from '../text/strings';
 
 export interface RowChoice {
   readonly candidate: Candidate;
-  /** Other ways to read the words of `candidate`. */
+  /** Other ways to read the words of `candidate`, and other deadlines that the row states. */
   readonly rivals: readonly Candidate[];
   readonly title: string;
   /** True when the row says that something is due on a day that was not chosen. */
@@ -23,8 +23,9 @@ const DUE_LABEL_PATTERN = /\b(?:due|deadline)\b[a-z ]{0,8}[ :(|-]*$/;
 /** Words that introduce the date on which work starts. */
 export const START_LABEL = 'out|released|assigned|available|posted|opens?';
 const START_LABEL_PATTERN = new RegExp(`[\\s,:(-]{1,4}(?:${START_LABEL})(?: and)?$`, 'i');
+const STARTS_WORK_PATTERN = new RegExp(`\\b(?:${START_LABEL})(?: on| from)?[ :(-]*$`);
 const EMPTY_CELL_PATTERN = new RegExp(
-  `^(?:${WEEKDAY}|tb[acd]|none|n/a|[\\d./]+ (?:pts|points|marks))$`,
+  `^(?:${WEEKDAY}|tb[acd]|none|n/a|(?:not )?available|[\\d./-]+ (?:pts|points|marks))$`,
   'i',
 );
 
@@ -88,6 +89,18 @@ function findLatest(
     .sort((left, right) => compareStrings(right.sortKey, left.sortKey))[0]?.candidate;
 }
 
+/**
+ * Returns whether `other` is a deadline of its own, as in "Draft Feb 3; final Feb 17", and not the
+ * day on which the work that is due at `candidate` starts, as in "Lab 2 Feb 2 Feb 16".
+ */
+function isSeparateDeadline(row: RowEntry, candidate: Candidate, other: Candidate): boolean {
+  const { text } = row.scan;
+  if (STARTS_WORK_PATTERN.test(getTextBefore(text, other))) return false;
+  if (other.startIndex > candidate.startIndex || isInDueColumn(row, other)) return true;
+  const textBetween = getTextBetween(text, other, candidate);
+  return hasLetter(textBetween) && !textBetween.includes('|');
+}
+
 /** A date under "Due" wins, then one after "due", and then the latest. */
 export function chooseRowDeadline(row: RowEntry, settings: ParserSettings): RowChoice | null {
   const dates = preferMatching(row.candidates, ({ parts }) => isAbsoluteDate(findMainDate(parts)));
@@ -106,12 +119,22 @@ export function chooseRowDeadline(row: RowEntry, settings: ParserSettings): RowC
     (row.header?.dueColumnIndexes.length ?? 0) > 0 &&
     !isInDueColumn(row, candidate) &&
     dueCellTitle === '';
+  // In "Feb 1-5: quiz on Tuesday", the weekday picks a day of the range.
+  const isRange = listDateParts(candidate.parts)[0]?.rangeText !== undefined;
   const missesDueDay = row.candidates.some(
-    (other) => !dates.includes(other) && (other.role === 'due' || isInDueColumn(row, other)),
+    (other) =>
+      !dates.includes(other) && (isRange || other.role === 'due' || isInDueColumn(row, other)),
+  );
+  const otherDeadlines = finalists.filter(
+    (other) =>
+      other !== candidate && (finalists.length > 2 || isSeparateDeadline(row, candidate, other)),
+  );
+  const otherReadings = dates.filter(
+    (other) => other !== candidate && isOverlapping(other, candidate),
   );
   return {
     candidate,
-    rivals: dates.filter((other) => other !== candidate && isOverlapping(other, candidate)),
+    rivals: [...otherReadings, ...otherDeadlines],
     title: row.sharedTitle ?? (dueCellTitle || readTitle(row, distinctDates)),
     mayBeOtherDate: missesDueColumn || missesDueDay,
   };

@@ -8,6 +8,7 @@ import type { ParserSettings } from '../deadline-parser/parse-context';
 import { MAX_ALTERNATIVE_COUNT } from '../deadline-parser/parse-deadline';
 import {
   findMainDate,
+  findPart,
   hasTime,
   hasZone,
   isAbsoluteDate,
@@ -59,11 +60,17 @@ function hasDeadlineRole({ scan }: RowEntry, candidate: Candidate): boolean {
   return !isInSentence && !/^ of\b/.test(textAfter);
 }
 
+/** Below "Week of Jan 25", "Wed: quiz" does not mean the coming Wednesday. */
+function mayBeInOtherWeek({ followsPeriod }: RowEntry, { parts }: Candidate): boolean {
+  return followsPeriod && findMainDate(parts)?.form === 'weekday' && !findPart(parts, 'repeat');
+}
+
 function isUnclear(row: RowEntry, { candidate, mayBeOtherDate }: RowChoice): boolean {
   return (
     mayBeOtherDate ||
     candidate.isGuess ||
     row.hasDoubtfulTitle ||
+    mayBeInOtherWeek(row, candidate) ||
     row.text.length > MAX_SCANNED_LENGTH ||
     !hasDeadlineRole(row, candidate) ||
     hasUnreadText(

@@ -52,6 +52,15 @@ describe('layouts', () => {
       'labelled dates below their titles',
       ['Sketch', 'Due Feb 4 | 10 pts', 'Model', 'Due Feb 18 | 20 pts', 'Good luck'],
     ],
+    [
+      'a course site with availability dates',
+      [
+        'Sketch',
+        'Available until Feb 6 | Due Feb 4 | -/20 pts',
+        'Model',
+        'Not available until Feb 8 | Due Feb 18 | -/20 pts',
+      ],
+    ],
   ])('reads %s', (_description, lines) => {
     expect(listRows(lines)).toEqual(['Sketch: 2027-02-04T17:00', 'Model: 2027-02-18T17:00']);
   });
@@ -128,6 +137,9 @@ describe('headings', () => {
     ['All deadlines are 11.59 pm UTC -12h (“anywhere on Earth”).', '23:59', AOE],
     ['Task\tDeadline (noon CET)', '12:00', 'Europe/Berlin'],
     ['Office hours 3pm', null, null],
+    ['All lectures start at 9:30am', null, null],
+    ['All labs are due at 9:30am', '09:30', null],
+    ['ART 101 important dates', null, null],
   ])('reads "%s" as the time %s and the zone %s', (heading, defaultTime, defaultTimeZone) => {
     expect(parseLines([heading, 'Essay Feb 3'])).toMatchObject({ defaultTime, defaultTimeZone });
   });
@@ -200,6 +212,41 @@ describe('two dates in a row', () => {
     ['its date may be a fraction', ['Read 1/2 of the book']],
   ])('is uncertain when %s', (_description, lines) => {
     expect(parseLines(lines).deadlines[0].uncertaintyReason).toBe('unclear-text');
+  });
+});
+
+describe('a row with several deadlines', () => {
+  it.each([
+    [['Draft due Feb 3; final due Feb 17'], ['02-17', '02-03']],
+    [['Essay Feb 3 (late until Feb 6)'], ['02-06', '02-03']],
+    [['Quizzes: Jan 22, Feb 5, Feb 19'], ['02-19', '01-22', '02-05']],
+    [
+      ['Task\tDraft due\tFinal due', 'Essay\tFeb 3\tFeb 17'],
+      ['02-17', '02-03'],
+    ],
+  ])('offers %j on the days %j', (lines, expectedDays) => {
+    const [deadline] = parseLines(lines).deadlines;
+
+    const readings = [deadline, ...deadline.alternatives];
+    expect(readings.map(({ wallClock }) => wallClock.slice(5, 10))).toEqual(expectedDays);
+  });
+});
+
+describe('a weekday in a list', () => {
+  it.each([
+    [['Week of Jan 25', 'Wed: quiz']],
+    [['Week 4', 'Wed: quiz']],
+    [['March', 'Essay due Wednesday']],
+    [['Feb 1-5: quiz on Tuesday']],
+  ])('is uncertain in the period of %j', (lines) => {
+    expect(parseLines(lines).deadlines.at(-1).uncertaintyReason).toBe('unclear-text');
+  });
+
+  it('is the coming one when no period is named', () => {
+    expect(listRows(['Quiz fri', 'Essay monday'])).toEqual([
+      'Quiz: 2027-01-15T17:00',
+      'Essay: 2027-01-18T17:00',
+    ]);
   });
 });
 
