@@ -5,6 +5,7 @@ import { findChromium } from './scripts/find-chromium';
 const port = process.env.PREVIEW_PORT ?? '8090';
 const previewDirectory = process.env.PREVIEW_DIRECTORY ?? 'dist/preview';
 const baseURL = `http://127.0.0.1:${port}`;
+const executablePath = findChromium();
 
 export default defineConfig({
   fullyParallel: true,
@@ -20,7 +21,7 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-GB',
     timezoneId: 'America/New_York',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath },
   },
   webServer: {
     command: `node dev/server/serve-preview.js ${previewDirectory} ${port}`,
@@ -30,6 +31,12 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
-    { name: 'benchmark', testDir: 'e2e/benchmark', timeout: 0 },
+    {
+      name: 'benchmark',
+      testDir: 'e2e/benchmark',
+      timeout: 0,
+      // Hermes has no JIT compiler either.
+      use: { launchOptions: { executablePath, args: ['--js-flags=--jitless'] } },
+    },
   ],
 });

@@ -66,8 +66,8 @@ test('a saved task is scrolled into view', async ({ page }) => {
   await expect(getTaskRow(page, 'Poster')).toBeInViewport({ ratio: 1 });
 });
 
-test('a saved task is scrolled into view among 4,000, with few rows mounted', async ({ page }) => {
-  await launchApp(page, { tasks: generateTasks({ taskCount: 4000, seed: 1, nowMs: NOW_MS }) });
+test('a saved task is scrolled into view among 5,000, with few rows mounted', async ({ page }) => {
+  await launchApp(page, { tasks: generateTasks({ taskCount: 5000, seed: 1, nowMs: NOW_MS }) });
 
   await addTask(page, 'Poster due April 20');
 
