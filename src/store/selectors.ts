@@ -2,11 +2,18 @@
 import { NO_FOCUS } from '@/domain/defaults';
 import { memoizeLatest } from '@/domain/memoize';
 import { getDeletedAt, hasContent, isActiveRecord } from '@/domain/records/deletion';
-import { listSeries, type Series } from '@/domain/repeat/series';
+import { canBelongToSeries, listSeries, type Series } from '@/domain/repeat/series';
 import type { DisplayContext } from '@/domain/tasks/deadline-format';
 import { compareByDeadline, compareByLatestCompletion } from '@/domain/tasks/task-order';
 import { compareStrings } from '@/domain/text/strings';
-import type { FocusState, PresetRecord, RecordSet, ReminderPreset, Task } from '@/domain/types';
+import type {
+  FocusState,
+  PresetRecord,
+  RecordSet,
+  ReminderPreset,
+  Task,
+  TaskRecord,
+} from '@/domain/types';
 
 import type { AppState, StoredState } from './app-state';
 import { createTaskSorter } from './sorted-tasks';
@@ -27,6 +34,11 @@ const listDeletedTasks = createTaskSorter(
   (record): record is Task => record.deleted && hasContent(record),
   (left, right) =>
     compareStrings(getDeletedAt(right), getDeletedAt(left)) || compareStrings(left.id, right.id),
+);
+
+const listSeriesRecords = createTaskSorter(
+  (record): record is TaskRecord => canBelongToSeries(record),
+  (left, right) => compareStrings(left.id, right.id),
 );
 
 const listLatestSeries = memoizeLatest(listSeries);
@@ -52,8 +64,9 @@ export function selectDeletedTasks(state: TaskState): readonly Task[] {
   return listDeletedTasks(state.taskRecords);
 }
 
+/** Returns the same array after an edit of a task that does not repeat. */
 export function selectSeries(state: TaskState): readonly Series[] {
-  return listLatestSeries(state.taskRecords);
+  return listLatestSeries(listSeriesRecords(state.taskRecords));
 }
 
 /** Returns presets that are not deleted, in the user's order. */

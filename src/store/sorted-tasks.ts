@@ -1,5 +1,5 @@
 import { findPartitionIndex } from '@/domain/binary-search';
-import type { Task, TaskRecord } from '@/domain/types';
+import type { TaskRecord } from '@/domain/types';
 
 /** Above this count of changed records, one sort costs less than the insertions. */
 const MAX_INSERTION_COUNT = 32;
@@ -21,26 +21,26 @@ function listChangedIndices(
  * `compareTasks` that has no ties. It updates its previous result instead of sorting again, and
  * returns that same array when no included task has changed.
  */
-export function createTaskSorter(
-  isIncluded: (record: TaskRecord) => record is Task,
-  compareTasks: (left: Task, right: Task) => number,
-): (records: readonly TaskRecord[]) => readonly Task[] {
+export function createTaskSorter<T extends TaskRecord>(
+  isIncluded: (record: TaskRecord) => record is T,
+  compareTasks: (left: T, right: T) => number,
+): (records: readonly TaskRecord[]) => readonly T[] {
   let previousRecords: readonly TaskRecord[] = [];
-  let sortedTasks: readonly Task[] = [];
+  let sortedTasks: readonly T[] = [];
 
-  function updateSortedTasks(records: readonly TaskRecord[]): readonly Task[] {
+  function updateSortedTasks(records: readonly TaskRecord[]): readonly T[] {
     const changedIndices = listChangedIndices(previousRecords, records);
     if (changedIndices.length > MAX_INSERTION_COUNT)
       return records.filter(isIncluded).sort(compareTasks);
 
-    const listChangedTasks = (source: readonly TaskRecord[]): Task[] =>
+    const listChangedTasks = (source: readonly TaskRecord[]): T[] =>
       changedIndices.flatMap((index) => source[index] ?? []).filter(isIncluded);
     const removedTasks = listChangedTasks(previousRecords);
     const addedTasks = listChangedTasks(records);
     if (removedTasks.length + addedTasks.length === 0) return sortedTasks;
 
     const tasks = sortedTasks.slice();
-    const findIndex = (task: Task): number =>
+    const findIndex = (task: T): number =>
       findPartitionIndex(tasks, (otherTask) => compareTasks(otherTask, task) < 0);
     removedTasks.forEach((task) => tasks.splice(findIndex(task), 1));
     addedTasks.forEach((task) => tasks.splice(findIndex(task), 0, task));

@@ -31,10 +31,15 @@ function buildSeries(id: string, recordsByIndex: ReadonlyMap<number, TaskRecord>
   return [{ id, recordsByIndex, ruleSource, anchorIndex, rule }];
 }
 
+/** A tombstone no longer says whether it repeated. */
+export function canBelongToSeries(record: TaskRecord): boolean {
+  return !('repeat' in record) || record.repeat !== null;
+}
+
 export function listSeries(records: readonly TaskRecord[]): Series[] {
   const recordsBySeriesId = new Map<string, Map<number, TaskRecord>>();
   for (const record of records) {
-    if ('repeat' in record && record.repeat === null) continue;
+    if (!canBelongToSeries(record)) continue;
     const { seriesId, index } = parseOccurrenceId(record.id);
     const recordsByIndex = recordsBySeriesId.get(seriesId) ?? new Map<number, TaskRecord>();
     recordsBySeriesId.set(seriesId, recordsByIndex.set(index, record));

@@ -133,7 +133,14 @@ export function resolveWallClock(wallClock: string, timeZone: string): ResolvedW
   };
 }
 
+/** Every update of the Timeline asks for the start of the same few dozen dates. */
+const getDayStartLookup = memoizeByKey((timeZone: string) =>
+  memoizeByKey(
+    (date: string) => resolveWallClock(joinWallClock(date, '00:00'), timeZone).deadlineUtc,
+  ),
+);
+
 /** Returns the first instant of `date` in `timeZone`. */
 export function getDayStartUtc(date: string, timeZone: string): string {
-  return resolveWallClock(joinWallClock(date, '00:00'), timeZone).deadlineUtc;
+  return getDayStartLookup(timeZone)(date);
 }
