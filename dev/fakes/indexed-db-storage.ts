@@ -4,6 +4,9 @@
  */
 import type { KeyValueStorage, StorageEntry } from '@/services/key-value-storage';
 
+/** The same as the AsyncStorage adapter's. */
+const READ_BATCH_SIZE = 250;
+
 export interface StorageChanges {
   readonly entries?: readonly StorageEntry[];
   readonly removedKeys?: readonly string[];
@@ -18,10 +21,23 @@ export function openDatabase(): Promise<IDBDatabase> {
   });
 }
 
-export function readEntries(database: IDBDatabase, keyPrefix: string): Promise<StorageEntry[]> {
+/** Returns, in key order, at most `maxCount` of the entries that follow `afterKey`. */
+export function readEntries(
+  database: IDBDatabase,
+  keyPrefix: string,
+  afterKey?: string,
+  maxCount?: number,
+): Promise<StorageEntry[]> {
   return new Promise((resolve, reject) => {
-    const keyRange = IDBKeyRange.bound(keyPrefix, `${keyPrefix}\uffff`);
-    const request = database.transaction('entries').objectStore('entries').getAll(keyRange);
+    const keyRange = IDBKeyRange.bound(
+      afterKey ?? keyPrefix,
+      `${keyPrefix}\uffff`,
+      afterKey !== undefined,
+    );
+    const request = database
+      .transaction('entries')
+      .objectStore('entries')
+      .getAll(keyRange, maxCount);
     request.onsuccess = () => resolve(request.result);
     request.onerror = () => reject(request.error);
   });
@@ -44,7 +60,17 @@ export async function createIndexedDbStorage(): Promise<KeyValueStorage> {
   const database = await openDatabase();
   return {
     listKeys: async (keyPrefix) => (await readEntries(database, keyPrefix)).map(([key]) => key),
-    readEntries: (keyPrefix) => readEntries(database, keyPrefix),
+    async readEntries(keyPrefix, _onUnreadable, onBatch) {
+      let batch = await readEntries(database, keyPrefix, undefined, READ_BATCH_SIZE);
+      const entries = [...batch];
+      while (batch.length === READ_BATCH_SIZE) {
+        const nextBatch = readEntries(database, keyPrefix, batch.at(-1)?.[0], READ_BATCH_SIZE);
+        onBatch?.(batch);
+        batch = await nextBatch;
+        entries.push(...batch);
+      }
+      return entries;
+    },
     writeEntries: (entries) => applyChanges(database, { entries }),
     removeEntries: (removedKeys) => applyChanges(database, { removedKeys }),
   };

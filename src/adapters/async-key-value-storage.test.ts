@@ -50,6 +50,15 @@ it('reads back the entries with a prefix, however many there are', async () => {
   expect(await storage.readEntries('task/')).toEqual(entries);
 });
 
+it('starts the native read of the next batch before it calls onBatch', async () => {
+  await storage.writeEntries(Array.from({ length: 251 }, (_, index) => [`task/${index}`, 'T']));
+  const onBatch = jest.fn(() => mockNativeModule.multiGet.mock.lastCall[0]);
+
+  await storage.readEntries('task/', undefined, onBatch);
+
+  expect(onBatch).toHaveNthReturnedWith(1, ['task/250']);
+});
+
 it('accepts an empty write', async () => {
   await expect(storage.writeEntries([])).resolves.toBeUndefined();
 });

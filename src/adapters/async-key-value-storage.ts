@@ -74,12 +74,22 @@ function throwCause(_key: string, cause: unknown): never {
 export const asyncKeyValueStorage: KeyValueStorage = {
   listKeys,
 
-  async readEntries(keyPrefix, onUnreadable = throwCause) {
+  async readEntries(keyPrefix, onUnreadable = throwCause, onBatch) {
     const keys = await listKeys(keyPrefix);
     const entries: StorageEntry[] = [];
+    let batch: StorageEntry[] = [];
     for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
-      const batchKeys = keys.slice(startIndex, startIndex + READ_BATCH_SIZE);
-      entries.push(...(await readBatch(batchKeys, onUnreadable)));
+      const nextBatch = readBatch(
+        keys.slice(startIndex, startIndex + READ_BATCH_SIZE),
+        onUnreadable,
+      );
+      if (onBatch && batch.length > 0) {
+        // multiGet would otherwise reach the native module only after `onBatch` has returned.
+        AsyncStorage.flushGetRequests();
+        onBatch(batch);
+      }
+      batch = await nextBatch;
+      entries.push(...batch);
     }
     return entries;
   },

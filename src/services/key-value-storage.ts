@@ -7,9 +7,14 @@ export interface KeyValueStorage {
   listKeys(keyPrefix: string): Promise<string[]>;
   /**
    * Returns every entry whose key starts with `keyPrefix`. A value that cannot be read rejects the
-   * call, unless there is an `onUnreadable`, which then receives its key.
+   * call, unless there is an `onUnreadable`, which then receives its key. `onBatch` may receive
+   * entries of the result early, so that the caller can parse them while the rest are being read.
    */
-  readEntries(keyPrefix: string, onUnreadable?: UnreadableValueHandler): Promise<StorageEntry[]>;
+  readEntries(
+    keyPrefix: string,
+    onUnreadable?: UnreadableValueHandler,
+    onBatch?: (entries: readonly StorageEntry[]) => void,
+  ): Promise<StorageEntry[]>;
   /** Not atomic: after a rejection, any subset of `entries` may have been written. */
   writeEntries(entries: readonly StorageEntry[]): Promise<void>;
   /** Not atomic either. A key that does not exist is ignored. */

@@ -1,8 +1,16 @@
+import { memoizeByKey } from '@/domain/memoize';
 import type { StorageEntry } from '@/services/key-value-storage';
 
 import type { RecoveryState, StoredState } from './app-state';
 import { getSourceKey, planCopies, type StorageServices } from './recovery';
-import { decodeState, encodeChanges, STATE_KEY_PREFIX, TASK_KEY_PREFIX } from './storage-format';
+import {
+  decodeState,
+  decodeTaskEntry,
+  encodeChanges,
+  isTaskEntry,
+  STATE_KEY_PREFIX,
+  TASK_KEY_PREFIX,
+} from './storage-format';
 
 export interface Repository {
   readonly initialState: StoredState;
@@ -30,10 +38,13 @@ export class UnreadableValuesError extends Error {
 async function readStateEntries(
   { storage }: StorageServices,
   discardedKeys: ReadonlySet<string>,
+  onBatch: (entries: readonly StorageEntry[]) => void,
 ): Promise<{ entries: StorageEntry[]; unreadableKeys: Set<string> }> {
   const errorsByKey = new Map<string, unknown>();
-  const entries = await storage.readEntries(STATE_KEY_PREFIX, (key, cause) =>
-    errorsByKey.set(key, cause),
+  const entries = await storage.readEntries(
+    STATE_KEY_PREFIX,
+    (key, cause) => errorsByKey.set(key, cause),
+    onBatch,
   );
   const keys = [...errorsByKey.keys()];
   const blockingKey = keys.find((key) => !discardedKeys.has(key));
@@ -53,8 +64,14 @@ export async function openRepository(
   discardedKeys: readonly string[] = [],
 ): Promise<Repository> {
   const { storage } = services;
-  const { entries, unreadableKeys } = await readStateEntries(services, new Set(discardedKeys));
-  const { state: initialState, invalidEntries } = decodeState(entries);
+  // Each batch of tasks is decoded while storage reads the next one.
+  const decodeTask = memoizeByKey(decodeTaskEntry);
+  const { entries, unreadableKeys } = await readStateEntries(
+    services,
+    new Set(discardedKeys),
+    (batch) => batch.filter(isTaskEntry).forEach(decodeTask),
+  );
+  const { state: initialState, invalidEntries } = decodeState(entries, decodeTask);
   const skippedEntries = invalidEntries.filter(([key]) => !unreadableKeys.has(key));
   const { newCopies, copyCount } = await planCopies(services, skippedEntries);
 

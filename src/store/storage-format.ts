@@ -23,6 +23,7 @@ import {
 import { mergePresetRecord, mergeRecords } from '@/domain/records/merge';
 import type { ValueKind } from '@/domain/records/migrations';
 import { taskRecordSchema } from '@/domain/records/schemas';
+import type { TaskRecord } from '@/domain/types';
 import type { StorageEntry } from '@/services/key-value-storage';
 
 import type { StoredState } from './app-state';
@@ -50,8 +51,22 @@ export interface DecodedState {
   readonly invalidEntries: readonly StorageEntry[];
 }
 
-export function decodeState(entries: readonly StorageEntry[]): DecodedState {
-  const valuesByKey = new Map(entries);
+export function isTaskEntry([key]: StorageEntry): boolean {
+  return key.startsWith(TASK_KEY_PREFIX);
+}
+
+/** Returns null when the value is invalid. */
+export function decodeTaskEntry([, value]: StorageEntry): TaskRecord | null {
+  const document = parseDocument(value, taskRecordSchema, 'task');
+  return document.isValid ? document.content : null;
+}
+
+/** `decodeTask` is `decodeTaskEntry`, or a cache of its results. */
+export function decodeState(
+  entries: readonly StorageEntry[],
+  decodeTask: typeof decodeTaskEntry,
+): DecodedState {
+  const valuesByKey = new Map<string, string>();
   const invalidKeys = new Set<string>();
 
   function decodeValue<T>(
@@ -67,9 +82,16 @@ export function decodeState(entries: readonly StorageEntry[]): DecodedState {
     return undefined;
   }
 
-  const taskRecords = entries
-    .filter(([key]) => key.startsWith(TASK_KEY_PREFIX))
-    .flatMap(([key]) => decodeValue(key, taskRecordSchema, 'task')?.content ?? []);
+  const taskRecords: TaskRecord[] = [];
+  for (const entry of entries) {
+    if (!isTaskEntry(entry)) {
+      valuesByKey.set(...entry);
+      continue;
+    }
+    const record = decodeTask(entry);
+    if (record) taskRecords.push(record);
+    else invalidKeys.add(entry[0]);
+  }
 
   const presetList = decodeValue(PRESETS_KEY, presetListSchema);
   const presetRecords = presetList?.content.presets.flatMap((value) => {

@@ -22,6 +22,19 @@ it.each(['2027-01-15', '2027-01-15T10:00:00', '2027-02-30T10:00:00.000Z', 'tomor
   },
 );
 
+it.each([2027, 2028])('instantSchema accepts exactly the dates that %i has', (year) => {
+  const padNumber = (value: number) => String(value).padStart(2, '0');
+  const texts = Array.from(
+    { length: 14 * 33 },
+    (_, index) =>
+      `${year}-${padNumber(Math.floor(index / 33))}-${padNumber(index % 33)}T10:00:00.000Z`,
+  );
+
+  expect(texts.filter((text) => v.is(instantSchema, text))).toEqual(
+    texts.filter((text) => new Date(text).toJSON() === text),
+  );
+});
+
 it.each([
   ['9999-12-31T23:59:59.999Z', '9000-01-01T00:00:00.000Z'],
   ['0001-01-01T00:00:00.000Z', '1900-01-01T00:00:00.000Z'],

@@ -4,9 +4,9 @@ import * as v from 'valibot';
 
 import { formatClampedInstant } from '../time/instant';
 
-/** A canonical instant that is valid in every month and in range, so it needs no parsing. */
+/** A canonical instant that is in range and exists in every year, so it needs no parsing. */
 const COMMON_INSTANT_PATTERN =
-  /^2\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+  /^2\d{3}-(?!02-29|02-3|0[469]-31|11-31)(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 /** A date and time without an offset is not an instant. */
 const TIME_WITH_OFFSET_PATTERN = /[T ]\d[\d:.,]*(Z|[+-]\d\d(:?\d\d)?)$/i;
 /** A supported instant can fall on a local date just outside the supported range. */
