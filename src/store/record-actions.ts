@@ -2,6 +2,7 @@ import { expireDeletedContent } from '@/domain/records/deletion';
 import { mergeRecordSets } from '@/domain/records/merge';
 import { planRestore, type RestorePlan } from '@/domain/records/restore-plan';
 import { reconcileSeries } from '@/domain/repeat/series-updates';
+import { buildSkippedOccurrences } from '@/domain/repeat/skipped-occurrences';
 import type { RecordSet } from '@/domain/types';
 
 import type { ActionContext } from './app-state';
@@ -48,7 +49,10 @@ export function createRecordActions({
     previewRestore,
 
     restoreBackup(backupRecordSet) {
-      mergeRecordSet(previewRestore(backupRecordSet).recordSet);
+      const { recordSet } = previewRestore(backupRecordSet);
+      const { tasks } = mergeRecordSets(selectRecordSet(getState()), recordSet);
+      const skippedTasks = buildSkippedOccurrences(tasks, backupRecordSet.tasks, getNowMs());
+      mergeRecordSet({ ...recordSet, tasks: [...recordSet.tasks, ...skippedTasks] });
     },
 
     expireDeletedRecords() {

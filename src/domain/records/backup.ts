@@ -11,6 +11,7 @@ import {
 } from './documents';
 import { indexRecords } from './merge';
 import { instantSchema } from './value-schemas';
+import { listSkipTombstones } from '../repeat/skipped-occurrences';
 import { formatInstant } from '../time/instant';
 import type { RecordSet, SyncRecord } from '../types';
 
@@ -43,12 +44,12 @@ const backupSchema = v.object({
   presets: v.array(v.unknown()),
 });
 
-/** Omits deleted records, so a shared file holds nothing that the user deleted. */
+/** Omits deleted records, so a shared file holds no text that the user deleted. */
 export function serializeBackup({ tasks, presets }: RecordSet, nowMs: number): string {
   return serializeDocument({
     format: BACKUP_FORMAT,
     exportedAt: formatInstant(nowMs),
-    tasks: tasks.filter(isActiveRecord),
+    tasks: [...tasks.filter(isActiveRecord), ...listSkipTombstones(tasks, nowMs)],
     presets: presets.filter(isActiveRecord),
   });
 }

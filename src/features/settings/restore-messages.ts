@@ -92,7 +92,7 @@ export function createErrorDialog(error: RestoreError): DialogOptions {
 /** `backupDate` is formatted, such as "Tue 12 Jan". */
 export function createNoChangeDialog(backup: ValidBackup, backupDate: string): DialogOptions {
   const isDamaged = hasDamagedRecords(backup);
-  if (backup.invalidTaskCount > 0 && backup.recordSet.tasks.length === 0)
+  if (backup.invalidTaskCount > 0 && backup.recordSet.tasks.every(({ deleted }) => deleted))
     return createErrorDialog('all-damaged');
 
   const summary = isDamaged
