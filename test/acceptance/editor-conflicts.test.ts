@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { hasConflict, listDetailsConflicts, listNotesConflicts } from '@/domain/records/conflicts';
 import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
+import type { Actions } from '@/store/app-store';
+import { selectOpenTasks, selectRecordSet } from '@/store/selectors';
 
 import { addSampleConflict } from '../../dev/sample-data/sample-task';
 import {
@@ -17,6 +19,7 @@ import {
   NOW_MS,
 } from '../support/fixtures';
 import { emitExternalEvent } from '../support/render-app';
+import { startStore } from '../support/start-store';
 import { enterText, listRowTitles, pressButton, pressControl } from '../support/user-actions';
 
 const ROOM = { label: 'Room', value: '214' };
@@ -210,5 +213,48 @@ describe('a task that is deleted elsewhere', () => {
     await pressButton('Save');
 
     expect(getFirstTask(store)).toMatchObject({ notes: 'Two copies', details: [ROOM] });
+  });
+});
+
+describe('an occurrence that is removed elsewhere', () => {
+  const repeatSchedule = { unit: 'week', interval: 1, endDate: null } as const;
+  const firstTask = createTaskFixture({ id: 'set', repeatSchedule });
+
+  /** Opens the editor on the second occurrence, and lets another device run `removeOccurrence`. */
+  async function editRemovedOccurrence(removeOccurrence: (actions: Actions) => void) {
+    const { store: tablet } = await startStore({ tasks: [firstTask] });
+    const { store } = await renderEditor(firstTask);
+    await pressButton('Mark done');
+    await pressButton(/^Report, /);
+    enterText('Notes', 'Chapter 2');
+    tablet.actions.mergeRecordSet(selectRecordSet(store.getState()));
+    removeOccurrence(tablet.actions);
+    await emitExternalEvent(() => store.actions.mergeRecordSet(selectRecordSet(tablet.getState())));
+    return store;
+  }
+
+  it('is saved back into its series after an Undo of Done', async () => {
+    const store = await editRemovedOccurrence((actions) => actions.reopenTask('set'));
+
+    await pressButton('Save');
+
+    expect(selectOpenTasks(store.getState())).toMatchObject([
+      { id: 'set' },
+      { id: 'set~1', notes: 'Chapter 2' },
+    ]);
+  });
+
+  it('is saved as a single task after it was removed for good', async () => {
+    const store = await editRemovedOccurrence((actions) => {
+      actions.deleteTask('set~1');
+      actions.purgeTask('set~1');
+    });
+
+    await pressButton('Save');
+
+    expect(selectOpenTasks(store.getState())).toMatchObject([
+      { notes: 'Chapter 2', repeat: null },
+      { id: 'set~2' },
+    ]);
   });
 });

@@ -1,5 +1,6 @@
 import { useOverlays } from '@/components/overlay/overlay-context';
 import { useTaskCommands } from '@/components/task/use-task-commands';
+import { findSeries } from '@/domain/repeat/series';
 import { isPastDeadline } from '@/domain/time/countdown';
 import type { Deadline, TaskFields } from '@/domain/types';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -49,10 +50,15 @@ export function useSaveTask(): (onSaved: OnSaved) => Promise<void> {
     const { actions } = store;
 
     // Saving keeps a task that was deleted elsewhere, as a new one if only its tombstone is left.
-    if (state.taskId !== null) actions.undeleteTask(state.taskId);
+    if (state.taskId !== null) {
+      actions.undeleteTask(state.taskId);
+      actions.ensureOccurrence(state.taskId);
+    }
     const savedTask = selectTask(store.getState(), state.taskId);
     if (!savedTask) {
-      const { id } = actions.createTask(fields);
+      // A copy of an occurrence must not start a second series beside one that continues.
+      const series = state.taskId ? findSeries(store.getState().taskRecords, state.taskId) : null;
+      const { id } = actions.createTask(series?.rule ? { ...fields, repeat: null } : fields);
       commands.showAddedToast(id);
       return id;
     }
