@@ -1,7 +1,7 @@
 import { deleteRecord, undeleteRecord } from '@/domain/records/deletion';
 import { editTask } from '@/domain/records/task-edits';
 import { parseOccurrenceId } from '@/domain/repeat/occurrence-id';
-import { getEditedRepeat } from '@/domain/repeat/repeat-edits';
+import { getStoppedRepeat } from '@/domain/repeat/repeat-edits';
 import { findSeries, generateOccurrence } from '@/domain/repeat/series';
 import { reconcileSeries } from '@/domain/repeat/series-updates';
 import type { Task } from '@/domain/types';
@@ -28,7 +28,7 @@ export function createRepeatActions(actionContext: ActionContext): RepeatActions
     stopRepeating(taskId) {
       const task = selectTask(getState(), taskId);
       if (!task) return;
-      const repeat = getEditedRepeat(task, { repeat: null }, getState().region.timeZone);
+      const repeat = getStoppedRepeat(task);
       const stoppedTask = editTask(task, { repeat }, getEditContext());
       commitTask(actionContext, deleteRecord(stoppedTask, getNowMs()));
     },

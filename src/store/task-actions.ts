@@ -71,7 +71,8 @@ export function createTaskActions(actionContext: ActionContext): TaskActions {
     updateTask(taskId, changes, seenText) {
       const task = selectTask(getState(), taskId);
       if (!task) return;
-      const repeat = getEditedRepeat(task, changes, getState().region.timeZone);
+      const { taskRecords: records, region } = getState();
+      const repeat = getEditedRepeat(task, changes, { records, deviceZone: region.timeZone });
       const editedTask = editTask(task, { ...changes, repeat }, getEditContext(), seenText);
       if (compareValues(repeat, task.repeat) !== 0) commitWithoutSuccessors(editedTask);
       else commitTask(actionContext, editedTask);

@@ -1,13 +1,13 @@
 /** The occurrences that reminders and widgets need in order to go on while the app is closed. */
 import { listFutureOccurrences } from './future-occurrences';
+import { getMinIntervalMs } from './repeat-rule';
 import type { Series } from './series';
 import { hasContent } from '../records/deletion';
 import { compareByDeadline } from '../tasks/task-order';
-import { MINUTE_MS, WEEK_MS } from '../time/instant';
+import { MINUTE_MS } from '../time/instant';
 import type { Task } from '../types';
 
 export const PROJECTED_OCCURRENCE_COUNT = 8;
-const MIN_DURATION_MS_BY_UNIT = { week: WEEK_MS, month: 4 * WEEK_MS } as const;
 
 export interface OccurrenceProjection {
   /** Tasks that do not exist yet, in deadline order. */
@@ -32,7 +32,7 @@ function getOccurrenceCount({ recordsByIndex, rule }: Series): number {
     .filter(hasContent<Task>)
     .flatMap((task) => task.reminders)
     .reduce((maximum, { offsetMinutes }) => Math.max(maximum, offsetMinutes), 0);
-  const intervalMs = rule.interval * MIN_DURATION_MS_BY_UNIT[rule.unit];
+  const intervalMs = getMinIntervalMs(rule);
   return PROJECTED_OCCURRENCE_COUNT + Math.floor((maxOffsetMinutes * MINUTE_MS) / intervalMs);
 }
 

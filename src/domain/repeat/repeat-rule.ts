@@ -11,6 +11,7 @@ import {
 } from '../time/wall-clock';
 import type { Deadline, RepeatRule, RepeatSchedule, Task } from '../types';
 
+const MIN_DAYS_BY_UNIT = { week: 7, month: 28 } as const;
 const MAX_DAYS_BY_UNIT = { week: 7, month: 31 } as const;
 const LAST_SUPPORTED_DATE = addDays(getDatePart(MAX_INSTANT_UTC), -2);
 
@@ -35,7 +36,12 @@ export function createRepeatRule(
   };
 }
 
-function getOccurrenceDate(rule: RepeatRule, occurrenceIndex: number): string {
+/** Returns the shortest time between two occurrences, ignoring clock changes. */
+export function getMinIntervalMs({ unit, interval }: RepeatSchedule): number {
+  return interval * MIN_DAYS_BY_UNIT[unit] * DAY_MS;
+}
+
+export function getOccurrenceDate(rule: RepeatRule, occurrenceIndex: number): string {
   const anchorDate = getDatePart(rule.anchorWallClock);
   const unitCount = occurrenceIndex * rule.interval;
   return rule.unit === 'week'
