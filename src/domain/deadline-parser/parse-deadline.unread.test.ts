@@ -23,6 +23,7 @@ it.each([
   'Essay friday early morning',
   'Essay tmrw b4 class',
   'Essay friday before seminar',
+  'Midterm Feb 25, in class',
   'Exam friday from 2 to 4',
   'Exam May 4, 8-10',
 ])('only offers "%s", whose time is unread', (text) => {

@@ -26,7 +26,7 @@ const TIME_PATTERN = createAlternation([
   '\\d:\\d\\d|\\d-?ish\\b|(?:\\bat |@ ?)\\d',
   `(?:\\d|\\b${NUMBER_WORD}) ?[ap]\\.?m\\b|\\bat ${NUMBER_WORD}\\b`,
   "\\b(?:noon|midnight|o'?clock|(?:half|quarter) (?:past|to)|first thing)\\b",
-  '\\b(?:before|b4|by|after|(?:start|beginning|end) of) (?:the )?(?:class|lecture|lab|seminar|section|recitation|tutorial|lunch|breakfast|dinner)\\b',
+  '\\b(?:before|b4|by|after|in|during|(?:start|beginning|end) of) (?:the )?(?:class|lecture|lab|seminar|section|recitation|tutorial|lunch|breakfast|dinner)\\b',
   '\\b(?:at lunch|(?:lunch|dinner) ?time|(?:in the|early|late) (?:morning|afternoon|evening|night))\\b',
 ]);
 /** Words that are a time only straight after a day: "friday am", "friday from 2 to 4". */
