@@ -53,8 +53,16 @@ const DATE_PATTERN = createAlternation([
   '\\b(?:next|nxt) [a-z]',
   // Misspelled and shortened days and months: "wensday", "tmw", "tonite", "MWF", "Febuary".
   '\\b(?!birthday|holiday)(?:\\w{1,8}days?|(?:jan|feb)[a-z]{1,3}ry)\\b',
-  '\\b(?:tmw|tomo|(?:to|2)m{1,2}or{1,2}ow?|(?:to|2)ni(?:te|ght)|mwf?|t?th|tu)\\b',
+  '\\b(?:tmw|(?:to|2)m{1,2}or{1,2}ow?|(?:to|2)ni(?:te|ght)|mwf?|t?th|tu)\\b',
 ]);
+/** Words that may be a day only straight before a time: "frid 9am", "on the 20 at 5pm". */
+const DAY_BEFORE_TIME_PATTERN = new RegExp(
+  `\\b(?:${[
+    '(?:mon|tue|wed|thu|fri|sat|sun|tom|tmr|toni)[a-z]{0,5}|mo|we|fr|sa|su',
+    '(?:on|by) (?:the )?\\d\\d?|the (?:first|second|third|[a-z-]{3,12}th)',
+    'in \\d+ ?(?:d|wks?)|(?:week|wk) ?\\d*|break|eve',
+  ].join('|')}),? (?:at |by |@ ?)?$`,
+);
 /** Words between "due" and a phrase may be the rest of the deadline: "due halloween 5pm". */
 const WORDS_AFTER_DUE_PATTERN =
   /\bdue (?!diligence|dates?\b|to |back |online |via )(?!(?:(?:on|or|by|at|before|until|for|from|not?|later|than) ){1,4}$)(?:[\w/']+ ){1,4}$/;
@@ -83,7 +91,8 @@ function hasUnreadDate({ text }: ScanText, phrase: Phrase, unreadText: string): 
   if (OFFSET_PATTERN.test(unreadText)) return true;
   if (isAbsoluteDate(date)) return date.year === null && YEAR_PATTERN.test(textAfter);
   if (WORDS_AFTER_DUE_PATTERN.test(textBefore)) return true;
-  if (!hasDate(phrase.parts)) return DATE_PATTERN.test(unreadText);
+  if (!hasDate(phrase.parts))
+    return DATE_PATTERN.test(unreadText) || DAY_BEFORE_TIME_PATTERN.test(textBefore);
   if (ADJACENT_MONTH_PATTERN.test(textAfter) || AMOUNT_AFTER_PATTERN.test(textAfter)) return true;
   return (
     date?.form !== 'relative' &&
