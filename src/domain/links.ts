@@ -8,7 +8,7 @@ export const ROUTE_TABLE = {
   /** `sourceTaskId` opens an unsaved copy. With neither parameter, the editor starts a new task. */
   editor: { pathname: '/editor', paramNames: ['taskId', 'sourceTaskId'] },
   customReminder: { pathname: '/editor/reminder', paramNames: [] },
-  timeZone: { pathname: '/editor/time-zone', paramNames: ['query'] },
+  timeZone: { pathname: '/editor/time-zone', paramNames: [] },
   import: { pathname: '/import', paramNames: [] },
   importTimeZone: { pathname: '/import/time-zone', paramNames: [] },
   importRow: { pathname: '/import/row', paramNames: [] },

@@ -30,6 +30,7 @@ export type Deadline = Pick<Task, 'deadlineUtc' | 'timeZone'>;
 export type ReminderFields = Pick<Reminder, 'offsetMinutes' | 'presetId'>;
 /** The part of a repeat rule that a user chooses. The task's deadline supplies the rest. */
 export type RepeatSchedule = Pick<RepeatRule, 'unit' | 'interval' | 'endDate'>;
+export type RepeatInterval = Pick<RepeatRule, 'unit' | 'interval'>;
 export type PresetFields = Pick<ReminderPreset, 'label' | 'offsetMinutes' | 'isDefault'>;
 
 /** The fields of a task that a user enters. */

@@ -2,7 +2,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { listValidSnoozes } from '@/domain/reminders/snoozes';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
+import { MAX_TIMER_DELAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/instant';
 import type { NotificationPermission } from '@/services/notifier';
 import { createDeferredJob, type DeferredJob } from '@/store/deferred-job';
 import { selectOpenTasks } from '@/store/selectors';
@@ -17,8 +17,6 @@ export const RETRY_DELAYS_MS = [SECOND_MS, 5 * SECOND_MS, 30 * SECOND_MS, 5 * MI
 const LASTING_FAILURE_COUNT = 3;
 /** The system needs a moment to take a delivered notification off its pending list. */
 const REFILL_DELAY_MS = SECOND_MS;
-/** A timer's delay must fit in 32 bits, which is about 24 days. */
-const MAX_TIMER_DELAY_MS = 20 * DAY_MS;
 
 interface JobOptions {
   readonly statusStore: StoreApi<ReminderStatus>;

@@ -1,12 +1,9 @@
 import { getNextReconciliationMs } from '@/domain/repeat/series-updates';
-import { DAY_MS } from '@/domain/time/instant';
+import { MAX_TIMER_DELAY_MS } from '@/domain/time/instant';
 import type { Device, Unsubscribe } from '@/services/device';
 
 import type { AppStore } from './app-store';
 import { selectSeries } from './selectors';
-
-/** A timer's delay must fit in 32 bits, which is about 24 days. */
-const MAX_DELAY_MS = 20 * DAY_MS;
 
 /** Creates each next occurrence when its predecessor's time passes, and on launch and foreground. */
 export function startRepeatTimer(store: AppStore, device: Device): Unsubscribe {
@@ -16,7 +13,8 @@ export function startRepeatTimer(store: AppStore, device: Device): Unsubscribe {
     clearTimeout(timeoutId);
     const nowMs = device.getNowMs();
     const nextMs = getNextReconciliationMs(selectSeries(store.getState()), nowMs);
-    if (nextMs !== null) timeoutId = setTimeout(reconcile, Math.min(nextMs - nowMs, MAX_DELAY_MS));
+    if (nextMs !== null)
+      timeoutId = setTimeout(reconcile, Math.min(nextMs - nowMs, MAX_TIMER_DELAY_MS));
   }
 
   function reconcile(): void {

@@ -1,5 +1,4 @@
-import { formatWallClock } from '@/domain/time/date-format';
-import { getWallClock } from '@/domain/time/time-zone';
+import { formatInDeviceZone } from '@/domain/time/date-format';
 import type { Task } from '@/domain/types';
 import { type Runtime, useRuntime } from '@/hooks/use-runtime';
 import {
@@ -45,11 +44,10 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
     return findTask(taskId, (state) => selectDeletedTask(state, taskId));
   }
 
-  function formatDeviceTime(instantUtc: string): string {
-    const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
-    return formatWallClock(
-      getWallClock(instantUtc, displayContext.region.timeZone),
-      displayContext,
+  function formatDueTime(instantUtc: string): string {
+    return formatInDeviceZone(
+      instantUtc,
+      selectDisplayContext(store.getState(), device.getNowMs()),
     );
   }
 
@@ -82,7 +80,7 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
     showToast({
       title: 'That deadline has changed again',
       taskTitle: task.title,
-      message: `Still due ${formatDeviceTime(task.deadlineUtc)}`,
+      message: `Still due ${formatDueTime(task.deadlineUtc)}`,
     });
   }
 
@@ -113,7 +111,7 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
       showToast({
         title: toastTitle,
         taskTitle: task.title,
-        message: `Now due ${formatDeviceTime(deadlineUtc)}`,
+        message: `Now due ${formatDueTime(deadlineUtc)}`,
         onUndo: () => undoMove(taskId, deadlineUtc, task.deadlineUtc),
       });
     },
@@ -129,7 +127,7 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
       showToast({
         title: 'Deadline added',
         taskTitle: task.title,
-        message: `Due ${formatDeviceTime(task.deadlineUtc)}`,
+        message: `Due ${formatDueTime(task.deadlineUtc)}`,
       });
     },
   };

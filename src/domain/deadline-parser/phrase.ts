@@ -1,6 +1,6 @@
 /** A phrase, such as "fri 5pm Berlin", is a run of parts. It holds what was written, unresolved. */
 import type { Span } from './scan-text';
-import type { RepeatSchedule } from '../types';
+import type { RepeatInterval } from '../types';
 
 export interface CalendarDate {
   readonly form: 'calendar';
@@ -71,8 +71,6 @@ export interface ZonePart extends Span {
   /** True for a name that may be no zone at all, as in "5pm Paris office". */
   readonly isTentative?: boolean;
 }
-
-export type RepeatInterval = Pick<RepeatSchedule, 'unit' | 'interval'>;
 
 export type Part =
   | DatePart

@@ -1,8 +1,9 @@
 /** The repeats that a task can have. Others, such as "every 3 weeks", stay unread. */
 import { createRule, type PartRule } from './part-rule';
-import type { Part, RepeatInterval } from './phrase';
+import type { Part } from './phrase';
 import { getTextBefore } from './scan-text';
 import { FULL_WEEKDAY, readWeekday, WEEKDAY, WORD_END, WORD_START } from './vocabulary';
+import type { RepeatInterval } from '../types';
 
 const EVERY = '(?:every|each)';
 const WEEKLY: RepeatInterval = { unit: 'week', interval: 1 };

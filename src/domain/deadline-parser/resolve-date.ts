@@ -3,11 +3,13 @@ import type { DateValue, NumericDate, WeekdayDate } from './phrase';
 import {
   addDays,
   addMonths,
+  findWeekdayFrom,
   getDayOfMonth,
   getMonthStart,
   getWeekdayIndex,
   getYear,
   joinDate,
+  WEEKDAY_INDEXES,
 } from '../time/wall-clock';
 
 export interface DateContext {
@@ -19,8 +21,6 @@ export interface DateContext {
   readonly dayOrderSource: 'device' | 'text' | 'conflict';
 }
 
-const FRIDAY_INDEX = 5;
-const SUNDAY_INDEX = 0;
 const LEAP_CYCLE_YEARS = [0, 1, 2, 3, 4];
 
 function listCalendarDates(
@@ -53,18 +53,14 @@ function listNumericDates(
   return dateContext.dayOrderSource === 'conflict' ? dates : dates.slice(0, 1);
 }
 
-function findWeekdayFrom(date: string, weekdayIndex: number): string {
-  return addDays(date, (weekdayIndex - getWeekdayIndex(date) + 7) % 7);
-}
-
 function listWeekdayDates({ weekdayIndex, qualifier }: WeekdayDate, today: string): string[] {
   if (qualifier === 'none') return [findWeekdayFrom(today, weekdayIndex)];
-  const nextMonday = addDays(findWeekdayFrom(today, SUNDAY_INDEX), 1);
+  const nextMonday = addDays(findWeekdayFrom(today, WEEKDAY_INDEXES.sunday), 1);
   const dateInNextWeek = findWeekdayFrom(nextMonday, weekdayIndex);
   const tomorrow = addDays(today, 1);
   const comingDate = findWeekdayFrom(tomorrow, weekdayIndex);
   // On a Sunday, people disagree about which week has begun.
-  if (nextMonday === tomorrow && weekdayIndex !== SUNDAY_INDEX)
+  if (nextMonday === tomorrow && weekdayIndex !== WEEKDAY_INDEXES.sunday)
     return [comingDate, addDays(comingDate, 7)];
   return qualifier === 'nextWeek' ? [dateInNextWeek] : [comingDate, dateInNextWeek];
 }
@@ -100,7 +96,10 @@ function listDatesWithDuplicates(date: DateValue, dateContext: DateContext): str
         getMonthEnd(start),
       );
     case 'weekEnd':
-      return [findWeekdayFrom(today, FRIDAY_INDEX), findWeekdayFrom(today, SUNDAY_INDEX)];
+      return [
+        findWeekdayFrom(today, WEEKDAY_INDEXES.friday),
+        findWeekdayFrom(today, WEEKDAY_INDEXES.sunday),
+      ];
   }
 }
 

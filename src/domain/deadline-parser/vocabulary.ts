@@ -14,7 +14,7 @@ export const NUMBER_START = '(?<![\\w$£€#]|\\d[.,:/]|(?:utc|gmt) ?[+-] ?)';
 export const NO_UNIT =
   '(?! ?%|[ -]?(?:pages?|words?|points?|pts|marks?|credits?|mins?|minutes?)\\b)';
 
-export const FULL_MONTH = `(?:${MONTH_NAMES.join('|').toLowerCase()})`;
+const FULL_MONTH = `(?:${MONTH_NAMES.join('|').toLowerCase()})`;
 export const MONTH = `(?:${FULL_MONTH}(?![a-z])|(?:sept|${MONTH_PREFIXES.join('|')})(?![a-z])(?:(?<!may)\\.)?)`;
 export const FULL_WEEKDAY = `(?:${WEEKDAY_NAMES.join('|').toLowerCase()})`;
 export const WEEKDAY = `(?:${FULL_WEEKDAY}${WORD_END}|(?:tues|weds|thurs?|${WEEKDAY_PREFIXES.join('|')})${WORD_END}\\.?)`;

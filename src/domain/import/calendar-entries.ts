@@ -9,6 +9,7 @@ import {
   isValidWallClock,
   setCalendarWallClock,
 } from './calendar-time';
+import { groupBy } from '../group-by';
 import { formatClampedInstant, SECOND_MS } from '../time/instant';
 
 export interface CalendarEntry {
@@ -67,20 +68,6 @@ function readEntry(component: CalendarComponent): CalendarEntry {
     isClosed:
       status === '' ? component.properties.has('COMPLETED') : CLOSED_STATUSES.includes(status),
   };
-}
-
-function groupBy<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => string,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
 }
 
 function getSequence({ component }: CalendarEntry): number {

@@ -1,7 +1,7 @@
 import type { ImportedDeadline } from './import-result';
 import { MAX_DETAIL_COUNT, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 import { validateDetail } from '../tasks/task-validation';
-import { isBlank, normalizeLine } from '../text/strings';
+import { isBlank, normalizeLine, truncateText } from '../text/strings';
 import type { Detail } from '../types';
 
 type ImportedText = Pick<ImportedDeadline, 'title' | 'notes' | 'details'>;
@@ -13,22 +13,10 @@ export interface FittedText extends ImportedText {
 
 const UNTITLED_TITLE = 'Untitled';
 
-/** Returns `text`, or its start and an ellipsis in `maxLength` code points. */
-function shortenText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  // A code point has at most two code units.
-  const codePoints = Array.from(text.slice(0, 2 * maxLength + 1));
-  if (codePoints.length <= maxLength) return text;
-  return `${codePoints
-    .slice(0, maxLength - 1)
-    .join('')
-    .trimEnd()}…`;
-}
-
 /** Returns the title that a task would get from `text`. */
 export function fitTitle(text: string): string {
   const line = normalizeLine(text);
-  return isBlank(line) ? UNTITLED_TITLE : shortenText(line, MAX_TITLE_LENGTH);
+  return isBlank(line) ? UNTITLED_TITLE : truncateText(line, MAX_TITLE_LENGTH);
 }
 
 function isValidDetail(detail: Detail, index: number): boolean {
@@ -38,7 +26,7 @@ function isValidDetail(detail: Detail, index: number): boolean {
 /** Fits imported text to the limits of a task. A title or a detail that is too long starts the notes. */
 export function fitImportedText({ title, notes, details }: ImportedText): FittedText {
   const fullTitle = normalizeLine(title);
-  const isTitleShortened = shortenText(fullTitle, MAX_TITLE_LENGTH) !== fullTitle;
+  const isTitleShortened = truncateText(fullTitle, MAX_TITLE_LENGTH) !== fullTitle;
   const overflowingDetails = details.filter((detail, index) => !isValidDetail(detail, index));
   const fullNotes = [
     isTitleShortened ? fullTitle : '',
@@ -47,7 +35,7 @@ export function fitImportedText({ title, notes, details }: ImportedText): Fitted
   ]
     .filter((paragraph) => paragraph !== '')
     .join('\n\n');
-  const fittedNotes = shortenText(fullNotes, MAX_NOTES_LENGTH);
+  const fittedNotes = truncateText(fullNotes, MAX_NOTES_LENGTH);
 
   return {
     title: fitTitle(fullTitle),

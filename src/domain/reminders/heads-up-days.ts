@@ -1,6 +1,7 @@
 /** Finds the days on which the morning heads-up has something to say. */
-import { findDeadlineIndex, sliceByDeadline } from './sorted-tasks';
+import { sliceByDeadline } from './sorted-tasks';
 import { memoizeByKey } from '../memoize';
+import { countDueBefore } from '../tasks/task-order';
 import { getRemainingMs } from '../time/countdown';
 import { type FormatContext, getToday } from '../time/date-format';
 import { DAY_MS } from '../time/instant';
@@ -58,7 +59,7 @@ function hasReminder(task: Task): boolean {
 }
 
 function findNextRemindedTask(tasks: readonly Task[], earliestUtc: string): Task | undefined {
-  return tasks.slice(findDeadlineIndex(tasks, earliestUtc)).find(hasReminder);
+  return tasks.slice(countDueBefore(tasks, earliestUtc)).find(hasReminder);
 }
 
 function wasAddedDaysAhead({ deadlineUtc, createdAt }: Task, dayCount: number): boolean {
@@ -89,7 +90,7 @@ function buildDay(tasks: readonly Task[], calendar: Calendar, dayIndex: number):
   };
 }
 
-function hasContent({ dueTasks, overdueTasks, busyDays, milestones }: HeadsUpDay): boolean {
+function hasTopics({ dueTasks, overdueTasks, busyDays, milestones }: HeadsUpDay): boolean {
   return [dueTasks, overdueTasks, busyDays, milestones].some((items) => items.length > 0);
 }
 
@@ -110,7 +111,7 @@ export function listHeadsUpDays(
     // The next task may be years away, and no day before its first milestone has content.
     dayIndex = Math.max(dayIndex, calendar.getDayIndex(nextTask.deadlineUtc) - MAX_DAY_OFFSET);
     const day = buildDay(tasks, calendar, dayIndex);
-    if (hasContent(day)) days.push(day);
+    if (hasTopics(day)) days.push(day);
     dayIndex += 1;
   }
   return days;

@@ -3,7 +3,7 @@ import type { DayGroup, HeadsUpDay } from './heads-up-days';
 import { formatHeadsUpId, type ReminderNotification } from './notification';
 import { formatTaskList } from './task-list-text';
 import { formatInteger } from '../text/number-format';
-import { formatDate, formatTime, getWeekdayName } from '../time/date-format';
+import { formatDate, formatDeviceTime, formatTime, getWeekdayName } from '../time/date-format';
 import { getWallClock } from '../time/time-zone';
 import { addDays, countDaysBetween, getDatePart, getTimePart } from '../time/wall-clock';
 import type { Region, Task } from '../types';
@@ -20,7 +20,7 @@ interface Topic {
 function createDueTopic(tasks: readonly Task[], dayText: string, region: Region): Topic {
   const title = `${formatInteger(tasks.length)} due ${dayText}`;
   const formatItem = (shortTitle: string, { deadlineUtc }: Task): string =>
-    `${shortTitle} at ${formatTime(getTimePart(getWallClock(deadlineUtc, region.timeZone)), region)}`;
+    `${shortTitle} at ${formatDeviceTime(deadlineUtc, region)}`;
   return {
     title,
     formatDetail: () => `${formatTaskList(tasks, formatItem)}.`,

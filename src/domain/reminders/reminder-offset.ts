@@ -1,7 +1,6 @@
-import { formatDuration } from 'date-fns/formatDuration';
-
 import { MAX_OFFSET_MINUTES, MAX_REMINDER_COUNT } from '../limits';
 import { normalizeDigits } from '../text/digits';
+import { formatDuration } from '../time/countdown';
 import { MINUTE_MS } from '../time/instant';
 import type { ReminderFields } from '../types';
 

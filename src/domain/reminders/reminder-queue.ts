@@ -1,6 +1,7 @@
 /** Finds the reminders that fire next. It does no formatting and no zone lookup. */
 import { formatReminderId, formatSnoozeId } from './notification';
-import { findDeadlineIndex, findTaskWithDeadline } from './sorted-tasks';
+import { findTaskWithDeadline } from './sorted-tasks';
+import { countDueBefore } from '../tasks/task-order';
 import { formatInstant, MINUTE_MS } from '../time/instant';
 import type { Snooze, Task } from '../types';
 
@@ -33,7 +34,7 @@ function listTaskReminders(
 ): QueuedReminder[] {
   // Only the editor rejects a repeated offset, so a merged or restored task can have one.
   const remindersById = new Map<string, QueuedReminder>();
-  const upcomingTasks = tasks.slice(findDeadlineIndex(tasks, formatInstant(afterMs)));
+  const upcomingTasks = tasks.slice(countDueBefore(tasks, formatInstant(afterMs)));
   const maxOffsetMs = findMaxOffsetMs(upcomingTasks);
   let cutoffMs = Infinity;
   for (const task of upcomingTasks) {

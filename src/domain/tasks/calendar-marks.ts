@@ -2,6 +2,7 @@ import { getRemainingMs, getUrgency, type Urgency } from '../time/countdown';
 import { getDayStartUtc } from '../time/time-zone';
 import { addDays, countDaysBetween, getMonthStart, getWeekdayIndex } from '../time/wall-clock';
 import type { Task } from '../types';
+import { countDueBefore } from './task-order';
 
 const DAYS_PER_WEEK = 7;
 
@@ -18,19 +19,6 @@ export function listCalendarWeeks(monthStart: string, firstWeekday: number): str
   );
 }
 
-/** Returns the first task that is due at or after `startUtc`, by binary search. */
-function findFirstTaskFrom(tasksByDeadline: readonly Task[], startUtc: string): Task | undefined {
-  let lowIndex = 0;
-  let highIndex = tasksByDeadline.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    const task = tasksByDeadline[middleIndex];
-    if (task && task.deadlineUtc < startUtc) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return tasksByDeadline[lowIndex];
-}
-
 /** Returns the urgency of the first deadline on each date of the month that has one. */
 export function getCalendarMarks(
   tasksByDeadline: readonly Task[],
@@ -41,7 +29,7 @@ export function getCalendarMarks(
   const marks = new Map<string, Urgency>();
   const nextMonthStart = getMonthStart(monthStart, 1);
   for (let date = monthStart; date < nextMonthStart; date = addDays(date, 1)) {
-    const task = findFirstTaskFrom(tasksByDeadline, getDayStartUtc(date, timeZone));
+    const task = tasksByDeadline[countDueBefore(tasksByDeadline, getDayStartUtc(date, timeZone))];
     if (task && task.deadlineUtc < getDayStartUtc(addDays(date, 1), timeZone)) {
       marks.set(date, getUrgency(getRemainingMs(task.deadlineUtc, nowMs)));
     }

@@ -5,8 +5,9 @@ import {
   addDays,
   DEFAULT_DEADLINE_TIME,
   END_OF_DAY_TIME,
-  getWeekdayIndex,
+  findWeekdayFrom,
   joinWallClock,
+  WEEKDAY_INDEXES,
 } from '../time/wall-clock';
 import { ANYWHERE_ON_EARTH_ZONE } from '../zones/zone-ids';
 
@@ -16,9 +17,6 @@ export interface DayShortcut {
   /** When null, the default time applies. */
   readonly time: string | null;
 }
-
-const MONDAY_INDEX = 1;
-const FRIDAY_INDEX = 5;
 
 function hasPassed(date: string, time: string, timeZone: string, nowMs: number): boolean {
   return isPastDeadline(resolveWallClock(joinWallClock(date, time), timeZone).deadlineUtc, nowMs);
@@ -33,10 +31,6 @@ export function getDefaultTime(date: string | null, timeZone: string, nowMs: num
     : DEFAULT_DEADLINE_TIME;
 }
 
-function countDaysUntilWeekday(date: string, weekdayIndex: number): number {
-  return (weekdayIndex - getWeekdayIndex(date) + 7) % 7;
-}
-
 /**
  * Returns Today, Tomorrow, Friday and In a week in `timeZone`. Each keeps `time`, except Today once
  * it has passed. Monday replaces a Friday that is today or tomorrow.
@@ -48,8 +42,9 @@ export function listDayShortcuts(
 ): DayShortcut[] {
   const today = getZonedDate(nowMs, timeZone);
   const hasTimePassed = time !== null && hasPassed(today, time, timeZone, nowMs);
-  const weekdayIndex = countDaysUntilWeekday(today, FRIDAY_INDEX) > 1 ? FRIDAY_INDEX : MONDAY_INDEX;
-  const weekdayDate = addDays(today, countDaysUntilWeekday(today, weekdayIndex));
+  const friday = findWeekdayFrom(today, WEEKDAY_INDEXES.friday);
+  const weekdayDate =
+    friday > addDays(today, 1) ? friday : findWeekdayFrom(today, WEEKDAY_INDEXES.monday);
 
   return [
     { label: 'Today', date: today, time: hasTimePassed ? null : time },

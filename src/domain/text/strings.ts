@@ -58,3 +58,13 @@ export function normalizeLine(text: string): string {
     .filter(Boolean)
     .join(' ');
 }
+
+/** Returns `text`, or its start and an ellipsis in `maxLength` code points. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  // A code point has at most two code units.
+  const codePoints = Array.from(text.slice(0, 2 * maxLength + 1));
+  if (codePoints.length <= maxLength) return text;
+  const prefix = codePoints.slice(0, maxLength - 1).join('');
+  return `${prefix.trimEnd()}…`;
+}

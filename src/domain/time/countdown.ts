@@ -1,10 +1,10 @@
-import { formatDuration } from 'date-fns/formatDuration';
-
 import { DAY_MS, HOUR_MS, MINUTE_MS, truncateToMinute, WEEK_MS } from './instant';
+import { formatCount } from '../text/number-format';
 
 export type Urgency = 'calm' | 'near' | 'urgent' | 'overdue';
 
 interface DurationParts {
+  readonly weeks?: number;
   readonly days?: number;
   readonly hours?: number;
   readonly minutes?: number;
@@ -42,6 +42,13 @@ function getLargestUnit(durationMs: number): DurationParts {
 function abbreviateDuration({ days, hours, minutes }: DurationParts): string {
   return [days && `${days}d`, hours && `${hours}h`, minutes && `${minutes}m`]
     .filter(Boolean)
+    .join(' ');
+}
+
+/** Returns "1 day 2 hours", without the parts that are 0. */
+export function formatDuration({ weeks, days, hours, minutes }: DurationParts): string {
+  return Object.entries({ week: weeks, day: days, hour: hours, minute: minutes })
+    .flatMap(([unit, count]) => (count ? formatCount(count, unit) : []))
     .join(' ');
 }
 

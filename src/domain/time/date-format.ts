@@ -1,7 +1,7 @@
 /** English date and time text in the device's day-month order and hour cycle. */
 import { memoizeByKey } from '../memoize';
 import { MONTH_NAMES, WEEKDAY_NAMES } from './calendar-names';
-import { getZonedDate } from './time-zone';
+import { getWallClock, getZonedDate } from './time-zone';
 import type { Region } from '../types';
 import {
   countDaysBetween,
@@ -103,4 +103,14 @@ export function formatSecondaryTime(
   const date = getDatePart(wallClock);
   const time = formatTime(getTimePart(wallClock), region);
   return date === getDatePart(referenceWallClock) ? time : `${getShortWeekdayName(date)} ${time}`;
+}
+
+/** Returns `instantUtc` in the device's zone, in the form of `formatWallClock`. */
+export function formatInDeviceZone(instantUtc: string, formatContext: FormatContext): string {
+  return formatWallClock(getWallClock(instantUtc, formatContext.region.timeZone), formatContext);
+}
+
+/** Returns the time of day at `instantUtc` in the device's zone. */
+export function formatDeviceTime(instantUtc: string, region: Region): string {
+  return formatTime(getTimePart(getWallClock(instantUtc, region.timeZone)), region);
 }

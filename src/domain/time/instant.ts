@@ -4,6 +4,9 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const WEEK_MS = 7 * DAY_MS;
 
+/** A timer's delay must fit in 32 bits, which is about 24 days. */
+export const MAX_TIMER_DELAY_MS = 20 * DAY_MS;
+
 export function formatInstant(instantMs: number): string {
   return new Date(instantMs).toISOString();
 }

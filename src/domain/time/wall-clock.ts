@@ -76,3 +76,10 @@ export function getDayOfMonth(date: string): number {
 export function getWeekdayIndex(date: string): number {
   return new Date(date).getUTCDay();
 }
+
+export const WEEKDAY_INDEXES = { sunday: 0, monday: 1, friday: 5 } as const;
+
+/** Returns the first date on or after `date` that has the weekday `weekdayIndex`. */
+export function findWeekdayFrom(date: string, weekdayIndex: number): string {
+  return addDays(date, (weekdayIndex - getWeekdayIndex(date) + 7) % 7);
+}

@@ -17,6 +17,7 @@ import {
   UTC_ZONE,
 } from './zone-ids';
 import { PARTIAL_REGIONS, REGIONS } from './zone-regions';
+import { groupBy } from '../group-by';
 import { normalizeSearchText } from '../text/strings';
 
 /** Kinds of search term, best first. */
@@ -206,16 +207,11 @@ export function getZoneIndex(): readonly IndexedZone[] {
   return zoneIndex;
 }
 
-function groupTermsByText(): Map<string, SearchTerm[]> {
-  const groups = new Map<string, SearchTerm[]>();
-  for (const term of getZoneIndex().flatMap(({ terms }) => terms)) {
-    groups.set(term.text, [...(groups.get(term.text) ?? []), term]);
-  }
-  return groups;
-}
-
 /** Returns the terms equal to `normalizedText`, in index order. */
 export function findTerms(normalizedText: string): readonly SearchTerm[] {
-  termsByText ??= groupTermsByText();
+  termsByText ??= groupBy(
+    getZoneIndex().flatMap(({ terms }) => terms),
+    ({ text }) => text,
+  );
   return termsByText.get(normalizedText) ?? [];
 }

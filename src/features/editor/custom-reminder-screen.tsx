@@ -13,13 +13,12 @@ import {
   validateNewReminder,
 } from '@/domain/reminders/reminder-offset';
 import { isPastDeadline } from '@/domain/time/countdown';
-import type { FormatContext } from '@/domain/time/date-format';
+import { type FormatContext, formatInDeviceZone } from '@/domain/time/date-format';
 import { formatInstant } from '@/domain/time/instant';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDisplayContext } from '@/hooks/use-display-context';
 
 import { getEntryDeadline } from './deadline-entry';
-import { formatInDeviceZone } from './deadline-text';
 import { useEditorState, useEditorStore } from './editor-store';
 
 function describeFireTime(

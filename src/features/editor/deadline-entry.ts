@@ -6,9 +6,7 @@ import type { DeadlineReading } from '@/domain/deadline-parser/parse-deadline';
 import { getDefaultTime } from '@/domain/tasks/day-shortcuts';
 import { type EnteredDeadline, getWallClock, resolveWallClock } from '@/domain/time/time-zone';
 import { getDatePart, getTimePart, joinWallClock } from '@/domain/time/wall-clock';
-import type { RepeatSchedule } from '@/domain/types';
-
-export type RepeatInterval = Omit<RepeatSchedule, 'endDate'>;
+import type { RepeatInterval, RepeatSchedule } from '@/domain/types';
 
 export interface DeadlineParts {
   readonly date: string | null;

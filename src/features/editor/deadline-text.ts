@@ -35,10 +35,6 @@ export function formatWithDate(
   return appendZone(`${date} ${time}`, timeZone, displayContext.region);
 }
 
-export function formatInDeviceZone(instantUtc: string, displayContext: FormatContext): string {
-  return formatWallClock(getWallClock(instantUtc, displayContext.region.timeZone), displayContext);
-}
-
 /** Returns "18:04" for today, "Mon 18:04" for the six days before, and a date otherwise. */
 export function formatPastInstant(instantUtc: string, displayContext: FormatContext): string {
   const { region } = displayContext;

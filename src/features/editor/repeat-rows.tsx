@@ -10,9 +10,10 @@ import { ChoiceRow, NavigationRow } from '@/components/ui/list-row';
 import { PillRow, ValuePill } from '@/components/ui/pill-row';
 import { type FormatContext, formatDate } from '@/domain/time/date-format';
 import { getZonedDate } from '@/domain/time/time-zone';
+import type { RepeatInterval } from '@/domain/types';
 import { SPACING } from '@/theme/metrics';
 
-import { getEntryParts, type RepeatInterval } from './deadline-entry';
+import { getEntryParts } from './deadline-entry';
 import { useEditorState, usePickParts } from './editor-store';
 
 const REPEAT_OPTIONS: readonly (RepeatInterval | null)[] = [

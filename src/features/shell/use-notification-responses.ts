@@ -3,9 +3,7 @@ import { useEffect } from 'react';
 import { showToast } from '@/components/overlay/show-toast';
 import { createTaskCommands } from '@/components/task/use-task-commands';
 import type { ReminderNotification } from '@/domain/reminders/notification';
-import { formatTime } from '@/domain/time/date-format';
-import { getWallClock } from '@/domain/time/time-zone';
-import { getTimePart } from '@/domain/time/wall-clock';
+import { formatDeviceTime } from '@/domain/time/date-format';
 import { openRoute } from '@/hooks/navigation';
 import { type Runtime, useRuntime } from '@/hooks/use-runtime';
 import type { NotificationResponse } from '@/services/notifier';
@@ -13,10 +11,9 @@ import type { NotificationResponse } from '@/services/notifier';
 function snoozeWithToast({ reminders, store }: Runtime, notification: ReminderNotification): void {
   const snooze = reminders.snoozeNotification(notification);
   if (!snooze) return;
-  const { region } = store.getState();
-  const time = getTimePart(getWallClock(snooze.fireAt, region.timeZone));
+  const time = formatDeviceTime(snooze.fireAt, store.getState().region);
   showToast({
-    title: `You’ll be reminded at ${formatTime(time, region)}`,
+    title: `You’ll be reminded at ${time}`,
     taskTitle: notification.title,
   });
 }
