@@ -12,7 +12,7 @@ import { FakeICloudModule } from './fake-icloud-module';
 export type CloudMode = 'available' | 'slow' | 'signed-out' | 'full' | 'unreachable';
 
 /** The duration of each pull and each push in the `slow` mode. */
-export const SLOW_RESPONSE_MS = 3000;
+const SLOW_RESPONSE_MS = 3000;
 
 export interface FakeCloudSyncOptions {
   readonly files: DevFiles;

@@ -12,9 +12,6 @@ interface TimeSheetProps {
   readonly title: string;
   readonly message?: string;
   readonly initialTime: string;
-  /** The times that are offered as chips. */
-  readonly commonTimes?: readonly string[];
-  readonly submitLabel?: string;
   /** This must close the sheet. */
   readonly onSubmit: (time: string) => void;
 }
@@ -28,8 +25,7 @@ function TimeSheet({
   title,
   message,
   initialTime,
-  commonTimes,
-  submitLabel = 'Set time',
+
   onSubmit,
 }: TimeSheetProps): ReactElement {
   const region = useAppState((state) => state.region);
@@ -38,11 +34,11 @@ function TimeSheet({
   return (
     <PickerSheet
       summary={formatTime(time, region)}
-      submitLabel={submitLabel}
+      submitLabel="Set time"
       onSubmit={() => onSubmit(time)}
     >
       <SheetHeader title={title} message={message} />
-      <TimePicker time={time} onChange={setTime} region={region} commonTimes={commonTimes} />
+      <TimePicker time={time} onChange={setTime} region={region} />
     </PickerSheet>
   );
 }

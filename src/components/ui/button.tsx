@@ -22,8 +22,6 @@ interface ButtonProps {
   readonly icon?: IconName;
   readonly variant?: keyof typeof VARIANTS;
   readonly isDisabled?: boolean;
-  /** Set on a control that is meant to be pressed several times in a row. */
-  readonly isRepeatable?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -33,7 +31,6 @@ export function Button({
   icon,
   variant = 'primary',
   isDisabled,
-  isRepeatable,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -43,7 +40,6 @@ export function Button({
       label={label}
       onPress={onPress}
       disabled={isDisabled}
-      isRepeatable={isRepeatable}
       targetStyle={style}
       style={[styles.button, styles[surface], isDisabled && styles.disabled]}
     >

@@ -23,8 +23,6 @@ interface ChipProps {
   readonly icon?: IconName;
   /** Shares one line equally with its siblings. */
   readonly isStretched?: boolean;
-  /** Set on a control that is meant to be pressed several times in a row. */
-  readonly isRepeatable?: boolean;
 }
 
 export function Chip({
@@ -35,7 +33,6 @@ export function Chip({
   state = 'unselected',
   icon,
   isStretched,
-  isRepeatable,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = TEXT_COLORS[state];
@@ -45,7 +42,6 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : state !== 'unselected'}
       onPress={onPress}
-      isRepeatable={isRepeatable}
       targetStyle={isStretched ? styles.stretchedTarget : styles.target}
       style={[styles.chip, styles[state], isStretched && styles.stretched]}
     >

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { createStylesHook } from '@/hooks/use-theme';
 import type { ForegroundName } from '@/theme/colors';
 import { MIN_TOUCH_TARGET, RADIUS } from '@/theme/metrics';
 
@@ -13,7 +13,6 @@ interface IconButtonProps {
   readonly onPress: () => void;
   readonly iconSize?: number;
   readonly color?: ForegroundName;
-  readonly isOutlined?: boolean;
   /** Set on a control that is meant to be pressed several times in a row. */
   readonly isRepeatable?: boolean;
 }
@@ -24,23 +23,16 @@ export function IconButton({
   onPress,
   iconSize = 20,
   color,
-  isOutlined,
   isRepeatable,
 }: IconButtonProps): ReactElement {
-  const styles = useStyles();
   return (
-    <Touchable
-      label={label}
-      onPress={onPress}
-      isRepeatable={isRepeatable}
-      style={[styles.button, isOutlined && styles.outlined]}
-    >
+    <Touchable label={label} onPress={onPress} isRepeatable={isRepeatable} style={styles.button}>
       <Icon name={icon} size={iconSize} color={color} />
     </Touchable>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   button: {
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
@@ -48,5 +40,4 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
   },
-  outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
-}));
+});

@@ -1,5 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -111,7 +110,6 @@ const ICONS = {
   steps: ListChecks,
   storage: Database,
   swipe: MoveHorizontal,
-  switch: ArrowLeftRight,
   timeZone: Globe,
   timeline: ChartNoAxesGantt,
   undo: Undo2,

@@ -7,6 +7,7 @@ import { RADIUS, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { TextButton } from './text-button';
 import { Touchable } from './touchable';
 
 interface ModalHeaderProps {
@@ -36,6 +37,25 @@ export function BackButton(): ReactElement {
       <IconButton label="Back" icon="back" iconSize={24} color="mutedText" onPress={closeScreen} />
     </View>
   );
+}
+
+export function CancelButton(): ReactElement {
+  const closeScreen = useCloseScreen();
+  return (
+    <TextButton
+      label="Cancel"
+      variant="input"
+      weight="regular"
+      color="mutedText"
+      isCompact
+      onPress={closeScreen}
+    />
+  );
+}
+
+export function DoneButton(): ReactElement {
+  const closeScreen = useCloseScreen();
+  return <TextButton label="Done" variant="input" isCompact onPress={closeScreen} />;
 }
 
 export function SubmitButton({

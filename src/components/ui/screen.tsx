@@ -7,7 +7,7 @@ import { MAX_CONTENT_WIDTH, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { Text } from './text';
 
-export const SCREEN_HEADER_HEIGHT = 72;
+const SCREEN_HEADER_HEIGHT = 72;
 
 /** The background and the centred content column, below the status bar. */
 export function Screen({ children }: PropsWithChildren): ReactElement {
@@ -20,13 +20,13 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-interface ScreenHeaderProps extends PropsWithChildren {
+interface ScreenHeaderProps {
   readonly overline: string;
   readonly title: string;
 }
 
-/** The header of a tab. `children` go at its end. */
-export function ScreenHeader({ overline, title, children }: ScreenHeaderProps): ReactElement {
+/** The header of a tab. */
+export function ScreenHeader({ overline, title }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -38,7 +38,6 @@ export function ScreenHeader({ overline, title, children }: ScreenHeaderProps): 
           {title}
         </Text>
       </View>
-      {children}
     </View>
   );
 }

@@ -2,22 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ClockChangeNotice } from '@/components/deadline-picker/clock-change-notice';
+import { DeadlineRows } from '@/components/deadline-picker/deadline-rows';
 import { CountdownText } from '@/components/task/countdown-text';
-import { formatZoneAt } from '@/components/time-zone/zone-format';
 import { Card, Divider } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-message';
-import { NavigationRow } from '@/components/ui/list-row';
-import { PillRow, ValuePill } from '@/components/ui/pill-row';
 import { Text } from '@/components/ui/text';
 import { getRemainingMs, getUrgency } from '@/domain/time/countdown';
-import {
-  type FormatContext,
-  formatDate,
-  formatTime,
-  formatWallClock,
-} from '@/domain/time/date-format';
+import { type FormatContext, formatWallClock } from '@/domain/time/date-format';
 import { getWallClock } from '@/domain/time/time-zone';
-import { getDatePart, getTimePart } from '@/domain/time/wall-clock';
 import type { Deadline } from '@/domain/types';
 import { openRoute } from '@/hooks/navigation';
 import { useDisplayContext } from '@/hooks/use-display-context';
@@ -47,30 +39,11 @@ export function DeadlineCard(): ReactElement {
   return (
     <>
       <Card style={styles.card}>
-        <PillRow icon="calendar" title="Due">
-          {wallClock ? (
-            <>
-              <ValuePill
-                name="Date"
-                value={formatDate(getDatePart(wallClock), displayContext)}
-                onPress={openDeadlineSheet}
-              />
-              <ValuePill
-                name="Time"
-                value={formatTime(getTimePart(wallClock), displayContext.region)}
-                onPress={() => openDeadlineSheet({ initialPage: 'time' })}
-              />
-            </>
-          ) : (
-            <ValuePill value="Choose a date" onPress={openDeadlineSheet} />
-          )}
-        </PillRow>
-        <Divider />
-        <NavigationRow
-          icon="timeZone"
-          title="Time zone"
-          value={formatZoneAt(timeZone, wallClock, displayContext.nowMs)}
-          onPress={() => openRoute('timeZone')}
+        <DeadlineRows
+          wallClock={wallClock}
+          timeZone={timeZone}
+          onPressDeadline={(initialPage) => openDeadlineSheet({ initialPage })}
+          onPressZone={() => openRoute('timeZone')}
         />
         <Divider />
         <RepeatRows displayContext={displayContext} />

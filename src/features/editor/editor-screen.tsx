@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ModalHeader, SubmitButton } from '@/components/ui/modal-header';
+import { CancelButton, ModalHeader, SubmitButton } from '@/components/ui/modal-header';
 import { Screen } from '@/components/ui/screen';
-import { TextButton } from '@/components/ui/text-button';
 import { revealTask } from '@/hooks/reveal-task';
-import { useCloseScreen } from '@/hooks/use-close-screen';
 
 import { DeadlineCard } from './deadline-card';
 import { DeadlineSuggestions } from './deadline-suggestions';
@@ -19,23 +17,13 @@ import { useSaveTask } from './use-save-task';
 
 export function EditorScreen(): ReactElement {
   const taskId = useEditorState((state) => state.taskId);
-  const closeScreen = useCloseScreen();
   const saveTask = useSaveTask();
 
   return (
     <Screen>
       <ModalHeader
         title={taskId === null ? 'New deadline' : 'Edit deadline'}
-        leading={
-          <TextButton
-            label="Cancel"
-            variant="input"
-            weight="regular"
-            color="mutedText"
-            isCompact
-            onPress={closeScreen}
-          />
-        }
+        leading={<CancelButton />}
         trailing={<SubmitButton label="Save" onPress={() => saveTask(revealTask)} />}
       />
       <EditorScrollView>

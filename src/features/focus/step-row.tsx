@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { CheckMark } from '@/components/ui/check-mark';
 import { UserText } from '@/components/ui/text';
 import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
 import { splitLinks } from '@/domain/text/text-links';
-import { createStylesHook } from '@/hooks/use-theme';
 import { CARD_PADDING, MIN_TOUCH_TARGET, SPACING } from '@/theme/metrics';
 
 import { LinkButtons } from './link-buttons';
@@ -17,7 +16,6 @@ interface StepRowProps {
 }
 
 export function StepRow({ text, isDone, onPress }: StepRowProps): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.row}>
       <Touchable
@@ -29,9 +27,7 @@ export function StepRow({ text, isDone, onPress }: StepRowProps): ReactElement {
         targetStyle={styles.flexible}
         style={styles.content}
       >
-        <View style={[styles.box, isDone && styles.checkedBox]}>
-          {isDone && <Icon name="check" size={14} strokeWidth={3} color="onAccent" />}
-        </View>
+        <CheckMark isChecked={isDone} />
         <UserText color={isDone ? 'mutedText' : 'text'} style={styles.flexible}>
           {text}
         </UserText>
@@ -41,7 +37,7 @@ export function StepRow({ text, isDone, onPress }: StepRowProps): ReactElement {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   flexible: { flex: 1 },
   content: {
@@ -52,14 +48,4 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.sm,
   },
-  box: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 7,
-    borderWidth: 2,
-    borderColor: colors.decorativeIcon,
-  },
-  checkedBox: { borderColor: colors.accent.solid, backgroundColor: colors.accent.solid },
-}));
+});

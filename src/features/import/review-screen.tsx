@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ModalHeader } from '@/components/ui/modal-header';
+import { CancelButton, ModalHeader } from '@/components/ui/modal-header';
 import { Screen } from '@/components/ui/screen';
-import { TextButton } from '@/components/ui/text-button';
-import { useCloseScreen } from '@/hooks/use-close-screen';
 
 import { AddFooter } from './add-footer';
 import { ErrorState, LoadingState, NothingFoundState } from './review-empty-states';
@@ -12,24 +10,11 @@ import { useReviewState } from './review-store';
 import { useSourceLoader } from './use-source-loader';
 
 export function ReviewScreen(): ReactElement {
-  const closeScreen = useCloseScreen();
   useSourceLoader();
 
   return (
     <Screen>
-      <ModalHeader
-        title="Add deadlines"
-        leading={
-          <TextButton
-            label="Cancel"
-            variant="input"
-            color="mutedText"
-            weight="regular"
-            isCompact
-            onPress={closeScreen}
-          />
-        }
-      />
+      <ModalHeader title="Add deadlines" leading={<CancelButton />} />
       <ReviewBody />
     </Screen>
   );

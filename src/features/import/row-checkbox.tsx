@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { CHECK_MARK_RADIUS, CHECK_MARK_SIZE, CheckMark } from '@/components/ui/check-mark';
 import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
-import { createStylesHook } from '@/hooks/use-theme';
 import { CARD_PADDING } from '@/theme/metrics';
 
-const BOX_SIZE = 22;
-const BOX_RADIUS = 7;
-export const CHECKBOX_TARGET_WIDTH = CARD_PADDING + BOX_SIZE + 10;
+export const CHECKBOX_TARGET_WIDTH = CARD_PADDING + CHECK_MARK_SIZE + 10;
 
 interface RowCheckboxProps {
   readonly label: string;
@@ -18,7 +15,6 @@ interface RowCheckboxProps {
 
 /** Its target is as tall as the row beside it. */
 export function RowCheckbox({ label, isChecked, onPress }: RowCheckboxProps): ReactElement {
-  const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
@@ -29,23 +25,12 @@ export function RowCheckbox({ label, isChecked, onPress }: RowCheckboxProps): Re
       targetStyle={styles.target}
       style={styles.surface}
     >
-      <View style={[styles.box, isChecked && styles.checkedBox]}>
-        {isChecked && <Icon name="check" size={15} color="onAccent" strokeWidth={3} />}
-      </View>
+      <CheckMark isChecked={isChecked} />
     </Touchable>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   target: { width: CHECKBOX_TARGET_WIDTH, paddingLeft: CARD_PADDING },
-  surface: { width: BOX_SIZE, borderRadius: BOX_RADIUS },
-  box: {
-    height: BOX_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: BOX_RADIUS,
-    borderWidth: 1.5,
-    borderColor: colors.mutedText,
-  },
-  checkedBox: { borderColor: colors.accent.solid, backgroundColor: colors.accent.solid },
-}));
+  surface: { width: CHECK_MARK_SIZE, borderRadius: CHECK_MARK_RADIUS },
+});

@@ -2,20 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ClockChangeNotice } from '@/components/deadline-picker/clock-change-notice';
+import { DeadlineRows } from '@/components/deadline-picker/deadline-rows';
 import {
   createDeadlineSheet,
   type DeadlineSheetPage,
 } from '@/components/deadline-picker/deadline-sheet';
 import { useOverlays } from '@/components/overlay/overlay-context';
-import { formatZoneAt } from '@/components/time-zone/zone-format';
-import { Card, Divider } from '@/components/ui/card';
-import { NavigationRow } from '@/components/ui/list-row';
+import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { PillRow, ValuePill } from '@/components/ui/pill-row';
 import { resolveReading } from '@/domain/import/review-rows';
-import { formatDate, formatTime } from '@/domain/time/date-format';
 import { getWallClock, resolveWallClock } from '@/domain/time/time-zone';
-import { getDatePart, getTimePart } from '@/domain/time/wall-clock';
 import { openRoute } from '@/hooks/navigation';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { SPACING } from '@/theme/metrics';
@@ -30,7 +26,6 @@ export function RowDeadlineFields({ draft }: { draft: RowDraft }): ReactElement 
   const { openSheet, closeSheet } = useOverlays();
   const { row, reading } = draft;
   const { wallClock, timeZone, deadlineUtc } = reading;
-  const resolvedWallClock = getWallClock(deadlineUtc, timeZone);
   const resolution = resolveWallClock(wallClock, timeZone);
 
   function submitWallClock(selectedWallClock: string, isTimeEdited: boolean): void {
@@ -74,24 +69,11 @@ export function RowDeadlineFields({ draft }: { draft: RowDraft }): ReactElement 
         />
       )}
       <Card style={styles.section}>
-        <PillRow icon="calendar" title="Due">
-          <ValuePill
-            name="Date"
-            value={formatDate(getDatePart(resolvedWallClock), displayContext)}
-            onPress={() => openDeadlineSheet('date')}
-          />
-          <ValuePill
-            name="Time"
-            value={formatTime(getTimePart(resolvedWallClock), displayContext.region)}
-            onPress={() => openDeadlineSheet('time')}
-          />
-        </PillRow>
-        <Divider />
-        <NavigationRow
-          icon="timeZone"
-          title="Time zone"
-          value={formatZoneAt(timeZone, wallClock, displayContext.nowMs)}
-          onPress={() => openRoute('importRowTimeZone')}
+        <DeadlineRows
+          wallClock={getWallClock(deadlineUtc, timeZone)}
+          timeZone={timeZone}
+          onPressDeadline={openDeadlineSheet}
+          onPressZone={() => openRoute('importRowTimeZone')}
         />
       </Card>
       {/* A calendar's instant can be the second occurrence of a repeated time, which needs no notice. */}

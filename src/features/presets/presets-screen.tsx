@@ -8,15 +8,13 @@ import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { HelpText } from '@/components/ui/field-message';
 import { playLongPressHaptic, playSelectionHaptic } from '@/components/ui/haptics';
-import { ModalHeader } from '@/components/ui/modal-header';
+import { DoneButton, ModalHeader } from '@/components/ui/modal-header';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
-import { TextButton } from '@/components/ui/text-button';
 import { MAX_PRESET_COUNT } from '@/domain/limits';
 import { validatePresetCapacity } from '@/domain/reminders/presets';
 import type { ReminderPreset } from '@/domain/types';
 import { openRoute } from '@/hooks/navigation';
-import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useActions, useAppState } from '@/hooks/use-runtime';
 import { useBottomInset } from '@/hooks/use-screen-metrics';
 import { selectPresets } from '@/store/selectors';
@@ -36,14 +34,10 @@ function renderPreset({ item }: SortableGridRenderItemInfo<ReminderPreset>): Rea
 }
 
 export function PresetsScreen(): ReactElement {
-  const closeScreen = useCloseScreen();
   const presets = useAppState(selectPresets);
   return (
     <Screen>
-      <ModalHeader
-        title="Reminder presets"
-        trailing={<TextButton label="Done" variant="input" isCompact onPress={closeScreen} />}
-      />
+      <ModalHeader title="Reminder presets" trailing={<DoneButton />} />
       {presets.length > 0 ? (
         <PresetList presets={presets} />
       ) : (

@@ -4,12 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
-import { ModalHeader } from '@/components/ui/modal-header';
+import { DoneButton, ModalHeader } from '@/components/ui/modal-header';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { TextButton } from '@/components/ui/text-button';
 import { DELETED_CONTENT_RETENTION_DAYS } from '@/domain/records/deletion';
-import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useAppState } from '@/hooks/use-runtime';
 import { useBottomInset } from '@/hooks/use-screen-metrics';
@@ -21,17 +19,13 @@ import { DeletedTaskRow } from './deleted-task-row';
 const RETENTION_MESSAGE = `A deleted task can be restored for ${DELETED_CONTENT_RETENTION_DAYS} days. After that it is gone for good.`;
 
 export function DeletedScreen(): ReactElement {
-  const closeScreen = useCloseScreen();
   const displayContext = useDisplayContext();
   const bottomInset = useBottomInset();
   const tasks = useAppState(selectDeletedTasks);
 
   return (
     <Screen>
-      <ModalHeader
-        title="Recently deleted"
-        trailing={<TextButton label="Done" variant="input" isCompact onPress={closeScreen} />}
-      />
+      <ModalHeader title="Recently deleted" trailing={<DoneButton />} />
       {tasks.length === 0 ? (
         <EmptyState icon="delete" title="Nothing deleted" message={RETENTION_MESSAGE} />
       ) : (
