@@ -1,32 +1,15 @@
 /** Starts index.ts with the real JavaScript of expo-notifications, over mocked native modules. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
-import { AppRegistry, NativeModules, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { DAY_MS, HOUR_MS } from '@/domain/time/instant';
 
 import { encodeStoredData } from '../../dev/sample-data/stored-data';
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../support/fixtures';
-import { setLaunchUrl } from '../support/linking';
-import {
-  emitNativeResponse,
-  installNativeNotifications,
-  nativeNotifications,
-} from '../support/native-notifications';
-import { advanceClock, emitExternalEvent } from '../support/render-app';
-
-const mockDrawWidget = jest.fn();
-
-jest.mock('@/route-context', () => require('../support/route-context'));
-jest.mock('../../modules/icloud-sync', () => ({ iCloudSyncModule: null }));
-jest.mock('expo-widgets', () => ({ createWidget: () => ({ updateTimeline: mockDrawWidget }) }));
-// jest-expo reports Expo Go, in which importing expo-notifications logs a warning.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-localization', () => ({
-  ...jest.requireActual('expo-localization'),
-  getCalendars: () => [{ timeZone: 'America/New_York', uses24hourClock: true, firstWeekday: 1 }],
-  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
-}));
+import { emitNativeResponse, nativeNotifications } from '../support/native-notifications';
+import { mockDrawWidget, renderProductionEntry } from '../support/production-entry';
+import { emitExternalEvent } from '../support/render-app';
 
 const DEADLINE_UTC = getInstantFromNow(2 * HOUR_MS);
 const TASKS = [
@@ -59,23 +42,10 @@ function getRequest(id: string) {
 }
 
 beforeAll(async () => {
-  installNativeNotifications();
-  NativeModules.AndroidWidget = {
-    getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1, width: 338, height: 190 }],
-    drawWidgetById: mockDrawWidget,
-  };
-  const registerSpy = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation();
   await AsyncStorage.multiSet(encodeStoredData({ tasks: TASKS }));
-  jest.useFakeTimers({ now: NOW_MS });
-  setLaunchUrl('dueline://');
   emitNativeResponse(createDeliveredRequest('essay'), 'postpone');
 
-  require('../../index');
-  const [, getRootComponent] = registerSpy.mock.lastCall;
-  const App = getRootComponent();
-  render(<App />);
-  await advanceClock(0);
-  await advanceClock();
+  await renderProductionEntry();
   await emitExternalEvent(() => emitNativeResponse(createDeliveredRequest('lab'), 'snooze'));
   screen.unmount();
 });

@@ -1,10 +1,10 @@
 /** Starts index.ts with its real storage and file adapters. Only the native sides are replaced. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { AppRegistry, NativeModules, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { parseBackup, serializeBackup } from '@/domain/records/backup';
 import { HOUR_MS } from '@/domain/time/instant';
@@ -13,24 +13,13 @@ import { TASK_KEY_PREFIX } from '@/store/storage-format';
 import { encodeStoredData } from '../../dev/sample-data/stored-data';
 import { shareExport } from '../support/export-actions';
 import { createTaskFixture, NOW_MS } from '../support/fixtures';
-import { setLaunchUrl } from '../support/linking';
-import { installNativeNotifications } from '../support/native-notifications';
+import { renderProductionEntry } from '../support/production-entry';
 import { advanceClock } from '../support/render-app';
 import { pressButton, pressTab } from '../support/user-actions';
 
 // jest-expo runs expo-file-system over the in-memory native module that the package ships.
-jest.mock('@/route-context', () => require('../support/route-context'));
-jest.mock('../../modules/icloud-sync', () => ({ iCloudSyncModule: null }));
-jest.mock('expo-widgets', () => ({ createWidget: () => ({ updateTimeline: jest.fn() }) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-// jest-expo reports Expo Go, in which importing expo-notifications logs a warning.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-localization', () => ({
-  ...jest.requireActual('expo-localization'),
-  getCalendars: () => [{ timeZone: 'America/New_York', uses24hourClock: true, firstWeekday: 1 }],
-  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
-}));
 
 const IS_ANDROID = Platform.OS === 'android';
 const UNREADABLE_KEY = `${TASK_KEY_PREFIX}unreadable`;
@@ -66,17 +55,8 @@ async function launchWithUnreadableValue() {
     .mockImplementation((keys) =>
       keys.includes(UNREADABLE_KEY) ? Promise.reject(READ_ERROR) : readValues(keys),
     );
-  installNativeNotifications();
-  NativeModules.AndroidWidget = { getWidgetInfo: async () => [] };
-  const registerSpy = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation();
-  jest.useFakeTimers({ now: NOW_MS });
-  setLaunchUrl('dueline://');
 
-  require('../../index');
-  const App = registerSpy.mock.lastCall[1]();
-  render(<App />);
-  await advanceClock(0);
-  await advanceClock();
+  await renderProductionEntry();
   await pressButton('Open the rest');
   await pressButton('Erase');
 }

@@ -1,33 +1,20 @@
 /** Imports and shares through index.ts with its real adapters. Only native sides are replaced. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { AppRegistry, NativeModules, Share } from 'react-native';
+import { Share } from 'react-native';
 
 import { parseDeadline } from '@/domain/deadline-parser/parse-deadline';
 
 import { createCalendar, createEvent } from '../support/calendar-fixtures';
 import { NEW_YORK_REGION, NOW_MS } from '../support/fixtures';
-import { setLaunchUrl } from '../support/linking';
-import { advanceClock } from '../support/render-app';
+import { renderProductionEntry } from '../support/production-entry';
 import { pickCalendar } from '../support/review-actions';
 import { longPressRow, pressButton } from '../support/user-actions';
 
 const mockLoadedLibraries: string[] = [];
 
-jest.mock('@/route-context', () => require('../support/route-context'));
-jest.mock('../../modules/icloud-sync', () => ({ iCloudSyncModule: null }));
-jest.mock('expo-widgets', () => ({ createWidget: () => ({ updateTimeline: jest.fn() }) }));
-jest.mock('expo-notifications', () => ({
-  ...require('../support/expo-notifications-mock').createExpoNotificationsMock(),
-  getAllScheduledNotificationsAsync: async () => [],
-  getPresentedNotificationsAsync: async () => [],
-}));
-jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ timeZone: 'Asia/Tokyo', uses24hourClock: true, firstWeekday: 2 }],
-  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
-}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('ical.js', () => {
   mockLoadedLibraries.push('ical.js');
@@ -51,18 +38,9 @@ function mockPickedFile(uri: string, text: string) {
 }
 
 beforeAll(async () => {
-  NativeModules.AndroidWidget = { getWidgetInfo: async () => [] };
-  const registerSpy = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation();
-  jest.useFakeTimers({ now: NOW_MS });
-  setLaunchUrl('dueline://');
   mockPickedFile('file:///documents/term.ics', CALENDAR_TEXT);
 
-  require('../../index');
-  const [, getRootComponent] = registerSpy.mock.lastCall;
-  const App = getRootComponent();
-  render(<App />);
-  await advanceClock();
-  await advanceClock();
+  await renderProductionEntry();
   librariesAtLaunch = [...mockLoadedLibraries];
 
   await pickCalendar('Import calendar');

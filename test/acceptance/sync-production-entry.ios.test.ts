@@ -3,20 +3,18 @@
  * index.ts can start only once, so one session runs first and the tests read its results.
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen } from '@testing-library/react-native';
-import { AppRegistry, AppState, type AppStateStatus } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
-import { REGION_POLL_INTERVAL_MS } from '@/adapters/expo-device';
 import { NATIVE_CALL_TIMEOUT_MS } from '@/adapters/icloud-client';
-import { DAY_MS } from '@/domain/time/instant';
+import { DAY_MS, SECOND_MS } from '@/domain/time/instant';
 import { RETRY_DELAYS_MS, SYNC_DEBOUNCE_MS } from '@/sync/sync-engine';
 
 import { FakeICloudAccount } from '../../dev/fakes/fake-icloud-account';
 import { FakeICloudModule } from '../../dev/fakes/fake-icloud-module';
 import { encodeStoredData } from '../../dev/sample-data/stored-data';
 import { createTaskFixture, NOW_MS } from '../support/fixtures';
-import { setLaunchUrl } from '../support/linking';
-import { installNativeNotifications } from '../support/native-notifications';
+import { mockCalendar, renderProductionEntry } from '../support/production-entry';
 import { advanceClock } from '../support/render-app';
 import {
   listDocumentNames,
@@ -26,19 +24,8 @@ import {
 import { getTaskRow, pressControl } from '../support/user-actions';
 
 const account = new FakeICloudAccount();
-const mockICloudModule = new FakeICloudModule('phone', account);
-const mockCalendar = { timeZone: 'America/New_York', uses24hourClock: true, firstWeekday: 1 };
+const iCloudSyncModule = new FakeICloudModule('phone', account);
 const logError = jest.fn();
-
-jest.mock('@/route-context', () => require('../support/route-context'));
-jest.mock('../../modules/icloud-sync', () => ({ iCloudSyncModule: mockICloudModule }));
-jest.mock('expo-widgets', () => ({ createWidget: () => ({ updateTimeline: () => {} }) }));
-// jest-expo reports Expo Go, in which importing expo-notifications logs a warning.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-localization', () => ({
-  getCalendars: () => [mockCalendar],
-  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
-}));
 
 const report = createTaskFixture({ title: 'Report' });
 const essay = createTaskFixture({ title: 'Essay' });
@@ -51,7 +38,7 @@ function emitAppState(appState: AppStateStatus) {
 }
 
 async function uploadFiles() {
-  await act(() => mockICloudModule.uploadFiles());
+  await act(() => iCloudSyncModule.uploadFiles());
   await advanceClock(0);
 }
 
@@ -59,16 +46,11 @@ async function launchUpgradedApp() {
   await account.writeFile('phone.jsonl', serializeVersion1Tasks([report, essay]), NOW_MS - DAY_MS);
   await account.writeFile('old.jsonl', serializeVersion1Tasks([invoice]), NOW_MS - 40 * DAY_MS);
   await account.setValue('old.jsonl', 'revision');
-  await mockICloudModule.downloadFiles();
-  const syncMetadata = { accountId: mockICloudModule.accountHash };
+  await iCloudSyncModule.downloadFiles();
+  const syncMetadata = { accountId: iCloudSyncModule.accountHash };
   await AsyncStorage.multiSet(encodeStoredData({ tasks: [report, essay], syncMetadata }));
-  installNativeNotifications();
-  setLaunchUrl('dueline://');
-  const registerSpy = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation();
 
-  require('../../index');
-  const App = registerSpy.mock.lastCall![1]();
-  render(<App />);
+  await renderProductionEntry({ iCloudSyncModule });
   await advanceClock(2 * SYNC_DEBOUNCE_MS);
   await uploadFiles();
   await uploadFiles();
@@ -79,17 +61,17 @@ async function completeAndLeaveApp() {
   await pressControl('checkbox', /Report/);
   await act(async () => emitAppState('background'));
   await uploadFiles();
-  const backgroundCalls = mockICloudModule.calls.filter((name) => name.endsWith('BackgroundTask'));
+  const backgroundCalls = iCloudSyncModule.calls.filter((name) => name.endsWith('BackgroundTask'));
   await act(async () => emitAppState('active'));
   return { tasks: await readUploadedTasks(account), backgroundCalls };
 }
 
 async function completeDuringHungWrite() {
   const consoleSpy = jest.spyOn(console, 'error').mockImplementation(logError);
-  mockICloudModule.onCall = (name) => (name === 'writeFile' ? new Promise(() => {}) : undefined);
+  iCloudSyncModule.onCall = (name) => (name === 'writeFile' ? new Promise(() => {}) : undefined);
   await pressControl('checkbox', /Essay/);
   await advanceClock(SYNC_DEBOUNCE_MS);
-  mockICloudModule.setFailingMethod(null);
+  iCloudSyncModule.setFailingMethod(null);
   await advanceClock(NATIVE_CALL_TIMEOUT_MS + RETRY_DELAYS_MS[0]);
   await uploadFiles();
   consoleSpy.mockRestore();
@@ -98,12 +80,11 @@ async function completeDuringHungWrite() {
 
 async function changeTimeZone() {
   mockCalendar.timeZone = 'Europe/Berlin';
-  await advanceClock(REGION_POLL_INTERVAL_MS);
+  await advanceClock(30 * SECOND_MS);
   return getTaskRow('Invoice').props.accessibilityLabel;
 }
 
 async function runSession() {
-  jest.useFakeTimers({ now: NOW_MS });
   const results = {
     afterLaunch: await launchUpgradedApp(),
     afterBackground: await completeAndLeaveApp(),
