@@ -275,6 +275,30 @@ describe('typing and picking', () => {
     });
   });
 
+  it.each([' for history', ' lab'])(
+    'a picked day outlasts typing "%s" after the phrase',
+    async (text) => {
+      await renderNewTask('Essay friday 9am');
+      await pressButton(/^Date, /);
+      await submitDateSheet({ day: /20 January/ });
+
+      typeCharacters(text);
+
+      expect(getShownDeadline()).toBe('Wed 20 Jan 09:00');
+    },
+  );
+
+  it('a phrase that is typed again replaces the picked day', async () => {
+    await renderNewTask('Essay friday 9am');
+    await pressButton(/^Date, /);
+    await submitDateSheet({ day: /20 January/ });
+    enterText('Title', 'Essay');
+
+    enterText('Title', 'Essay friday 9am');
+
+    expect(getShownDeadline()).toBe('Fri 15 Jan 09:00');
+  });
+
   it('a picked zone replaces a typed one', async () => {
     const { store } = await renderNewTask(TYPED_TITLE);
 
@@ -319,6 +343,20 @@ describe('on a saved task', () => {
 
     expect(getFirstTask(store)).toMatchObject({
       title: 'Report',
+      deadlineUtc: '2027-01-18T19:20:00.000Z',
+    });
+  });
+
+  it('a chosen reading outlasts typing after its phrase', async () => {
+    const { store } = await renderEditor(task);
+    enterText('Title', 'Report monday');
+    await pressControl('radio', 'Mon 14:20');
+
+    typeCharacters(' for Kim');
+    await pressButton('Save');
+
+    expect(getFirstTask(store)).toMatchObject({
+      title: 'Report for Kim',
       deadlineUtc: '2027-01-18T19:20:00.000Z',
     });
   });

@@ -28,6 +28,11 @@ export interface AppliedReading {
 export interface DeadlineEntry {
   readonly pickedParts: DeadlineParts;
   readonly appliedReading: AppliedReading | null;
+  /**
+   * The reading that the user chose or adjusted by hand. It applies whenever the title has its
+   * phrase, however the words that are typed beside it change the parser's result.
+   */
+  readonly confirmedReading: AppliedReading | null;
   /** The instant at which the default time is evaluated, so that it does not change by itself. */
   readonly enteredAtMs: number;
 }
@@ -43,6 +48,7 @@ export function createEmptyEntry(timeZone: string, nowMs: number): DeadlineEntry
       endDate: null,
     },
     appliedReading: null,
+    confirmedReading: null,
     enteredAtMs: nowMs,
   };
 }
@@ -84,7 +90,16 @@ function isInUse({ parts }: AppliedReading): boolean {
 
 /** Makes every typed part a picked one, so that it no longer depends on its phrase. */
 export function mergeLayers(entry: DeadlineEntry): DeadlineEntry {
-  return { ...entry, pickedParts: getEntryParts(entry), appliedReading: null };
+  return {
+    ...entry,
+    pickedParts: getEntryParts(entry),
+    appliedReading: null,
+    confirmedReading: null,
+  };
+}
+
+export function confirmReading(entry: DeadlineEntry): DeadlineEntry {
+  return { ...entry, confirmedReading: entry.appliedReading };
 }
 
 /** Sets `parts` by hand. Each replaces the same part of the applied reading. */
@@ -93,7 +108,8 @@ export function pickParts(
   parts: Partial<DeadlineParts>,
   nowMs: number,
 ): DeadlineEntry {
-  const pickedEntry = {
+  const pickedEntry = confirmReading({
+    ...entry,
     pickedParts: { ...entry.pickedParts, ...parts },
     appliedReading: entry.appliedReading && {
       ...entry.appliedReading,
@@ -102,7 +118,7 @@ export function pickParts(
       ),
     },
     enteredAtMs: parts.date === undefined ? entry.enteredAtMs : nowMs,
-  };
+  });
   const { appliedReading } = pickedEntry;
   return appliedReading && !isInUse(appliedReading) ? mergeLayers(pickedEntry) : pickedEntry;
 }

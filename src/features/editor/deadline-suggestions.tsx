@@ -13,7 +13,7 @@ import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
 import { FONT_FAMILIES } from '@/theme/typography';
 
-import { applyReading, getEntryDeadline, getEntryParts } from './deadline-entry';
+import { applyReading, confirmReading, getEntryDeadline, getEntryParts } from './deadline-entry';
 import { formatInOwnZone, formatWithDate } from './deadline-text';
 import { useEditorState, useEditorStore, usePickParts } from './editor-store';
 import type { TypedDeadline } from './task-draft';
@@ -91,7 +91,7 @@ function ReadingChips({ typedDeadline }: { typedDeadline: TypedDeadline }): Reac
             label={formatDeadline(deadline, displayContext)}
             role="radio"
             state={isApplied ? 'selected' : 'unselected'}
-            onPress={() => editorStore.setState({ deadlineEntry: nextEntry })}
+            onPress={() => editorStore.setState({ deadlineEntry: confirmReading(nextEntry) })}
           />
         );
       })}

@@ -9,7 +9,13 @@ import { MAX_TITLE_LENGTH } from '@/domain/limits';
 import { countCodePoints, normalizeLine } from '@/domain/text/strings';
 import type { Region } from '@/domain/types';
 
-import { applyReading, type DeadlineEntry, mergeLayers, removeReading } from './deadline-entry';
+import {
+  type AppliedReading,
+  applyReading,
+  type DeadlineEntry,
+  mergeLayers,
+  removeReading,
+} from './deadline-entry';
 import { getSavedTitle, type TaskDraft, type TypedDeadline } from './task-draft';
 
 type DraftUpdate = Partial<TaskDraft>;
@@ -53,19 +59,30 @@ function startPhrase(
   return { typedDeadline, deadlineEntry };
 }
 
-/** Keeps what the user decided about the phrase, and takes the rest of the title from `typedDeadline`. */
-function keepPhrase(draft: TaskDraft, typedDeadline: TypedDeadline): DraftUpdate {
-  const { appliedReading } = draft.deadlineEntry;
-  if (!appliedReading) return { typedDeadline };
+/** Applies `appliedReading` again, and takes the rest of the title from `typedDeadline`. */
+function keepReading(
+  entry: DeadlineEntry,
+  appliedReading: AppliedReading | null,
+  typedDeadline: TypedDeadline,
+): DraftUpdate {
+  if (!appliedReading) return { typedDeadline, deadlineEntry: entry };
 
   const sameReading = listReadings(typedDeadline).find(
-    ({ wallClock }) => wallClock === appliedReading.reading.wallClock,
+    ({ phrase }) => phrase === appliedReading.reading.phrase,
   );
   const reading = { ...appliedReading.reading, title: (sameReading ?? typedDeadline).title };
   return {
     typedDeadline,
-    deadlineEntry: { ...draft.deadlineEntry, appliedReading: { ...appliedReading, reading } },
+    deadlineEntry: { ...entry, appliedReading: { ...appliedReading, reading } },
   };
+}
+
+/** Drops the confirmed reading once its words have left `title`. */
+function pruneConfirmedReading(entry: DeadlineEntry, title: string): DeadlineEntry {
+  const phrase = entry.confirmedReading?.reading.phrase;
+  return phrase === undefined || title.includes(phrase)
+    ? entry
+    : { ...entry, confirmedReading: null };
 }
 
 /** Sets the title. A certain deadline in it is applied to a new task; any other is only offered. */
@@ -75,7 +92,8 @@ export function changeTitle(
   isNewTask: boolean,
   parseContext: ParseContext,
 ): DraftUpdate {
-  const { typedDeadline: previous, deadlineEntry } = draft;
+  const previous = draft.typedDeadline;
+  const deadlineEntry = pruneConfirmedReading(draft.deadlineEntry, title);
   const isFromNotes = previous?.source === 'notes';
   const ignoredPhrases = draft.ignoredPhrases.filter((phrase) => title.includes(phrase));
   const update = { title, ignoredPhrases };
@@ -87,8 +105,11 @@ export function changeTitle(
   }
 
   const typedDeadline = { ...parsed, source: 'title' } as const;
+  const { appliedReading, confirmedReading } = deadlineEntry;
+  if (confirmedReading && listPhrases(parsed).includes(confirmedReading.reading.phrase))
+    return { ...update, ...keepReading(deadlineEntry, confirmedReading, typedDeadline) };
   if (previous?.source === 'title' && isSamePhrase(previous, parsed))
-    return { ...update, ...keepPhrase(draft, typedDeadline) };
+    return { ...update, ...keepReading(deadlineEntry, appliedReading, typedDeadline) };
 
   // A pasted deadline must outlast a phrase that is only the start of a word, as "Mon" of "Money".
   const lowerEntry = isFromNotes ? mergeLayers(deadlineEntry) : deadlineEntry;
@@ -118,7 +139,7 @@ export function ignorePhrase(draft: TaskDraft): DraftUpdate {
   return {
     typedDeadline: null,
     ignoredPhrases: [...draft.ignoredPhrases, ...listPhrases(draft.typedDeadline)],
-    deadlineEntry: removeReading(draft.deadlineEntry),
+    deadlineEntry: { ...draft.deadlineEntry, appliedReading: null, confirmedReading: null },
   };
 }
 
