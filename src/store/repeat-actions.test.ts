@@ -199,13 +199,43 @@ describe('changing the rule', () => {
 
   it('resumes a stopped series', async () => {
     const store = await startDevice();
-    const { repeat } = selectTask(store.getState(), 'set');
+    const { taskRecords } = store.getState();
 
     store.actions.stopRepeating('set');
-    store.actions.resumeRepeating('set', repeat);
+    store.actions.resumeRepeating('set', taskRecords);
     store.actions.completeTask('set');
 
     expect(listOpenDates(store)).toEqual(['01-21']);
+  });
+});
+
+describe('undoing a stop', () => {
+  async function startWithOverdueOccurrences() {
+    const store = await startDevice();
+    advanceTo(3 * DAY_MS, store);
+    advanceTo(10 * DAY_MS, store);
+    const { taskRecords } = store.getState();
+    store.actions.stopRepeating('set');
+    return { store, resumeSeries: () => store.actions.resumeRepeating('set', taskRecords) };
+  }
+
+  it('brings back later occurrences that are overdue', async () => {
+    const { store, resumeSeries } = await startWithOverdueOccurrences();
+
+    resumeSeries();
+
+    expect(listOpenDates(store)).toEqual(['01-14', '01-21', '01-28']);
+  });
+
+  it('brings them back on a device that received the stop', async () => {
+    const tablet = await startDevice();
+    const { store, resumeSeries } = await startWithOverdueOccurrences();
+    syncDevices(store, tablet);
+
+    resumeSeries();
+    syncDevices(store, tablet);
+
+    expect(listOpenDates(tablet)).toEqual(['01-14', '01-21', '01-28']);
   });
 });
 

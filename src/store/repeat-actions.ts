@@ -3,8 +3,8 @@ import { editTask } from '@/domain/records/task-edits';
 import { parseOccurrenceId } from '@/domain/repeat/occurrence-id';
 import { getStoppedRepeat } from '@/domain/repeat/repeat-edits';
 import { findSeries, generateOccurrence } from '@/domain/repeat/series';
-import { reconcileSeries } from '@/domain/repeat/series-updates';
-import type { Task } from '@/domain/types';
+import { reconcileSeries, reinstateOccurrences } from '@/domain/repeat/series-updates';
+import type { TaskRecord } from '@/domain/types';
 
 import type { ActionContext } from './app-state';
 import { commitTask, replaceRecords, setTaskRecords } from './commit-tasks';
@@ -13,8 +13,8 @@ import { selectDeletedTask, selectSeries, selectTask } from './selectors';
 export interface RepeatActions {
   /** Deletes the task and ends its series there. */
   stopRepeating(taskId: string): void;
-  /** Reverses `stopRepeating`. `repeat` is the value that the task had before. */
-  resumeRepeating(taskId: string, repeat: Task['repeat']): void;
+  /** Reverses `stopRepeating`. `previousRecords` are the task records from before it. */
+  resumeRepeating(taskId: string, previousRecords: readonly TaskRecord[]): void;
   /** Creates the occurrence that a reminder or a widget named before it existed. */
   ensureOccurrence(taskId: string): void;
   /** Creates the occurrences that are due because time has passed. */
@@ -33,11 +33,16 @@ export function createRepeatActions(actionContext: ActionContext): RepeatActions
       commitTask(actionContext, deleteRecord(stoppedTask, getNowMs()));
     },
 
-    resumeRepeating(taskId, repeat) {
+    resumeRepeating(taskId, previousRecords) {
       const task = selectDeletedTask(getState(), taskId);
-      if (!task) return;
-      const resumedTask = editTask(task, { repeat }, getEditContext());
-      commitTask(actionContext, undeleteRecord(resumedTask, getNowMs()));
+      const previousTask = selectTask({ taskRecords: previousRecords }, taskId);
+      if (!task || !previousTask) return;
+      const resumedTask = editTask(task, { repeat: previousTask.repeat }, getEditContext());
+      commitTask(
+        actionContext,
+        undeleteRecord(resumedTask, getNowMs()),
+        reinstateOccurrences(getState().taskRecords, previousRecords, taskId, getNowMs()),
+      );
     },
 
     ensureOccurrence(taskId) {

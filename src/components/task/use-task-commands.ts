@@ -56,7 +56,7 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
     taskId: string,
     toastTitle: string,
     deleteRecord = actions.deleteTask,
-    restoreRecord = (task: Task): void => actions.undeleteTask(task.id),
+    restoreRecord = actions.undeleteTask,
   ): void {
     const task = findTask(taskId);
     if (!task) return;
@@ -67,7 +67,7 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
       taskTitle: task.title,
       onUndo() {
         if (!findDeletedTask(taskId)) return;
-        restoreRecord(task);
+        restoreRecord(taskId);
         if (focus.taskId === taskId) actions.restoreFocus(focus);
       },
     });
@@ -88,10 +88,13 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
     ...createStatusCommands(runtime),
     deleteTask: (taskId) => deleteWithUndo(taskId, 'Deleted'),
     skipOccurrence: (taskId) => deleteWithUndo(taskId, 'Skipped this one'),
-    stopRepeating: (taskId) =>
-      deleteWithUndo(taskId, 'Stopped repeating', actions.stopRepeating, (task) =>
-        actions.resumeRepeating(task.id, task.repeat),
-      ),
+
+    stopRepeating(taskId) {
+      const { taskRecords } = store.getState();
+      deleteWithUndo(taskId, 'Stopped repeating', actions.stopRepeating, () =>
+        actions.resumeRepeating(taskId, taskRecords),
+      );
+    },
 
     undeleteTask(taskId) {
       const task = findDeletedTask(taskId);

@@ -2,7 +2,7 @@
 import { compareValues } from './compare-values';
 import { createTombstone, isDeletedByUser, undeleteRecord } from './deletion';
 import { setStamps } from './stamped-fields';
-import { createStamp, getNextStamp, getStampTimeMs, isGeneratedStamp, NO_STAMP } from './stamps';
+import { createStamp, getNextStamp, getStampTimeMs, isGeneratedStamp } from './stamps';
 import { buildTask, type TaskContent } from './task-edits';
 import type { Deadline, Task, TaskRecord, Tombstone } from '../types';
 
@@ -21,8 +21,13 @@ export function generateTask(
   const task = buildTask(id, content, createStamp('generated', nowMs));
   if (deletedRecord && isDeletedByUser(deletedRecord))
     return undeleteRecord(task, nowMs, deletedRecord);
-  const deletedStamp = deletedRecord?.stamps.deleted ?? NO_STAMP;
-  return setStamps(task, { undeleted: getNextStamp('generated', deletedStamp, nowMs) });
+  return deletedRecord ? reinstateTask(task, deletedRecord, nowMs) : task;
+}
+
+/** Reverses `withdrawTask`, and leaves `task` untouched. */
+export function reinstateTask(task: Task, withdrawnRecord: TaskRecord, nowMs: number): Task {
+  const undeleted = getNextStamp('generated', withdrawnRecord.stamps.deleted, nowMs);
+  return setStamps(task, { undeleted });
 }
 
 /** Removes an untouched `task`. A version that a user has edited on another device survives. */

@@ -7,11 +7,12 @@ import {
   getRuleDeadline,
   type Series,
 } from './series';
-import { hasContent, isActiveRecord } from '../records/deletion';
+import { hasContent, isActiveRecord, isDeletedByUser } from '../records/deletion';
 import {
   adoptRepeat,
   applyRuleDeadline,
   isUntouched,
+  reinstateTask,
   withdrawTask,
 } from '../records/generated-tasks';
 import type { Task, TaskRecord } from '../types';
@@ -55,6 +56,24 @@ export function withdrawSuccessors(
   return [...(series?.recordsByIndex ?? [])].flatMap(([index, record]) => {
     if (index <= taskIndex || !isActiveRecord(record) || !isUntouched(record)) return [];
     return Date.parse(record.deadlineUtc) > nowMs ? [withdrawTask(record, nowMs)] : [];
+  });
+}
+
+/** Brings back the occurrences in the series of `taskId` that were withdrawn after `previousRecords`. */
+export function reinstateOccurrences(
+  records: readonly TaskRecord[],
+  previousRecords: readonly TaskRecord[],
+  taskId: string,
+  nowMs: number,
+): Task[] {
+  const series = findSeries(records, taskId);
+  const previousSeries = findSeries(previousRecords, taskId);
+  return [...(previousSeries?.recordsByIndex ?? [])].flatMap(([index, previousRecord]) => {
+    const record = series?.recordsByIndex.get(index);
+    const isWithdrawn = record?.deleted && !isDeletedByUser(record);
+    return isWithdrawn && isActiveRecord(previousRecord)
+      ? [reinstateTask(previousRecord, record, nowMs)]
+      : [];
   });
 }
 
