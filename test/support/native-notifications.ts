@@ -1,4 +1,6 @@
 /** The native modules of expo-notifications, in memory. Its JavaScript runs unchanged over them. */
+import { installNativeModules } from './native-modules';
+
 export const nativeNotifications = {
   requestsById: new Map(),
   actionsByCategoryId: new Map(),
@@ -50,16 +52,8 @@ const METHODS_BY_MODULE_NAME = {
 
 /** Call this before expo-notifications is first imported. */
 export function installNativeNotifications() {
-  const core = require('expo-modules-core');
-  const requireOtherModule = core.requireNativeModule;
-  core.requireNativeModule = (name: string) => {
-    if (!(name in METHODS_BY_MODULE_NAME)) return requireOtherModule(name);
-    const nativeModule = Object.assign(new core.NativeModule(), METHODS_BY_MODULE_NAME[name], {
-      __expo_module_name__: name,
-    });
-    if (name === 'ExpoNotificationsEmitter') nativeNotifications.emitter = nativeModule;
-    return nativeModule;
-  };
+  const modulesByName = installNativeModules(METHODS_BY_MODULE_NAME);
+  nativeNotifications.emitter = modulesByName.get('ExpoNotificationsEmitter');
 }
 
 /** Presses a button of the delivered `request`. As on Android, the notification stays on screen. */
