@@ -13,7 +13,7 @@ import { generateTask, isUntouched, withdrawTask } from '@/domain/records/genera
 import { indexRecords } from '@/domain/records/merge';
 import { editTask } from '@/domain/records/task-edits';
 import { parseOccurrenceId } from '@/domain/repeat/occurrence-id';
-import { createRepeatRule } from '@/domain/repeat/repeat-rule';
+import { getInitialRepeat } from '@/domain/repeat/repeat-edits';
 import { listSeries } from '@/domain/repeat/series';
 import { reconcileSeries } from '@/domain/repeat/series-updates';
 import type { Task, TaskRecord } from '@/domain/types';
@@ -50,10 +50,7 @@ export function createImportActions(actionContext: ActionContext): ImportActions
       const task = setDeadline(previousRecord, { ...fields, importedDeadlineUtc });
       return task.deleted ? undeleteRecord(task, getNowMs()) : task;
     }
-    const repeat = fields.repeat
-      ? { anchorIndex: 0, rule: createRepeatRule(fields, fields.repeat) }
-      : null;
-    const content = { ...fields, repeat, importedDeadlineUtc };
+    const content = { ...fields, repeat: getInitialRepeat(fields), importedDeadlineUtc };
     return generateTask(id ?? createUuid(), content, getNowMs(), previousRecord);
   }
 

@@ -106,3 +106,8 @@ export function selectRecordSet(state: StoredState): RecordSet {
 export function selectDisplayContext(state: AppState, nowMs: number): DisplayContext {
   return { nowMs, region: state.region, zoneDisplay: state.settings.zoneDisplay };
 }
+
+/** Returns whether a change that the user made would be lost if the app closed. */
+export function selectHasUnsavedChanges(state: Pick<AppState, 'unsavedChangeCount'>): boolean {
+  return state.unsavedChangeCount > 0;
+}

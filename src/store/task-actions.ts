@@ -1,6 +1,5 @@
 import { v4 as createUuid } from 'uuid';
 
-import { NO_FOCUS } from '@/domain/defaults';
 import { compareValues } from '@/domain/records/compare-values';
 import { resolveConflicts } from '@/domain/records/conflicts';
 import { deleteRecord, removeContent, undeleteRecord } from '@/domain/records/deletion';
@@ -10,8 +9,7 @@ import {
   type SeenText,
   type TaskChanges,
 } from '@/domain/records/task-edits';
-import { getEditedRepeat } from '@/domain/repeat/repeat-edits';
-import { createRepeatRule } from '@/domain/repeat/repeat-rule';
+import { getEditedRepeat, getInitialRepeat } from '@/domain/repeat/repeat-edits';
 import { withdrawSuccessors } from '@/domain/repeat/series-updates';
 import { formatInstant } from '@/domain/time/instant';
 import type { FocusState, Task, TaskFields } from '@/domain/types';
@@ -42,7 +40,6 @@ export interface TaskActions {
   focusTask(taskId: string): void;
   /** Puts back an earlier `focus` with its start time, if its task is open. */
   restoreFocus(focus: FocusState): void;
-  clearFocus(): void;
 }
 
 export function createTaskActions(actionContext: ActionContext): TaskActions {
@@ -59,10 +56,7 @@ export function createTaskActions(actionContext: ActionContext): TaskActions {
 
   return {
     createTask(fields) {
-      const repeat = fields.repeat
-        ? { anchorIndex: 0, rule: createRepeatRule(fields, fields.repeat) }
-        : null;
-      const content = { ...fields, repeat, importedDeadlineUtc: null };
+      const content = { ...fields, repeat: getInitialRepeat(fields), importedDeadlineUtc: null };
       const task = createTaskRecord(createUuid(), content, getEditContext());
       commitTask(actionContext, task);
       return task;
@@ -123,10 +117,6 @@ export function createTaskActions(actionContext: ActionContext): TaskActions {
 
     restoreFocus(focus) {
       if (selectOpenTask(getState(), focus.taskId)) setState({ focus });
-    },
-
-    clearFocus() {
-      setState({ focus: NO_FOCUS });
     },
   };
 }

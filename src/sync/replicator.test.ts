@@ -11,9 +11,10 @@ import {
   readUploadedTasks,
   restartClient,
   serializeTasks,
-  syncUntilIdle,
   startClient,
+  startSyncedClient,
   type SyncClient,
+  syncUntilIdle,
 } from '../../test/support/sync-client';
 
 const report = createTaskFixture({ title: 'Report' });
@@ -25,8 +26,7 @@ let phone: SyncClient;
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS });
   account = new FakeICloudAccount();
-  phone = await startClient({ account, tasks: [report] });
-  await syncUntilIdle(phone);
+  phone = await startSyncedClient(account, 'phone', { tasks: [report] });
 });
 
 async function startTablet() {

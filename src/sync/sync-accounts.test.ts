@@ -8,9 +8,9 @@ import {
   readUploadedTasks,
   restartClient,
   serializeTasks,
-  syncUntilIdle,
-  startClient,
+  startSyncedClient,
   type SyncClient,
+  syncUntilIdle,
 } from '../../test/support/sync-client';
 
 const report = createTaskFixture({ title: 'Report' });
@@ -21,8 +21,7 @@ let phone: SyncClient;
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS });
   account = new FakeICloudAccount();
-  phone = await startClient({ account, tasks: [report] });
-  await syncUntilIdle(phone);
+  phone = await startSyncedClient(account, 'phone', { tasks: [report] });
 });
 
 it('is not paused by a new archive of the same identity token', async () => {

@@ -13,9 +13,9 @@ import {
   readUploadedTasks,
   restartClient,
   serializeTasks,
-  syncUntilIdle,
-  startClient,
+  startSyncedClient,
   type SyncClient,
+  syncUntilIdle,
 } from '../../test/support/sync-client';
 
 /** Foundation's `NSUbiquitousFileUbiquityServerNotAvailable`. */
@@ -29,8 +29,7 @@ let phone: SyncClient;
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS });
   account = new FakeICloudAccount();
-  phone = await startClient({ account, tasks: [report] });
-  await syncUntilIdle(phone);
+  phone = await startSyncedClient(account, 'phone', { tasks: [report] });
 });
 
 describe.each(['getAccountToken', 'getDeviceId', 'listFiles', 'writeFile'] as const)(

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAppState } from '@/hooks/use-runtime';
-import { selectHasUnsavedChanges } from '@/store/storage-selectors';
+import { selectHasUnsavedChanges } from '@/store/selectors';
 
 import { useBackupExport } from './use-backup-export';
 import { Notice } from '../ui/notice';

@@ -21,7 +21,7 @@ interface RowContent {
   readonly valueColor?: ForegroundName;
 }
 
-function describeRow({ title, subtitle, value }: RowContent): string {
+function formatRowLabel({ title, subtitle, value }: RowContent): string {
   return [title, subtitle, value].filter(Boolean).join(', ');
 }
 
@@ -80,7 +80,7 @@ export function ActionRow({
   return (
     <Touchable
       unstable_pressDelay={ROW_PRESS_DELAY_MS}
-      label={describeRow(content)}
+      label={formatRowLabel(content)}
       onPress={onPress}
     >
       <ListRow {...content} />
@@ -102,7 +102,7 @@ export function NavigationRow({
   return (
     <Touchable
       unstable_pressDelay={ROW_PRESS_DELAY_MS}
-      label={describeRow(content)}
+      label={formatRowLabel(content)}
       onPress={onPress}
       accessibilityActions={accessibilityActions}
       onAccessibilityAction={onAccessibilityAction}
@@ -136,7 +136,7 @@ export function ChoiceRow({
   return (
     <Touchable
       unstable_pressDelay={ROW_PRESS_DELAY_MS}
-      label={label ?? describeRow(content)}
+      label={label ?? formatRowLabel(content)}
       role={role}
       aria-checked={isSelected}
       onPress={onPress}

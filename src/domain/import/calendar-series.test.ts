@@ -160,8 +160,8 @@ describe('exceptions', () => {
 });
 
 describe('the task id of an occurrence', () => {
-  const getTaskId = (components: string[], context = PARSE_CONTEXT) =>
-    readCalendar(components, context).deadlines[0].calendarTaskId;
+  const getTaskId = (components: string[], parseContext = PARSE_CONTEXT) =>
+    readCalendar(components, parseContext).deadlines[0].calendarTaskId;
 
   it('stays when an override moves it', () => {
     const override = createOverride('20270114', 'DTSTART:20270116T100000Z');

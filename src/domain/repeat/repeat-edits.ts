@@ -11,6 +11,11 @@ export function getStoppedRepeat({ id, repeat }: Task): Task['repeat'] {
   return repeat?.rule ? { anchorIndex: parseOccurrenceId(id).index, rule: null } : repeat;
 }
 
+/** Returns the `repeat` of a new task, which is the first occurrence of its series. */
+export function getInitialRepeat(fields: TaskFields): Task['repeat'] {
+  return fields.repeat ? { anchorIndex: 0, rule: createRepeatRule(fields, fields.repeat) } : null;
+}
+
 /**
  * Returns the `repeat` of `task` after the editor's `changes`. A new date or interval anchors the
  * rule at this occurrence. A new time, zone or last date keeps the rule's dates, so neither a shift

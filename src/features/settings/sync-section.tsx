@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useCurrentMinute } from '@/hooks/use-current-time';
 import { useActions, useAppState, useRuntime } from '@/hooks/use-runtime';
-import { selectHasUnsavedChanges } from '@/store/storage-selectors';
+import { selectHasUnsavedChanges } from '@/store/selectors';
 import { SPACING } from '@/theme/metrics';
 
 import { DOCUMENT_PROBLEM_MESSAGES, formatLastSync, getStatusText } from './sync-messages';

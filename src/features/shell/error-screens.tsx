@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { openRoute } from '@/hooks/navigation';
 import { useAppState, useRuntime } from '@/hooks/use-runtime';
-import { selectHasUnsavedChanges } from '@/store/storage-selectors';
+import { selectHasUnsavedChanges } from '@/store/selectors';
 import { SCREEN_GUTTER } from '@/theme/metrics';
 
 /** It replaces the root layout, so it hosts its own overlays for an export. */
