@@ -55,6 +55,15 @@ it('ignores a swipe that stops short of the threshold', async () => {
   expect(screen.queryByText('+1h')).toBeNull();
 });
 
+it('shows the tiles of a swipe that starts while the row is still returning', async () => {
+  await renderApp({ tasks: [task] });
+  await swipeRow(task.id, 40, 20);
+
+  await swipeRow(task.id, 40, 20);
+
+  expect(screen.getByText('Postpone', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it.each(['Postpone', 'Advance'])('offers %s as a screen-reader action', async (actionName) => {
   await renderApp({ tasks: [task] });
 

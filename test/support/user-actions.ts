@@ -43,7 +43,7 @@ export async function longPressRow(title: string) {
 }
 
 /** A positive `translationX` is to the right. */
-export async function swipeRow(taskId: string, translationX: number) {
+export async function swipeRow(taskId: string, translationX: number, waitMs?: number) {
   await act(async () =>
     fireGestureHandler(getByGestureTestId(`swipe-${taskId}`), [
       { state: State.BEGAN },
@@ -52,7 +52,7 @@ export async function swipeRow(taskId: string, translationX: number) {
       { state: State.END, translationX },
     ]),
   );
-  await advanceClock();
+  await advanceClock(waitMs);
 }
 
 export async function runAccessibilityAction(element, actionName: string) {

@@ -11,7 +11,7 @@ import {
   getFireAtMs,
   validateReminderCapacity,
 } from '@/domain/reminders/reminder-offset';
-import { sortReminders } from '@/domain/tasks/task-validation';
+import { sortReminders } from '@/domain/tasks/task-normalization';
 import type { ReminderFields, ReminderPreset } from '@/domain/types';
 import { openRoute } from '@/hooks/navigation';
 import { useCurrentMinute } from '@/hooks/use-current-time';

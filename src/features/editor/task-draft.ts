@@ -4,7 +4,7 @@ import type { ParsedDeadline } from '@/domain/deadline-parser/parse-deadline';
 import { getDefaultReminders, resolvePresetIds } from '@/domain/reminders/presets';
 import { getRepeatSchedule } from '@/domain/repeat/repeat-rule';
 import { resetSteps } from '@/domain/tasks/note-steps';
-import { normalizeTaskText, sortReminders } from '@/domain/tasks/task-validation';
+import { normalizeTaskText, sortReminders } from '@/domain/tasks/task-normalization';
 import { getUsableZone, getWallClock } from '@/domain/time/time-zone';
 import { getDatePart, getTimePart } from '@/domain/time/wall-clock';
 import type {

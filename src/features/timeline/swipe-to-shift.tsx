@@ -2,6 +2,7 @@ import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
+  cancelAnimation,
   clamp,
   useAnimatedStyle,
   useSharedValue,
@@ -50,6 +51,8 @@ export function SwipeToShift({
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {
+      // Interrupting the previous swipe's spring runs its callback, which must not end this swipe.
+      cancelAnimation(offsetX);
       scheduleOnRN(setSwipingTaskId, taskId);
     })
     .onUpdate(({ translationX }) => {
