@@ -8,7 +8,7 @@ import {
   type TaskIndex,
 } from './review-status';
 import { hasContent, isDeletedByUser } from '../records/deletion';
-import { normalizeTaskText, sortReminders } from '../tasks/task-validation';
+import { normalizeTaskText, sortReminders } from '../tasks/task-normalization';
 import type { ReminderFields, TaskFields } from '../types';
 
 export interface ImportedTask {

@@ -8,9 +8,8 @@ import {
 } from '../limits';
 import { formatInteger } from '../text/number-format';
 import { countCodePoints, isBlank, normalizeLine } from '../text/strings';
-import type { Detail, ReminderFields, TaskFields } from '../types';
-
-type TaskText = Pick<TaskFields, 'title' | 'notes' | 'details'>;
+import type { Detail } from '../types';
+import { normalizeDetails } from './task-normalization';
 
 export function validateLength(text: string, maxLength: number, fieldName: string): string | null {
   const length = countCodePoints(text.trim());
@@ -44,22 +43,4 @@ export function validateDetailCount(details: readonly Detail[]): string | null {
 
 export function validateEndDate(endDate: string, deadlineDate: string): string | null {
   return endDate < deadlineDate ? 'Choose a last date on or after the deadline.' : null;
-}
-
-function normalizeDetails(details: readonly Detail[]): Detail[] {
-  return details
-    .map(({ label, value }) => ({ label: normalizeLine(label), value: value.trim() }))
-    .filter(({ label, value }) => label !== '' || value !== '');
-}
-
-/** Trims every text and drops detail pairs with both fields empty. It never cuts text. */
-export function normalizeTaskText({ title, notes, details }: TaskText): TaskText {
-  return { title: normalizeLine(title), notes: notes.trim(), details: normalizeDetails(details) };
-}
-
-/** Returns only the entered fields of `reminders`, largest offset first. */
-export function sortReminders(reminders: readonly ReminderFields[]): ReminderFields[] {
-  return reminders
-    .map(({ offsetMinutes, presetId }) => ({ offsetMinutes, presetId }))
-    .sort((left, right) => right.offsetMinutes - left.offsetMinutes);
 }
