@@ -29,6 +29,8 @@ const DIACRITIC_PATTERN = /[\u0300-\u036f\u05b0-\u05bd\u05c1\u05c2\u064b-\u065f]
 /** Soft hyphens, zero-width and direction marks, and the placeholder of a pasted attachment. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufffc]/g;
 
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
 /** Returns whether `text` has no visible character. */
 export function isBlank(text: string): boolean {
   return text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim() === '';
@@ -36,6 +38,8 @@ export function isBlank(text: string): boolean {
 
 /** Returns `text` in lower case, without accents and with ASCII digits, for comparison in a search. */
 export function normalizeSearchText(text: string): string {
+  // The first search normalizes every task, and on Android `normalize` is a call into Java.
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return normalizeDigits(text)
     .normalize('NFKD')
     .replace(DIACRITIC_PATTERN, '')
