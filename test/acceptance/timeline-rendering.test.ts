@@ -3,7 +3,7 @@ import * as openTaskRowModule from '@/features/timeline/open-task-row';
 import { selectDoneTasks, selectOpenTasks } from '@/store/selectors';
 
 import { generateTasks } from '../../dev/sample-data/generated-tasks';
-import { NOW_MS } from '../support/fixtures';
+import { createRemoteEdit, NOW_MS } from '../support/fixtures';
 import { emitExternalEvent, renderApp } from '../support/render-app';
 import { pressTab } from '../support/user-actions';
 
@@ -32,6 +32,15 @@ it('an edit of an open task renders only its row', async () => {
   await emitExternalEvent(() => store.actions.updateTask(id, { title: 'Renamed' }));
 
   expect(listRenderedTaskIds(openRowSpy)).toEqual([id]);
+});
+
+it('an edit from another device renders only its row', async () => {
+  const store = await renderSegment('Open');
+  const task = createRemoteEdit(selectOpenTasks(store.getState())[2], { title: 'Renamed' });
+
+  await emitExternalEvent(() => store.actions.mergeRecordSet({ tasks: [task], presets: [] }));
+
+  expect(listRenderedTaskIds(openRowSpy)).toEqual([task.id]);
 });
 
 it('an edit of a done task renders only its row', async () => {
