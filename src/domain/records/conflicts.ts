@@ -9,9 +9,13 @@ export interface Conflict<Value> {
   /** Unique within a task. */
   readonly id: string;
   readonly writtenAt: string;
+  readonly isFromBackup: boolean;
   /** The part of the losing value that the task's value lacks. It is never empty. */
   readonly missingValue: Value;
 }
+
+/** A restore adds its conflicts under a writer id with this prefix. */
+export const BACKUP_WRITER_PREFIX = 'backup-';
 
 type TextFieldName = 'notes' | 'details';
 
@@ -29,6 +33,7 @@ function listConflicts<Value extends { readonly length: number }>(
     .map((write) => ({
       id: getConflictId(fieldName, write),
       writtenAt: getStampInstant(write.stamp),
+      isFromBackup: write.writeId.writerId.startsWith(BACKUP_WRITER_PREFIX),
       missingValue: findMissingValue(write.value),
     }))
     .filter(({ missingValue }) => missingValue.length > 0);

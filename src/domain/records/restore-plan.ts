@@ -1,5 +1,5 @@
 import { compareValues } from './compare-values';
-import { listDetailsConflicts, listNotesConflicts } from './conflicts';
+import { BACKUP_WRITER_PREFIX, listDetailsConflicts, listNotesConflicts } from './conflicts';
 import { hasContent, isActiveRecord, undeleteRecord } from './deletion';
 import { indexRecords, mergePresets, mergeTasks } from './merge';
 import { findMissingDetails, findMissingNotes } from './missing-text';
@@ -37,11 +37,12 @@ function keepMissingText<Value extends { readonly length: number }>(
   findMissingValue: (value: Value, otherValue: Value) => Value,
   writer: Writer,
 ): TextHistory<Value> {
+  const backupWriter = { ...writer, writerId: BACKUP_WRITER_PREFIX + writer.writerId };
   return versions.reduce((history, version) => {
     const isHeld = [register, ...history.conflicts].some(
       ({ value }) => findMissingValue(value, version.value).length === 0,
     );
-    return isHeld ? history : addConflict(history, writer, version);
+    return isHeld ? history : addConflict(history, backupWriter, version);
   }, register.history);
 }
 

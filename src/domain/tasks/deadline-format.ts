@@ -15,6 +15,11 @@ export function formatDeadline(deadline: Deadline, displayContext: DisplayContex
   return getDeadlineParts(deadline, displayContext).join(' · ');
 }
 
+/** Returns the zone's name with non-breaking spaces, which keep "Los Angeles" on one line. */
+export function getUnbrokenZoneName(timeZone: string): string {
+  return getZoneName(timeZone).replaceAll(' ', '\u00a0');
+}
+
 /** Returns the one or two times that `formatDeadline` joins. */
 export function getDeadlineParts(deadline: Deadline, displayContext: DisplayContext): string[] {
   const { region, zoneDisplay } = displayContext;
@@ -23,8 +28,7 @@ export function getDeadlineParts(deadline: Deadline, displayContext: DisplayCont
   const taskWallClock = getWallClock(deadline.deadlineUtc, taskZone);
   if (taskWallClock === deviceWallClock) return [formatWallClock(deviceWallClock, displayContext)];
 
-  // Non-breaking spaces keep "Los Angeles" on one line.
-  const zoneName = getZoneName(taskZone).replaceAll(' ', '\u00a0');
+  const zoneName = getUnbrokenZoneName(taskZone);
   if (zoneDisplay === 'task') {
     const deviceTime = formatSecondaryTime(deviceWallClock, taskWallClock, region);
     return [`${formatWallClock(taskWallClock, displayContext)} ${zoneName}`, `${deviceTime} local`];

@@ -25,7 +25,7 @@ import {
   joinWallClock,
 } from '../time/wall-clock';
 import type { Deadline } from '../types';
-import { getZoneName } from '../zones/zone-ids';
+import { getUnbrokenZoneName } from './deadline-format';
 
 export interface ShiftOption {
   readonly label: string;
@@ -75,7 +75,7 @@ function describeResult(
     taskZoneText:
       taskZoneDate === getDatePart(wallClock)
         ? null
-        : `${formatDayAndMonth(taskZoneDate, region)} ${getZoneName(taskZone)}`,
+        : `${formatDayAndMonth(taskZoneDate, region)} ${getUnbrokenZoneName(taskZone)}`,
   };
 }
 

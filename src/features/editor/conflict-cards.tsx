@@ -73,6 +73,7 @@ function ConflictCard({ conflict, addLabel, addText, children }: ConflictCardPro
   const styles = useStyles();
   const editorStore = useEditorStore();
   const displayContext = useDisplayContext();
+  const writtenTime = formatPastInstant(conflict.writtenAt, displayContext);
 
   function discardConflict(): void {
     editorStore.setState(({ resolvedConflictIds }) => ({
@@ -90,7 +91,9 @@ function ConflictCard({ conflict, addLabel, addText, children }: ConflictCardPro
       <Icon name="conflict" color="near" />
       <View style={styles.content}>
         <Text variant="caption" weight="semibold" color="near">
-          {`Also written on another device, ${formatPastInstant(conflict.writtenAt, displayContext)}`}
+          {conflict.isFromBackup
+            ? `From a backup, written ${writtenTime}`
+            : `Also written on another device, ${writtenTime}`}
         </Text>
         <View style={styles.text}>{children}</View>
         <View style={styles.buttons}>

@@ -72,7 +72,7 @@ function SkipOrStopSheet({ onSkip, onStop, onCancel }: SkipOrStopSheetProps): Re
         <ActionRow
           icon="delete"
           title="Stop repeating"
-          subtitle="Deletes it and the later ones"
+          subtitle="Deletes it and ends the repeat"
           onPress={onStop}
         />
       </Card>

@@ -30,7 +30,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card - 1,
     borderWidth: 2,
     borderColor: colors.accent.solid,
-    backgroundColor: `${colors.accent.solid}14`,
     pointerEvents: 'none',
   },
 }));
