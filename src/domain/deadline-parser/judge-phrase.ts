@@ -17,7 +17,7 @@ import {
   isLeadingSpan,
   type ScanText,
 } from './scan-text';
-import { startsWithContentWord } from './vocabulary';
+import { FULL_WEEKDAY, startsWithContentWord } from './vocabulary';
 
 /**
  * - `due`: a word such as "due" or "by" introduces it.
@@ -44,6 +44,13 @@ const SHIFT_PATTERN =
   /(?:\b(?:minute|hour|day|night|evening|week|weekend|month)s?|\d ?(?:hrs?|h)) (?:before|after|prior to) $/;
 const NAMED_DAY_PATTERN =
   /\b(?:(?:black|good|casual|freaky) friday|(?:cyber|easter|blue|whit|meatless) monday|(?:super|taco|giving|shrove|fat|patch|pancake) tuesday|ash wednesday|(?:maundy|throwback) thursday|(?:holy|business) saturday|(?:easter|palm|bowl|mothering) sunday|(?:usa|psychology) today)$/;
+/** After a work that has a subject, "on" may introduce the subject: "Essay on 9/11". */
+const TOPIC_PATTERN =
+  /\b(?:article|book|chapter|documentary|essay|film|lecture|notes|paper|podcast|post|presentation|project|reading|report|research|speech|story|talk|thesis|video)s? on $/;
+/** These words have a capital after another capitalized word mostly in names: "Darkness at Noon". */
+const CAPITALIZED_TIME_PATTERN = /^(?:Noon|Midday|Midnight|Today|Tonight|Tomorrow)\D*$/;
+const TRAILING_NAME_PATTERN = /\b[A-Z][\w']* (?:[a-z]{1,3} )?$/;
+const PLURAL_WEEKDAY_PATTERN = new RegExp(`^${FULL_WEEKDAY}s$`);
 const COMMON_DENOMINATORS = [2, 3, 4, 8, 16];
 
 interface Surroundings {
@@ -105,6 +112,8 @@ function resemblesNumber(
 /** Returns whether a phrase that no word introduces has a form that also occurs in names. */
 function hasAmbiguousForm({ parts }: Phrase, { phraseText }: Surroundings): boolean {
   const date = findMainDate(parts);
+  // "Tuesdays with Morrie" is unlike "on Tuesdays" and "Tuesdays 5pm".
+  if (PLURAL_WEEKDAY_PATTERN.test(phraseText)) return true;
   if (parts.length > 1) return false;
   if (date?.form === 'numeric') return resemblesNumber(date, phraseText);
   if (date) return phraseText === 'sun';
@@ -112,6 +121,19 @@ function hasAmbiguousForm({ parts }: Phrase, { phraseText }: Surroundings): bool
   return (
     hasTime(parts) &&
     /^(?:noon|midday|midnight|cob|23\.59|\d:\d\d|\d\d:(?!00|15|30|45|59)\d\d)$/.test(phraseText)
+  );
+}
+
+function mayBeTopic({ parts }: Phrase, { textBefore }: Surroundings): boolean {
+  return (
+    parts.length === 1 && isAbsoluteDate(findMainDate(parts)) && TOPIC_PATTERN.test(textBefore)
+  );
+}
+
+function isCapitalizedAsName({ casedText }: ScanText, phrase: Phrase): boolean {
+  return (
+    CAPITALIZED_TIME_PATTERN.test(getSpanText(casedText, phrase)) &&
+    TRAILING_NAME_PATTERN.test(getTextBefore(casedText, phrase))
   );
 }
 
@@ -135,7 +157,9 @@ export function judgePhrase(scan: ScanText, phrase: Phrase): PhraseRole {
     return 'qualified';
   if (isDue) return 'due';
 
-  if (DETERMINER_PATTERN.test(textBefore)) return 'descriptive';
+  if (mayBeTopic(phrase, surroundings)) return 'qualified';
+  if (DETERMINER_PATTERN.test(textBefore) || isCapitalizedAsName(scan, phrase))
+    return 'descriptive';
   if (!isIntroduced && hasAmbiguousForm(phrase, surroundings)) return 'descriptive';
   const isLeading = isLeadingSpan(scan.text, phrase);
   const isSpecific = isAbsoluteDate(findMainDate(parts)) || hasZone(parts);

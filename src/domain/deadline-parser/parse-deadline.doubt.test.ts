@@ -33,6 +33,8 @@ describe('a phrase with several readings', () => {
 
   it.each([
     ['Bid fri 5pm CST', ['America/Chicago', 'Asia/Shanghai', 'America/Havana']],
+    ['Meeting 9am Davis', ['Antarctica/Davis', 'America/New_York']],
+    ['Call fri 5pm Jordan', ['Asia/Amman', 'America/New_York']],
     ['Meet fri 5pm in Berlin', ['Europe/Berlin', 'America/New_York']],
     ['Meet fri 5pm Paris office', ['Europe/Paris', 'America/New_York']],
     ['Call SGT fri 5pm', ['Asia/Singapore', 'America/New_York']],
@@ -126,6 +128,12 @@ it.each([
   'Wrench 3/8',
   'Release 10.12.27',
   'High noon',
+  'essay on 9/11',
+  'Report on January 6',
+  'Read Darkness at Noon',
+  'Watch Chimes at Midnight friday',
+  'Tuesdays with Morrie',
+  'Join Fridays for Future',
   'Call after friday',
   'Essay not due friday',
   'Workshop May 15 or 16',
@@ -171,4 +179,35 @@ it.each([
 
 it('finds no deadline in an unknown context zone', () => {
   expect(parseDeadline('Essay tomorrow', { ...CONTEXT, timeZone: 'Mars/Gale' })).toBeNull();
+});
+
+it.each([
+  'Abgabe Freitag 18:00',
+  'Entrega mañana 18:00',
+  'Rapport 3 février 18:00',
+  'Отчёт пятница 18:00',
+])('only offers "%s", whose day is not in English, on an English device', (text) => {
+  expect(parseDeadline(text, CONTEXT).isCertain).toBe(false);
+});
+
+it.each([
+  ['2027-01-12', false],
+  ['2027-06-01', true],
+])('on %s, reads "feb 29" as 2028 with isCertain %s', (today, isCertain) => {
+  const deadline = parseDeadline('Rent feb 29', { ...CONTEXT, nowMs: Date.parse(today) });
+
+  expect(deadline).toMatchObject({ wallClock: '2028-02-29T17:00', isCertain });
+});
+
+it.each([
+  'Essay due on 9/11',
+  'Dentist on 9/11',
+  'Talk on Feb 3 at 5pm',
+  'Call Dana at noon',
+  'Essay Due Tomorrow',
+  'Gym on Tuesdays',
+  'Call 9am Jordan time',
+  'Call Zoë 18:00',
+])('applies "%s", which only resembles a name', (text) => {
+  expect(parseDeadline(text, CONTEXT).isCertain).toBe(true);
 });

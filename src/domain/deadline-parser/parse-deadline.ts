@@ -3,8 +3,17 @@
  * phrases (group-phrases), judge each by its surroundings (judge-phrase), and resolve the rest.
  */
 import { type Candidate, findCandidates } from './find-candidates';
+import { mayNameForeignDay } from './foreign-days';
 import { createParserSettings, type ParseContext, type ParserSettings } from './parse-context';
-import { findPart, hasDate, hasTime, hasZone, listDateParts } from './phrase';
+import {
+  findMainDate,
+  findPart,
+  hasDate,
+  hasTime,
+  hasZone,
+  isAbsoluteDate,
+  listDateParts,
+} from './phrase';
 import { removePhrases } from './remove-phrases';
 import {
   hasImplausibleYear,
@@ -23,7 +32,8 @@ import {
 } from './scan-text';
 import { findSharedPhrase } from './shared-phrase';
 import { hasUnreadText } from './unread-text';
-import { isKnownZone } from '../time/time-zone';
+import { getZonedDate, isKnownZone } from '../time/time-zone';
+import { addMonths, getDatePart } from '../time/wall-clock';
 import type { RepeatSchedule } from '../types';
 
 export type { ParseContext };
@@ -78,14 +88,22 @@ function listReadings(
   }));
 }
 
+/** True for "Feb 29" when the next February has no such day. */
+function skipsYear({ parts }: Candidate, reading: Reading, nowMs: number): boolean {
+  const date = findMainDate(parts);
+  if (!isAbsoluteDate(date) || date.year !== null) return false;
+  return getDatePart(reading.wallClock) > addMonths(getZonedDate(nowMs, reading.timeZone), 12);
+}
+
 function isCertainReading(
   scan: ScanText,
   candidate: Candidate,
   reading: DeadlineReading,
   parseContext: ParseContext,
 ): boolean {
-  // On a device in another language, a word of the title may name the day.
-  const mayHaveForeignDay = !reading.hasDate && !/^en\b/i.test(parseContext.locale);
+  // On a device in another language, any word of the title may name the day.
+  const mayHaveForeignDay =
+    !reading.hasDate && (!/^en\b/i.test(parseContext.locale) || mayNameForeignDay(scan.text));
   const losesEndDate =
     findPart(candidate.parts, 'repeatEnd') !== undefined && !reading.repeat?.endDate;
   return (
@@ -94,6 +112,7 @@ function isCertainReading(
     !candidate.hasDetachedTime &&
     !mayHaveForeignDay &&
     !losesEndDate &&
+    !skipsYear(candidate, reading, parseContext.nowMs) &&
     !hasImplausibleYear(reading, parseContext.nowMs) &&
     !hasUnreadText(scan, candidate, candidate.spans)
   );

@@ -1,4 +1,5 @@
 /** The words and pattern fragments that several rules share. Fragments match lower-case text. */
+import { normalizeDigits } from '../text/digits';
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../time/calendar-names';
 
 const MONTH_PREFIXES = MONTH_NAMES.map((name) => name.slice(0, 3).toLowerCase());
@@ -23,6 +24,14 @@ export const ORDINAL_SUFFIX = '(?:st|nd|rd| ?th)';
 export const NUMBER_WORD = `(?:${NUMBER_WORDS.join('|')})`;
 export const COUNT = `(?:\\d{1,3}|an?|${NUMBER_WORD})`;
 
+/** A short number that ends a text, as in "Lab 2", is a time only after a preposition. */
+const NUMBER_HINT = '\\d\\D|\\d{3}|(?:at|by|before|@)\\s?\\d';
+/** Every date, time and repeat that the rules read holds one of these fragments. */
+const DATE_HINT_PATTERN = new RegExp(
+  `${NUMBER_HINT}|${MONTH}|${WEEKDAY}|day|week|month|year|night|noon|tom+or|tmr|quarter|annual|morning|evening|business|\\b(?:eo[dwm]|cob)\\b|in (?:${COUNT}|half an) ?[hm]`,
+  'i',
+);
+
 /** Words that follow a complete phrase. Any other word may be a noun that the phrase describes. */
 const FUNCTION_WORDS =
   'about and as at because but by deadline due for from if in is latest on online or otherwise please pls re sharp so thanks the then through to until using via when which with';
@@ -42,6 +51,11 @@ function createNounPattern(nouns: string): RegExp {
 
 export const MEASURED_NOUN_PATTERN = createNounPattern(MEASURED_NOUNS);
 export const NUMBERED_NOUN_PATTERN = createNounPattern(NUMBERED_NOUNS);
+
+/** Returns false when no rule can match `text`, at a fraction of the cost of running them. */
+export function mayHoldDateOrTime(text: string): boolean {
+  return DATE_HINT_PATTERN.test(normalizeDigits(text));
+}
 
 export function startsWithContentWord(text: string): boolean {
   return CONTENT_WORD_PATTERN.test(text);

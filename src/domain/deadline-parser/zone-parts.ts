@@ -4,6 +4,7 @@ import { getSpanText, getTextAfter, type ScanText, type Span } from './scan-text
 import { startsWithContentWord, WORD_END, WORD_START } from './vocabulary';
 import { ZONE_ABBREVIATIONS } from '../zones/zone-abbreviations';
 import { getFixedOffsetMinutes } from '../zones/zone-ids';
+import { isPreferredZone } from '../zones/zone-index';
 import { parseUtcOffset } from '../zones/zone-offset';
 import { findExactZones } from '../zones/zone-search';
 
@@ -77,6 +78,11 @@ function readBareOffset({ text }: ScanText, time: Span): ZonePart | null {
   return createZonePart(span, offsetText.endsWith('z') ? 'utc' : offsetText.trim());
 }
 
+/** Outside the major zones, a place is often a person or a building: "Davis", "Jordan", "Sofia". */
+function isMinorPlace({ zoneIds }: ZonePart): boolean {
+  return zoneIds.length === 1 && !zoneIds.some(isPreferredZone);
+}
+
 /** Returns the zone after `part`. `nextIndex` is where the next part starts. */
 export function findZoneAfter(scan: ScanText, part: Part, nextIndex: number): ZonePart | null {
   const bareOffset = part.kind === 'time' ? readBareOffset(scan, part) : null;
@@ -99,7 +105,7 @@ export function findZoneAfter(scan: ScanText, part: Part, nextIndex: number): Zo
     zone.endIndex + 1 < nextIndex && startsWithContentWord(getTextAfter(scan.text, zone));
   const isLabel = isAcronym && LABEL_NUMBER_PATTERN.test(getTextAfter(scan.text, zone));
   const isTentative = isPlace
-    ? describesNoun || inWord !== undefined
+    ? describesNoun || inWord !== undefined || isMinorPlace(zone)
     : (mayBeAcronym && describesNoun) || isLabel;
   return isTentative ? { ...zone, zoneIds: zone.zoneIds.slice(0, 1), isTentative } : zone;
 }
