@@ -41,6 +41,20 @@ function findCompactPeriod(
   return periods.sort((left, right) => left.cost - right.cost)[0] ?? null;
 }
 
+/**
+ * Returns the median of `statedDays`, or `today`. A past one may be a citation, as in "the ruling of
+ * March 4, 2019", so those count only when most dates of the list state their year.
+ */
+function findReferenceDate(
+  statedDays: readonly string[],
+  yearlessCount: number,
+  today: string,
+): string {
+  const isMostlyStated = statedDays.length > yearlessCount;
+  const days = statedDays.filter((day) => isMostlyStated || day >= today).sort();
+  return days[Math.floor(days.length / 2)] ?? today;
+}
+
 /** Returns the date from which the dates without a year are counted. */
 function inferEarliestDate(
   dates: readonly AbsoluteDate[],
@@ -53,10 +67,12 @@ function inferEarliestDate(
       .filter(({ year }) => (year !== null) === hasYear)
       .flatMap((date) => listDates(date, dateContext).slice(0, 1));
 
-  const period = findCompactPeriod(resolveDates(false));
+  // 29 February can lie beyond the coming twelve months, and would stretch the period.
+  const nextYearDate = addMonths(today, MONTH_COUNT);
+  const yearlessDays = resolveDates(false).filter((day) => day <= nextYearDate);
+  const period = findCompactPeriod(yearlessDays);
   if (!period) return null;
-  const statedDays = resolveDates(true).sort();
-  const referenceDate = statedDays[Math.floor(statedDays.length / 2)] ?? today;
+  const referenceDate = findReferenceDate(resolveDates(true), yearlessDays.length, today);
 
   // The period moves by whole years until its middle is nearest to the reference date.
   const middleDate = addDays(period.startDate, Math.floor(period.dayCount / 2));

@@ -1,14 +1,21 @@
 /** Classifies each line of a list as a row with a date, a heading, or other text. */
-import { completeDefaults, type ListDefaults, NO_DEFAULTS, readDefaults } from './list-heading';
-import { hasLetter, iterateLines, type ListLine, splitCells } from './list-lines';
+import {
+  completeDefaults,
+  isGeneralStatement,
+  type ListDefaults,
+  NO_DEFAULTS,
+  readDefaults,
+} from './list-heading';
+import { hasLetter, iterateLines, type ListLine } from './list-lines';
 import { readTableHeader, type TableHeader } from './list-table';
+import { isTermOnly, readTerm, type Term } from './list-term';
 import { type Candidate, findCandidates } from '../deadline-parser/find-candidates';
 import type { ScanOptions } from '../deadline-parser/find-parts';
 import { findMainDate, hasDate, isAbsoluteDate } from '../deadline-parser/phrase';
 import { removePhrases } from '../deadline-parser/remove-phrases';
 import { createScanText, type ScanText } from '../deadline-parser/scan-text';
 import { findSharedPhrase } from '../deadline-parser/shared-phrase';
-import { MONTH } from '../deadline-parser/vocabulary';
+import { mayHoldDateOrTime, MONTH } from '../deadline-parser/vocabulary';
 
 export interface ScannedLine {
   readonly scan: ScanText;
@@ -22,6 +29,8 @@ export interface RowEntry extends ListLine, ScannedLine {
   readonly header: TableHeader | null;
   /** What the headings above it have set. */
   readonly defaults: ListDefaults;
+  /** The term that the nearest such heading above it names. */
+  readonly term: Term | null;
   /** True when its title could also be the line on its other side. */
   readonly hasDoubtfulTitle: boolean;
   /** True when a line above names a date, a month or a week, to which a weekday here may belong. */
@@ -62,16 +71,24 @@ export function* iterateEntries(text: string, options: ScanOptions): Generator<L
   let defaults = NO_DEFAULTS;
   let followsTableRow = false;
   let hasSeenPeriod = false;
+  let hasSeenRow = false;
+  let term: Term | null = null;
   for (const line of iterateLines(text)) {
-    const scannedLine = scanLine(line.text, options);
-    const [candidate] = scannedLine.candidates;
-    const isTableRow = splitCells(line.text).length > 1;
+    const isTableRow = line.text.includes('\t');
     const canBeHeader = !followsTableRow || line.followsBlankLine;
     const followsPeriod = hasSeenPeriod;
     followsTableRow = isTableRow;
+    if (!isTableRow && !mayHoldDateOrTime(line.text) && !isGeneralStatement(line.text)) {
+      yield { kind: 'text', ...line };
+      continue;
+    }
+
+    const scannedLine = scanLine(line.text, options);
+    const [candidate] = scannedLine.candidates;
     if (namesPeriod(scannedLine)) hasSeenPeriod = true;
 
     if (candidate && hasDate(candidate.parts) && !METADATA_PATTERN.test(line.text)) {
+      hasSeenRow = true;
       const rowHeader: TableHeader | null = isTableRow ? header : null;
       yield {
         ...line,
@@ -79,16 +96,19 @@ export function* iterateEntries(text: string, options: ScanOptions): Generator<L
         kind: 'row',
         header: rowHeader,
         defaults,
+        term,
         hasDoubtfulTitle: false,
         followsPeriod,
       };
       continue;
     }
+    const lineTerm = readTerm(scannedLine.scan.text, hasSeenRow);
     const lineHeader = canBeHeader ? readTableHeader(line.text) : null;
     const lineDefaults = readDefaults(scannedLine.scan, candidate, lineHeader !== null);
+    term = lineTerm ?? term;
     header = lineHeader ?? header;
     defaults = lineDefaults ? completeDefaults(lineDefaults, defaults) : defaults;
-    if (lineHeader || lineDefaults) {
+    if (lineHeader || lineDefaults || (lineTerm && isTermOnly(scannedLine.scan.text))) {
       yield { ...line, kind: 'heading', defaults };
     } else {
       const isTime = candidate && !hasLetter(removePhrases(scannedLine.scan, candidate.spans));

@@ -13,13 +13,17 @@ export const NO_DEFAULTS: ListDefaults = { timeParts: [], zoneParts: [] };
 
 /** Words that make a line a statement about the whole list, unlike "Office hours 3pm". */
 const GENERAL_STATEMENT_PATTERN =
-  /\b(?:all|every|everything|each|always|unless|dates|deadlines|times|time ?zone|(?:is|are|be) (?:due|submitted|received))\b/;
+  /\b(?:all|every|everything|each|always|unless|dates|deadlines|times|time ?zone|(?:is|are|be) (?:due|submitted|received))\b/i;
 /** A line about when a class meets says nothing about deadlines, unless it also names them. */
 const MEETING_PATTERN =
   /\b(?:class(?:es)?|lectures?|labs?|seminars?|sections?|tutorials?|meets?|meetings?|office hours)\b/;
 const DEADLINE_WORD_PATTERN = /\b(?:due|deadlines?|submi[a-z]+|received)\b/;
 const ZONE_INTRODUCTION_PATTERN =
   /\b(?:times|time ?zone:?)(?: are| is)?(?: given| listed)?(?: in)? /;
+
+export function isGeneralStatement(text: string): boolean {
+  return GENERAL_STATEMENT_PATTERN.test(text);
+}
 
 function findZone(scan: ScanText): Part | null {
   const introduction = ZONE_INTRODUCTION_PATTERN.exec(scan.text);
@@ -35,7 +39,7 @@ export function readDefaults(
   candidate: Candidate | undefined,
   isHeader: boolean,
 ): ListDefaults | null {
-  if (!isHeader && !GENERAL_STATEMENT_PATTERN.test(scan.text)) return null;
+  if (!isHeader && !isGeneralStatement(scan.text)) return null;
   const parts = candidate?.parts ?? [];
   const isMeeting = MEETING_PATTERN.test(scan.text) && !DEADLINE_WORD_PATTERN.test(scan.text);
   const timeParts = listParts(parts, 'time');

@@ -1,4 +1,5 @@
 /** Splits pasted text into lines without bullets or Markdown. A tab separates the cells of a table. */
+import { convertDelimitersToTabs } from './list-csv';
 import { isBlank } from '../text/strings';
 
 export interface ListLine {
@@ -16,10 +17,13 @@ const STRUCK_TEXT_PATTERN = /~~[^~]{1,200}~~|<(del|s|strike)>[^<]{0,200}<\/\1>/g
 const LINK_PATTERN = /\[([^[\]]{1,200})\]\([^()\s]{1,500}\)/g;
 const EMPHASIS_PATTERN = /\*+|`|__+|(?<!\w)_|_(?!\w)|<\/?(?:b|i|u|em|strong|sup|mark)>/gi;
 const SPACE_PATTERN = /<br ?\/?>|&nbsp;|\.{4,}|…{2,}/gi;
+/** Words alone hold no markup, unless the first is the bullet "o". */
+const PLAIN_LINE_PATTERN = /^(?! *o )[a-z\d ]*$/i;
 /** A horizontal rule, or the line below the header of a Markdown table. */
 const RULE_PATTERN = /^[\s|:=+–—-]*$/;
 
 function removeMarkup(line: string): string {
+  if (PLAIN_LINE_PATTERN.test(line)) return line.trim();
   const text = line
     .replace(HEADING_PATTERN, '')
     .replace(BULLET_PATTERN, '')
@@ -27,7 +31,9 @@ function removeMarkup(line: string): string {
     .replace(LINK_PATTERN, '$1')
     .replace(EMPHASIS_PATTERN, '')
     .replace(SPACE_PATTERN, ' ');
-  const row = text.includes('|') ? text.trim().replace(/^\||\|$/g, '') : text;
+  const row = text.includes('|')
+    ? text.trim().replace(/^\||\|$/g, '')
+    : convertDelimitersToTabs(text);
   return row
     .split(/[\t|]/)
     .map((cell) => cell.trim())
@@ -38,7 +44,7 @@ function removeMarkup(line: string): string {
 export function* iterateLines(text: string): Generator<ListLine> {
   let followsBlankLine = false;
   for (const [, line = ''] of text.matchAll(LINE_PATTERN)) {
-    const lineText = line === '' ? '' : removeMarkup(line);
+    const lineText = removeMarkup(line);
     if (RULE_PATTERN.test(lineText) || isBlank(lineText)) {
       followsBlankLine = true;
       continue;

@@ -81,6 +81,13 @@ function isUnclear(row: RowEntry, { candidate, mayBeOtherDate }: RowChoice): boo
   );
 }
 
+/** Returns whether the year given to a date without one is in doubt. */
+function isDistantReading({ term }: RowEntry, reading: ImportedReading, nowMs: number): boolean {
+  const date = getDatePart(reading.wallClock);
+  if (term) return date < term.startDate || date >= term.endDate;
+  return date > addMonths(getZonedDate(nowMs, reading.timeZone), MAX_MONTHS_AHEAD);
+}
+
 function getUncertaintyReason(
   row: RowEntry,
   choice: RowChoice,
@@ -90,18 +97,19 @@ function getUncertaintyReason(
   if (row.sharedTitle !== null) return null;
   if (isUnclear(row, choice) || hasImplausibleYear(reading, nowMs)) return 'unclear-text';
   const date = findMainDate(choice.candidate.parts);
-  const lastNearDate = addMonths(getZonedDate(nowMs, reading.timeZone), MAX_MONTHS_AHEAD);
-  const isDistant =
-    isAbsoluteDate(date) && date.year === null && getDatePart(reading.wallClock) > lastNearDate;
-  return isDistant ? 'distant-date' : null;
+  const lacksYear = isAbsoluteDate(date) && date.year === null;
+  return lacksYear && isDistantReading(row, reading, nowMs) ? 'distant-date' : null;
 }
 
 /** Returns null when the row's date does not exist, such as 30 February. */
 export function resolveRow(
   row: RowEntry,
   listDefaults: ListDefaults,
-  settings: ParserSettings,
+  listSettings: ParserSettings,
 ): ImportedDeadline | null {
+  const settings = row.term
+    ? { ...listSettings, earliestDate: row.term.earliestDate }
+    : listSettings;
   const choice = chooseRowDeadline(row, settings);
   if (!choice) return null;
   const { candidate, rivals, title } = choice;

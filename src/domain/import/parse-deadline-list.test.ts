@@ -39,6 +39,9 @@ describe('layouts', () => {
       'a Markdown table',
       ['| # | Task | Due |', '|---|:--|--:|', '| 1 | Sketch | Feb 4 |', '| 2 | Model | Feb 18 |'],
     ],
+    ['comma-separated cells', ['Task,Due,Returned', 'Sketch,2/4,2/11', 'Model,2/18,2/25']],
+    ['semicolon-separated cells', ['Sketch;04.02.2027;1,5', 'Model;18.02.2027;2,5']],
+    ['quoted cells', ['"Sketch","Feb 4, 2027"', '"Model","Feb 18, 2027"']],
     ['a weekday column', ['Thu\t2/4\tSketch\t10%', 'Thu\t2/18\tModel\t20%']],
     ['a class schedule', ['Date\tTopic\tDue', 'Feb 4\tLines\tSketch', 'Feb 18\tSolids\tModel due']],
     ['dates above their titles', ['4 Feb', 'Sketch due', '18 Feb', 'Model due']],
@@ -77,6 +80,29 @@ describe('layouts', () => {
     ['after the title', ['Feb 4: Sketch due at 11:59pm']],
   ])('reads a time %s', (_description, lines) => {
     expect(listRows(lines)).toEqual(['Sketch: 2027-02-04T23:59']);
+  });
+
+  it.each([
+    ['Essay 1,2/3/2027', 'Essay 1'],
+    ['2027-02-03,Essay 1,100', 'Essay 1'],
+    ['Essay 1,Feb 3,2027', 'Essay 1'],
+    ['"Essay 1,2",2/3/2027', 'Essay 1,2'],
+    ['Read 1,2,3 by Feb 3', 'Read 1,2,3'],
+  ])('reads the commas of %s to give the title "%s"', (line, expectedTitle) => {
+    expect(listRows([line])).toEqual([`${expectedTitle}: 2027-02-03T17:00`]);
+  });
+
+  it.each([
+    'tmrw',
+    'tonight',
+    'FRI',
+    'EOW',
+    'end of March',
+    'in a fortnight',
+    'in two hours',
+    '۲/۳',
+  ])('reads the deadline "%s", which has no ASCII digit', (phrase) => {
+    expect(parseLines([`Essay ${phrase}`]).deadlines).toHaveLength(1);
   });
 
   it('lists the lines that have no date', () => {
@@ -274,6 +300,13 @@ describe('dates without a year', () => {
     ],
     ['has just ended', ['Sep 1', 'Dec 5'], ['2026-09-01', '2026-12-05']],
     ['is ahead', ['Jun 1', 'Mar 5'], ['2027-06-01', '2027-03-05']],
+    ['cites a past date', ['Feb 3', 'March 4, 2019'], ['2027-02-03', '2019-03-04']],
+    [
+      'is mostly in a past year',
+      ['Feb 3', 'Mar 4, 2019', 'Apr 4, 2019'],
+      ['2019-02-03', '2019-03-04', '2019-04-04'],
+    ],
+    ['holds a leap day', ['Feb 1', 'Feb 29', 'Mar 5'], ['2027-02-01', '2028-02-29', '2027-03-05']],
     ['states one year', ['Dec 1', 'Jan 15, 2029'], ['2028-12-01', '2029-01-15']],
   ])('stay together in a list that %s', (_description, dates, expectedDates) => {
     const { deadlines } = parseLines(dates.map((date) => `Essay ${date}`));
@@ -292,6 +325,45 @@ describe('dates without a year', () => {
       null,
       'distant-date',
     ]);
+  });
+});
+
+describe('a heading with a year', () => {
+  it.each([
+    ['Fall 2027', 'Dec 5', '2027-12-05'],
+    ['CS 101: Algorithms, Fall 2027', 'Jan 10', '2028-01-10'],
+    ['Spring semester 2028', 'Feb 3', '2028-02-03'],
+    ['2027-28', 'Sep 8', '2027-09-08'],
+    ['Spring 2027–2028', 'Feb 3', '2028-02-03'],
+    ['March 2028', 'Mar 3', '2028-03-03'],
+    ['2028', 'Feb 3', '2028-02-03'],
+  ])('"%s" places %s on %s', (heading, date, expectedDate) => {
+    expect(listRows([heading, `Essay ${date}`])).toEqual([`Essay: ${expectedDate}T17:00`]);
+  });
+
+  it('is not the title of the date below it', () => {
+    expect(listRows(['Fall 2027', '4 Oct', 'Sketch'])).toEqual(['Sketch: 2027-10-04T17:00']);
+  });
+
+  it('applies until the next one', () => {
+    expect(listRows(['Fall 2027', 'Essay Oct 1', 'Fall 2028', 'Thesis Oct 1'])).toEqual([
+      'Essay: 2027-10-01T17:00',
+      'Thesis: 2028-10-01T17:00',
+    ]);
+  });
+
+  it('makes a date outside its term uncertain', () => {
+    expect(listRows(['Fall 2027', 'Essay Jun 1'])).toEqual([
+      'Essay: 2027-06-01T17:00 distant-date',
+    ]);
+  });
+
+  it.each([
+    [['Spring 2028 admissions']],
+    [['ICML 2028']],
+    [['Lab Feb 1', 'Field trip: spring 2028']],
+  ])('is not found in %j', (lines) => {
+    expect(listRows([...lines, 'Essay Feb 3']).at(-1)).toBe('Essay: 2027-02-03T17:00');
   });
 });
 
