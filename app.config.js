@@ -5,7 +5,7 @@ const APP_GROUP_ID = `group.${APP_ID}`;
 const ICLOUD_CONTAINER_ID = `iCloud.${APP_ID}`;
 
 /** Both stores require a higher number for each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const ICON_BACKGROUND_COLOR = '#12131A';
 // This file cannot import TypeScript, so app.config.test.js compares these three with src/theme.

@@ -188,7 +188,7 @@ export const EDITOR_STATES: readonly ScreenState[] = [
         LAB_REPORT,
         {
           details: [
-            { label: 'Tutor', value: 'ana@example.org' },
+            { label: 'Office', value: 'office@example.org' },
             { label: 'Group code', value: 'B-2047' },
           ],
         },

@@ -76,7 +76,7 @@ describe('a detail', () => {
 
   it.each([
     ['Upload', 'https://example.org/labs/4', 'https://example.org/labs/4'],
-    ['Tutor', 'ana@example.org', 'mailto:ana@example.org'],
+    ['Office', 'office@example.org', 'mailto:office@example.org'],
     ['Office', '+1 212 555 0142', 'tel:+12125550142'],
   ])('%s opens in its app', async (label, value, expectedUrl) => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);

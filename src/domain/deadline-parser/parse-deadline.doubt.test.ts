@@ -207,6 +207,7 @@ it.each([
   'Essay Due Tomorrow',
   'Gym on Tuesdays',
   'Call 9am Jordan time',
+  'Call fri 5pm Rome',
   'Call Zoë 18:00',
 ])('applies "%s", which only resembles a name', (text) => {
   expect(parseDeadline(text, CONTEXT).isCertain).toBe(true);

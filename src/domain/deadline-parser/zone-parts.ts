@@ -3,7 +3,7 @@ import type { Part, ZonePart } from './phrase';
 import { getSpanText, getTextAfter, type ScanText, type Span } from './scan-text';
 import { startsWithContentWord, WORD_END, WORD_START } from './vocabulary';
 import { ZONE_ABBREVIATIONS } from '../zones/zone-abbreviations';
-import { getFixedOffsetMinutes } from '../zones/zone-ids';
+import { getFixedOffsetMinutes, getZoneName } from '../zones/zone-ids';
 import { isPreferredZone } from '../zones/zone-index';
 import { parseUtcOffset } from '../zones/zone-offset';
 import { findExactZones } from '../zones/zone-search';
@@ -78,9 +78,12 @@ function readBareOffset({ text }: ScanText, time: Span): ZonePart | null {
   return createZonePart(span, offsetText.endsWith('z') ? 'utc' : offsetText.trim());
 }
 
-/** Outside the major zones, a place is often a person or a building: "Davis", "Jordan", "Sofia". */
-function isMinorPlace({ zoneIds }: ZonePart): boolean {
-  return zoneIds.length === 1 && !zoneIds.some(isPreferredZone);
+/** A place other than a zone's own city, outside the major zones, is often a name: "Jordan". */
+function isMinorPlace(scan: ScanText, zone: ZonePart): boolean {
+  const [zoneId, ...otherZoneIds] = zone.zoneIds;
+  if (zoneId === undefined || otherZoneIds.length > 0 || isPreferredZone(zoneId)) return false;
+  const isZoneCity = getSpanText(scan.text, zone).includes(getZoneName(zoneId).toLowerCase());
+  return !isZoneCity || zoneId.startsWith('Antarctica/');
 }
 
 /** Returns the zone after `part`. `nextIndex` is where the next part starts. */
@@ -105,7 +108,7 @@ export function findZoneAfter(scan: ScanText, part: Part, nextIndex: number): Zo
     zone.endIndex + 1 < nextIndex && startsWithContentWord(getTextAfter(scan.text, zone));
   const isLabel = isAcronym && LABEL_NUMBER_PATTERN.test(getTextAfter(scan.text, zone));
   const isTentative = isPlace
-    ? describesNoun || inWord !== undefined || isMinorPlace(zone)
+    ? describesNoun || inWord !== undefined || isMinorPlace(scan, zone)
     : (mayBeAcronym && describesNoun) || isLabel;
   return isTentative ? { ...zone, zoneIds: zone.zoneIds.slice(0, 1), isTentative } : zone;
 }

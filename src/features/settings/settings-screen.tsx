@@ -15,7 +15,7 @@ import { TimelineSection } from './timeline-section';
 export function SettingsScreen(): ReactElement {
   return (
     <Screen>
-      <ScreenHeader overline="Dueline" title="Settings" />
+      <ScreenHeader title="Settings" />
       <ScrollView contentContainerStyle={styles.content}>
         <UnsavedChangesNotice style={styles.notice} />
         <PermissionBanner />
