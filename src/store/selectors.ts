@@ -1,6 +1,6 @@
 /** Selectors return the same array until their records change, so hooks can use them directly. */
 import { NO_FOCUS } from '@/domain/defaults';
-import { memoizeLatest } from '@/domain/memoize';
+import { memoizeByKey, memoizeLatest } from '@/domain/memoize';
 import { getDeletedAt, hasContent, isActiveRecord } from '@/domain/records/deletion';
 import { canBelongToSeries, listSeries, type Series } from '@/domain/repeat/series';
 import type { DisplayContext } from '@/domain/tasks/deadline-format';
@@ -43,6 +43,11 @@ const listSeriesRecords = createTaskSorter(
 
 const listLatestSeries = memoizeLatest(listSeries);
 
+/** A screen selects its task on every render, so each id is searched for once per edit. */
+const getRecordLookup = memoizeLatest((records: readonly TaskRecord[]) =>
+  memoizeByKey((taskId: string) => records.find(({ id }) => id === taskId)),
+);
+
 const listPresets = memoizeLatest((records: readonly PresetRecord[]) =>
   records
     .filter(isActiveRecord<ReminderPreset>)
@@ -79,7 +84,7 @@ export function selectPresets(
 /** Returns the task with `taskId`, unless it is unknown or deleted. */
 export function selectTask(state: TaskState, taskId: string | null): Task | undefined {
   if (taskId === null) return undefined;
-  const record = state.taskRecords.find(({ id }) => id === taskId);
+  const record = getRecordLookup(state.taskRecords)(taskId);
   return record && isActiveRecord(record) ? record : undefined;
 }
 
