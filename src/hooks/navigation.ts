@@ -1,4 +1,4 @@
-import { router, useGlobalSearchParams, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation, useRoute } from 'expo-router';
 
 import {
   formatRoutePath,
@@ -52,9 +52,16 @@ export function useRouteParams<Name extends RouteName>(name: Name): RouteParams<
   return parseRouteParams(name, useLocalSearchParams());
 }
 
-/** Returns the current screen's parameters to a layout, which does not receive them at launch. */
-export function useGlobalRouteParams<Name extends RouteName>(name: Name): RouteParams<Name> {
-  return parseRouteParams(name, useGlobalSearchParams());
+/**
+ * Returns a stack's parameters to its layout. At launch only the stack's first screen receives a
+ * link's query, and on Android the router's global parameters are still empty.
+ */
+export function useLayoutRouteParams<Name extends RouteName>(name: Name): RouteParams<Name> {
+  const { key, params } = useRoute();
+  const layoutRoute = useNavigation()
+    .getState()
+    ?.routes.find((route) => route.key === key);
+  return parseRouteParams(name, { ...params, ...layoutRoute?.state?.routes[0]?.params });
 }
 
 /**

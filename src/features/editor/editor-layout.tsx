@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useEffect, useState } from '
 
 import { DiscardGuard } from '@/components/overlay/discard-guard';
 import { ModalStack } from '@/components/overlay/modal-stack';
-import { openRoute, useGlobalRouteParams } from '@/hooks/navigation';
+import { openRoute, useLayoutRouteParams } from '@/hooks/navigation';
 import { useRuntime } from '@/hooks/use-runtime';
 
 import {
@@ -25,8 +25,7 @@ export function EditorLayout(): ReactElement {
 
 function EditorStoreProvider({ children }: PropsWithChildren): ReactElement {
   const runtime = useRuntime();
-  // At launch, only the leaf route receives a link's query.
-  const params = useGlobalRouteParams('editor');
+  const params = useLayoutRouteParams('editor');
   const [editorStore] = useState(() =>
     createEditorStore(params, runtime.store.getState(), runtime.device.getNowMs()),
   );
