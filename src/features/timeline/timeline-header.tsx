@@ -5,8 +5,11 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
+import { useContentWidth } from '@/hooks/use-screen-metrics';
 import { useTheme } from '@/hooks/use-theme';
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
+
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 interface TimelineHeaderProps extends PropsWithChildren {
   readonly canSearch: boolean;
@@ -23,6 +26,7 @@ export function TimelineHeader({
   children,
 }: TimelineHeaderProps): ReactElement {
   const { isLargeText } = useTheme();
+  const isStacked = useContentWidth() < MIN_SINGLE_ROW_WIDTH || isLargeText;
   const isSearching = searchText !== null;
   return (
     <View style={styles.header}>
@@ -44,7 +48,7 @@ export function TimelineHeader({
           role="heading"
           variant="screenTitle"
           isCompact
-          style={[styles.title, isLargeText && styles.stackedTitle]}
+          style={[styles.title, isStacked && styles.stackedTitle]}
         >
           Timeline
         </Text>
@@ -78,7 +82,7 @@ const styles = StyleSheet.create({
   },
   // The title takes nearly all spare width in a shared row. On their own row the controls take it.
   title: { flexGrow: 1000, paddingLeft: SPACING.xs },
-  // With large text the row would wrap and unwrap as the counts change, which moves the list.
+  // With little room the row would wrap and unwrap as the counts change, which moves the list.
   stackedTitle: { width: '100%' },
   controls: {
     flexGrow: 1,
