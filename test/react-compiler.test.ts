@@ -30,7 +30,9 @@ it('listRejections reports a hook that reads a ref during render', () => {
   const source = `import { useRef } from 'react';
     export function useCount() { return [useRef(0).current]; }`;
 
-  expect(listRejections(source, 'use-count.ts')).toContain('use-count.ts:2 Cannot access refs during render');
+  expect(listRejections(source, 'use-count.ts')).toContain(
+    'use-count.ts:2 Cannot access refs during render',
+  );
 });
 
 it('React Compiler rejects no component or hook of the app', () => {

@@ -1,4 +1,3 @@
-
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import * as v from 'valibot';
