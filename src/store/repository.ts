@@ -4,6 +4,7 @@ import type { StorageEntry } from '@/services/key-value-storage';
 import type { RecoveryState, StoredState } from './app-state';
 import { getSourceKey, planCopies, type StorageServices } from './recovery';
 import {
+  type DecodedState,
   decodeState,
   decodeTaskEntry,
   encodeChanges,
@@ -35,22 +36,25 @@ export class UnreadableValuesError extends Error {
 }
 
 /** An unreadable value of one of `discardedKeys` reads as empty, which is invalid for every key. */
-async function readStateEntries(
+async function readState(
   { storage }: StorageServices,
   discardedKeys: ReadonlySet<string>,
-  onBatch: (entries: readonly StorageEntry[]) => void,
-): Promise<{ entries: StorageEntry[]; unreadableKeys: Set<string> }> {
+): Promise<DecodedState & { unreadableKeys: Set<string> }> {
+  // Each batch of tasks is decoded while storage reads the next one. The cache holds every stored
+  // text, so it must not be in the scope of the repository's closures.
+  const decodeTask = memoizeByKey(decodeTaskEntry);
   const errorsByKey = new Map<string, unknown>();
   const entries = await storage.readEntries(
     STATE_KEY_PREFIX,
     (key, cause) => errorsByKey.set(key, cause),
-    onBatch,
+    (batch) => batch.filter(isTaskEntry).forEach(decodeTask),
   );
   const keys = [...errorsByKey.keys()];
   const blockingKey = keys.find((key) => !discardedKeys.has(key));
   if (blockingKey) throw new UnreadableValuesError(keys, errorsByKey.get(blockingKey));
+  const emptyEntries = keys.map((key): StorageEntry => [key, '']);
   return {
-    entries: [...entries, ...keys.map((key): StorageEntry => [key, ''])],
+    ...decodeState([...entries, ...emptyEntries], decodeTask),
     unreadableKeys: new Set(keys),
   };
 }
@@ -64,14 +68,11 @@ export async function openRepository(
   discardedKeys: readonly string[] = [],
 ): Promise<Repository> {
   const { storage } = services;
-  // Each batch of tasks is decoded while storage reads the next one.
-  const decodeTask = memoizeByKey(decodeTaskEntry);
-  const { entries, unreadableKeys } = await readStateEntries(
-    services,
-    new Set(discardedKeys),
-    (batch) => batch.filter(isTaskEntry).forEach(decodeTask),
-  );
-  const { state: initialState, invalidEntries } = decodeState(entries, decodeTask);
+  const {
+    state: initialState,
+    invalidEntries,
+    unreadableKeys,
+  } = await readState(services, new Set(discardedKeys));
   const skippedEntries = invalidEntries.filter(([key]) => !unreadableKeys.has(key));
   const { newCopies, copyCount } = await planCopies(services, skippedEntries);
 
