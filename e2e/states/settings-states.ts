@@ -11,6 +11,7 @@ import {
 } from '../../test/support/fixtures';
 import { chooseBackupFile } from '../support/backup';
 import { getButton } from '../support/locators';
+import { tapInSheet } from '../support/sheet';
 
 const BACKUP_TEXT = serializeBackup(
   { tasks: DEMO_DATA.tasks, presets: [createPresetFixture()] },
@@ -111,7 +112,7 @@ const STATES: readonly ScreenState[] = [
     options: { storage: 'full', cloud: 'unreachable' },
     async runSteps(page) {
       await getButton(page, /^Show first/).tap();
-      await page.getByRole('radio', { name: /^Task’s time zone/ }).tap();
+      await tapInSheet(page.getByRole('radio', { name: /^Task’s time zone/ }));
       await page.getByRole('dialog').waitFor({ state: 'detached' });
       await getButton(page, 'Export').scrollIntoViewIfNeeded();
     },
@@ -138,7 +139,7 @@ const STATES: readonly ScreenState[] = [
     options: { storage: 'damaged' },
     async runSteps(page) {
       await openRecoverySheet(page);
-      await getButton(page, /^Remove copies/).tap();
+      await tapInSheet(getButton(page, /^Remove copies/));
     },
     expectedText: 'Remove the recovery copies?',
   },
