@@ -119,3 +119,15 @@ describe('a new rule on an earlier occurrence', () => {
     expect(listDeadlines(store, 3)).toEqual(['01-15T17:00', '01-21T17:00', '01-29T17:00']);
   });
 });
+
+it('a series restarted while the clock was ahead has one task for each date', async () => {
+  const store = await startSeries('01-14T17:00', WEEKLY);
+  advanceTo('01-15T09:00', store);
+  advanceTo('03-01T09:00', store);
+  store.actions.stopRepeating('invoice~7');
+  store.actions.updateTask('invoice', { repeat: WEEKLY });
+
+  advanceTo('01-17T09:00', store);
+
+  expect(listDeadlines(store, 3)).toEqual(['01-14T17:00', '01-21T17:00', '01-28T17:00']);
+});

@@ -24,6 +24,23 @@ function applyLatestRule(series: Series, index: number, task: Task, nowMs: numbe
   return deadline ? applyRuleDeadline(taskWithRule, deadline) : withdrawTask(task, nowMs);
 }
 
+/** A new rule can repeat the deadline of an untouched occurrence that an earlier rule left behind. */
+function withdrawDuplicates({ recordsByIndex, anchorIndex }: Series, nowMs: number): TaskRecord[] {
+  const untouchedEntries = [...recordsByIndex].filter(
+    (entry): entry is [number, Task] => isActiveRecord(entry[1]) && isUntouched(entry[1]),
+  );
+  const lastIndexByDeadline = new Map(
+    untouchedEntries
+      .sort(([leftIndex], [rightIndex]) => leftIndex - rightIndex)
+      .map(([index, task]) => [task.deadlineUtc, index]),
+  );
+  return untouchedEntries
+    .filter(
+      ([index, task]) => index < anchorIndex && lastIndexByDeadline.get(task.deadlineUtc) !== index,
+    )
+    .map(([, task]) => withdrawTask(task, nowMs));
+}
+
 /**
  * Applies the latest rule to every occurrence, and generates the current one if it is missing. It
  * never withdraws one because of the time, or devices with different clocks would undo each other.
@@ -41,8 +58,13 @@ export function reconcileSeries(series: Series, nowMs: number): TaskRecord[] {
   }
 
   const updatedSeries = { ...series, recordsByIndex };
-  const occurrence = generateOccurrence(updatedSeries, findCurrentIndex(series, nowMs), nowMs);
-  return occurrence ? [...changedRecords, occurrence] : changedRecords;
+  const currentIndex = findCurrentIndex(series, nowMs);
+  const occurrence = generateOccurrence(updatedSeries, currentIndex, nowMs);
+  if (occurrence) {
+    changedRecords.push(occurrence);
+    recordsByIndex.set(currentIndex, occurrence);
+  }
+  return [...changedRecords, ...withdrawDuplicates(updatedSeries, nowMs)];
 }
 
 /** Withdraws the occurrences after `task` that are still ahead and that the user has not touched. */
