@@ -13,7 +13,9 @@ export interface CalendarProperty {
 /** All names are in upper case. */
 export interface CalendarComponent {
   readonly name: string;
-  readonly properties: Map<string, CalendarProperty[]>;
+  readonly linesByName: Map<string, string[]>;
+  /** A line is parsed when it is first read, so a file over the deadline limit is refused early. */
+  readonly propertiesByName: Map<string, CalendarProperty[]>;
   readonly children: CalendarComponent[];
 }
 
@@ -54,18 +56,22 @@ function parseTypedProperty(line: string): CalendarProperty {
   return parseProperty(line.trimEnd().replace(UNQUOTED_ZONE_PATTERN, '$1"$2":'));
 }
 
-function addProperty({ properties }: CalendarComponent, name: string, line: string): void {
-  const isText = TEXT_PROPERTY_NAMES.has(name);
-  if (!isText && !TYPED_PROPERTY_NAMES.has(name)) return;
+function addLine({ linesByName }: CalendarComponent, name: string, line: string): void {
+  if (!TEXT_PROPERTY_NAMES.has(name) && !TYPED_PROPERTY_NAMES.has(name)) return;
   // Some exporters write every property, with no value for those that do not apply.
   if (line.trimEnd().length === `${name}:`.length) return;
-  const sameNameProperties = properties.get(name) ?? [];
-  sameNameProperties.push(isText ? parseTextProperty(name, line) : parseTypedProperty(line));
-  properties.set(name, sameNameProperties);
+  const lines = linesByName.get(name) ?? [];
+  lines.push(line);
+  linesByName.set(name, lines);
 }
 
 function createComponent(name: string): CalendarComponent {
-  return { name: name.trim().toUpperCase(), properties: new Map(), children: [] };
+  return {
+    name: name.trim().toUpperCase(),
+    linesByName: new Map(),
+    propertiesByName: new Map(),
+    children: [],
+  };
 }
 
 function unfoldLines(text: string): string[] {
@@ -90,14 +96,22 @@ export function parseComponents(text: string): CalendarComponent[] | null {
     } else if (name === 'END') {
       openComponents.pop();
     } else if (name && parent) {
-      addProperty(parent, name, line);
+      addLine(parent, name, line);
     }
   }
   return openComponents.length === 0 ? rootComponents : null;
 }
 
 export function listProperties(component: CalendarComponent, name: string): CalendarProperty[] {
-  return component.properties.get(name) ?? [];
+  const lines = component.linesByName.get(name);
+  if (!lines) return [];
+  const properties =
+    component.propertiesByName.get(name) ??
+    lines.map((line) =>
+      TEXT_PROPERTY_NAMES.has(name) ? parseTextProperty(name, line) : parseTypedProperty(line),
+    );
+  component.propertiesByName.set(name, properties);
+  return properties;
 }
 
 export function getFirstValue(component: CalendarComponent, name: string): unknown {

@@ -66,7 +66,7 @@ function readEntry(component: CalendarComponent): CalendarEntry {
     recurrenceId: getCalendarTime(component, 'RECURRENCE-ID'),
     // A reopened to-do can keep its COMPLETED time, so an explicit status decides.
     isClosed:
-      status === '' ? component.properties.has('COMPLETED') : CLOSED_STATUSES.includes(status),
+      status === '' ? component.linesByName.has('COMPLETED') : CLOSED_STATUSES.includes(status),
   };
 }
 
@@ -108,11 +108,19 @@ function createUidGroups(uid: string, entries: readonly CalendarEntry[]): EntryG
   return [{ key: uid, mainEntry: mainEntries[0], overrides }];
 }
 
-export function groupEntries(components: readonly CalendarComponent[]): EntryGroup[] {
-  const entries = components
-    .filter(({ name }) => name === 'VEVENT' || name === 'VTODO')
-    .map(readEntry);
-  return [...groupBy(entries, ({ uid }) => uid)].flatMap(([uid, uidEntries]) =>
-    uid === '' ? uidEntries.map(createContentGroup) : createUidGroups(uid, uidEntries),
+/** Yields the groups in file order. It is lazy, so that a caller can stop early. */
+export function* iterateEntryGroups(
+  components: readonly CalendarComponent[],
+): Generator<EntryGroup> {
+  const componentsByUid = groupBy(
+    components.filter(({ name }) => name === 'VEVENT' || name === 'VTODO'),
+    (component) => getText(component, 'UID'),
   );
+  for (const [uid, uidComponents] of componentsByUid) {
+    if (uid === '') {
+      for (const component of uidComponents) yield createContentGroup(readEntry(component));
+    } else {
+      yield* createUidGroups(uid, uidComponents.map(readEntry));
+    }
+  }
 }

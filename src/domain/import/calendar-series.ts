@@ -34,15 +34,15 @@ export interface Occurrence extends ResolvedTime {
 }
 
 export function isSeries({ mainEntry, overrides }: EntryGroup): boolean {
-  const properties = mainEntry?.component.properties;
-  return overrides.length > 0 || ['RRULE', 'RDATE'].some((name) => properties?.has(name));
+  const linesByName = mainEntry?.component.linesByName;
+  return overrides.length > 0 || ['RRULE', 'RDATE'].some((name) => linesByName?.has(name));
 }
 
 /** Returns whether the series uses `EXRULE` or `THISANDFUTURE`, which are not applied. */
 export function hasUnsupportedRule({ mainEntry, overrides }: EntryGroup): boolean {
   const hasRange = ({ component }: CalendarEntry): boolean =>
     listProperties(component, 'RECURRENCE-ID').some(({ parameters }) => 'range' in parameters);
-  return mainEntry?.component.properties.has('EXRULE') || overrides.some(hasRange);
+  return mainEntry?.component.linesByName.has('EXRULE') || overrides.some(hasRange);
 }
 
 /** No zone is a whole day behind UTC, so any earlier date has passed everywhere. */

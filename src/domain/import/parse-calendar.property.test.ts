@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import ICAL from 'ical.js';
 import * as v from 'valibot';
 
+import { MAX_IMPORTED_DEADLINE_COUNT } from './import-result';
 import { parseCalendar } from './parse-calendar';
 import { createReviewRows } from './review-rows';
 import { buildImportedTask } from './review-selection';
@@ -141,6 +142,18 @@ it('hands ical.js no more text than the file has', () => {
     }),
     OPTIONS,
   );
+});
+
+it('reads no date after the first deadline over the limit', () => {
+  const parseSpy = jest.spyOn(ICAL.parse, 'property');
+  const events = Array.from({ length: 2 * MAX_IMPORTED_DEADLINE_COUNT }, (_, index) =>
+    createEvent(`UID:${index}`, 'DTSTART:20270301T090000Z'),
+  );
+
+  parseCalendar(createCalendar(...events), PARSE_CONTEXT);
+
+  const dateLines = parseSpy.mock.calls.filter(([line]) => line.startsWith('DTSTART'));
+  expect(dateLines).toHaveLength(MAX_IMPORTED_DEADLINE_COUNT + 1);
 });
 
 it('takes no more rule steps for 400 endless rules than for 40', () => {

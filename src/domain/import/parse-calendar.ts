@@ -1,5 +1,5 @@
 import { type CalendarComponent, getText, parseComponents } from './calendar-components';
-import { type CalendarEntry, type EntryGroup, groupEntries } from './calendar-entries';
+import { type CalendarEntry, type EntryGroup, iterateEntryGroups } from './calendar-entries';
 import { createStepBudget } from './calendar-recurrence';
 import {
   findNextOccurrence,
@@ -116,7 +116,7 @@ function readContents(
   const deadlinesById = new Map<string | null, ImportedDeadline>();
   const undatedLines: string[] = [];
 
-  for (const group of groupEntries(contents)) {
+  for (const group of iterateEntryGroups(contents)) {
     const { mainEntry } = group;
     if (mainEntry?.isClosed) continue;
     const deadline = isSeries(group)
