@@ -58,7 +58,7 @@ function listOtherReadings(
     .map((candidate) => ({ ...candidate, isGuess: true }));
 }
 
-/** Gives each day without a time the time that stands elsewhere, as in "Tomorrow call Al at 5pm". */
+/** Gives each day without a time the time that stands elsewhere, as in "Tomorrow call IT at 5pm". */
 function mergeDetachedTime(candidates: readonly Candidate[]): Candidate[] {
   const datedCandidates = candidates.filter(({ parts }) => hasDate(parts));
   const detachedTime = candidates.find(({ parts }) => !hasDate(parts) && hasTime(parts));

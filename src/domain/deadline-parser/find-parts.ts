@@ -2,10 +2,11 @@
 import { ABSOLUTE_DATE_RULES } from './absolute-date-rules';
 import type { DatePart, Part } from './phrase';
 import { RELATIVE_DATE_RULES } from './relative-date-rules';
-import { REPEAT_RULES } from './repeat-rules';
+import { REPEAT_RULES, statesUnsupportedRepeat } from './repeat-rules';
 import { getSpanText, getTextBefore, getTextBetween, type ScanText } from './scan-text';
 import { judgeTentativeTimes } from './tentative-times';
 import { TIME_RULES } from './time-rules';
+import { UNREAD_DAY_RULES } from './unread-day-rules';
 import { NUMBERED_NOUN_PATTERN, WEEKDAY } from './vocabulary';
 import { findZoneAfter } from './zone-parts';
 
@@ -14,7 +15,14 @@ export interface ScanOptions {
   readonly currentYear: number;
 }
 
-const RULES = [...ABSOLUTE_DATE_RULES, ...RELATIVE_DATE_RULES, ...TIME_RULES, ...REPEAT_RULES];
+/** Of two matches with the same span, the earlier rule wins. */
+const RULES = [
+  ...ABSOLUTE_DATE_RULES,
+  ...RELATIVE_DATE_RULES,
+  ...TIME_RULES,
+  ...REPEAT_RULES,
+  ...UNREAD_DAY_RULES,
+];
 const MAX_ZONE_COUNT = 3;
 const TRAILING_WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY},? $`);
 /** The end of a name that a number can label, as "Lab" is in "Lab 3". */
@@ -105,9 +113,18 @@ function insertZones(scan: ScanText, parts: readonly Part[]): Part[] {
   return partsWithZones;
 }
 
+/** "Monthly" is no repeat in "twice monthly", and nor is "Fridays" in "Fridays every 3 weeks". */
+function removeUnsupportedRepeats({ text }: ScanText, parts: Part[]): Part[] {
+  const otherParts = parts.filter(({ kind }) => kind !== 'repeat');
+  return otherParts.length < parts.length && statesUnsupportedRepeat(text) ? otherParts : parts;
+}
+
 /** Returns the parts of `scan` in order. */
 export function findParts(scan: ScanText, options: ScanOptions): Part[] {
-  const parts = judgeTentativeTimes(scan, selectParts(scan, options));
+  const parts = judgeTentativeTimes(
+    scan,
+    removeUnsupportedRepeats(scan, selectParts(scan, options)),
+  );
   return insertZones(
     scan,
     parts.filter((part, index) => !isStandalonePeriod(scan, part, parts[index - 1])),

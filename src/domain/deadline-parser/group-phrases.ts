@@ -22,6 +22,7 @@ const REPEAT_END_GAP_PATTERN = /^[ ,(]*(?:until|till|through|thru|ending|ends)(?
 /** The words that may join a part of each kind to the part before it. */
 const JOINING_WORD_PATTERNS: Readonly<Record<Part['kind'], RegExp>> = {
   date: /^(?:on|of)?$/,
+  unreadDay: /^(?:on|at|by|due)?$/,
   time: /^(?:t|(?:due ?)?(?:at|by|before|from|until|(?:no|not) later than)?)$/,
   zone: /^(?:in|in the)?$/,
   period: /^$/,
@@ -30,7 +31,7 @@ const JOINING_WORD_PATTERNS: Readonly<Record<Part['kind'], RegExp>> = {
   repeat: /^(?:of|and|then|repeats?|repeating)?$/,
   repeatEnd: /^$/,
 };
-const REPEAT_START_PATTERN = /^(?:by|due|from|(?:starting|beginning)(?: on| from)?)$/;
+const REPEAT_START_PATTERN = /^(?:at|by|due|from|(?:starting|beginning)(?: on| from)?)$/;
 
 /** A phrase may name its day once in each class: "tomorrow, Wednesday the 13th". */
 function getDateClass({ date }: DatePart): string {
@@ -42,7 +43,9 @@ function hasRoomFor(parts: readonly Part[], part: Part): boolean {
   if (parts.length >= MAX_PART_COUNT) return false;
   if (part.kind === 'zone') return true;
   if (part.kind === 'duration' || findPart(parts, 'duration')) return false;
+  if (part.kind === 'unreadDay') return !findPart(parts, 'date');
   if (part.kind !== 'date') return !findPart(parts, part.kind);
+  if (findPart(parts, 'unreadDay')) return false;
   return listParts(parts, 'date').every((other) => getDateClass(other) !== getDateClass(part));
 }
 
@@ -92,7 +95,7 @@ function joinParts({ text }: ScanText, parts: readonly Part[]): Phrase[] {
   return phrases;
 }
 
-/** Returns "every Thursday until May 6" as one phrase. */
+/** Returns "every Thursday until May 6", or "weekly from Feb 4 to May 6", as one phrase. */
 function mergeRepeatEnd(scan: ScanText, first: Phrase, second: Phrase): Phrase | null {
   const date = findMainDate(second.parts);
   if (
@@ -102,7 +105,9 @@ function mergeRepeatEnd(scan: ScanText, first: Phrase, second: Phrase): Phrase |
     hasTime(second.parts)
   )
     return null;
-  if (!REPEAT_END_GAP_PATTERN.test(getTextBetween(scan.text, first, second))) return null;
+  const gap = getTextBetween(scan.text, first, second);
+  const isRange = isAbsoluteDate(findMainDate(first.parts)) && RANGE_GAP_PATTERN.test(gap);
+  if (!isRange && !REPEAT_END_GAP_PATTERN.test(gap)) return null;
   const { startIndex, endIndex } = second;
   return {
     ...first,

@@ -17,14 +17,14 @@ import {
   isLeadingSpan,
   type ScanText,
 } from './scan-text';
-import { FULL_WEEKDAY, startsWithContentWord } from './vocabulary';
+import { FULL_WEEKDAY, MONTH, startsWithContentWord, WEEKDAY } from './vocabulary';
 
 /**
  * - `due`: a word such as "due" or "by" introduces it.
  * - `plain`: nothing suggests another meaning.
  * - `descriptive`: it may be part of a name, as in "Book the Friday flight" or "Wrench 3/8".
  * - `qualified`: a word changes its meaning, as in "after Friday" or "May 15 or 16".
- * - `none`: it is no deadline, as in "Black Friday".
+ * - `none`: it is no deadline, as in "Black Friday", or its day is unknown.
  */
 export type PhraseRole = 'due' | 'plain' | 'descriptive' | 'qualified' | 'none';
 
@@ -35,13 +35,22 @@ const DETERMINER_PATTERN = /\b(?:the|an?|my|our|your|his|their|that|some) $/;
 const PAST_PATTERN = /\b(?:last|past|previous|since|(?:was|were) due(?: on)?) $/;
 /** Words that make the date a start, a topic, an estimate or one of several. */
 const QUALIFIER_PATTERN =
-  /(?:\b(?:from|after|of|about|around|with|to|through|thru|between|or|and|not|not (?:before|until|due|by|on)|(?:weeks|a week|fortnight)(?: on)?|w\/c|except|every|each|other|following|starting|first|second|third|fourth|\d(?:st|nd|rd|th))|(?<!later )than|[&~]|(?:^|due |by )20\d\d,?) $|\d[/-]$/;
+  /(?:\b(?:from|after|of|about|around|with|to|through|thru|between|or|and|not|not (?:before|until|due|by|on)|(?:weeks|a week|fortnight)(?: on)?|w\/c|every|each|other|following|starting|first|second|third|fourth|\d(?:st|nd|rd|th))|(?<!later )than|[&~]|(?:^|due |by )20\d\d,?) $|\d[/-]$/;
 /** Text that adds another day, or moves this one: "May 15 or 16", "Friday week". */
 const TRAILING_QUALIFIER_PATTERN =
   /^(?: ?(?:or|and|&|\/|,) ?\d\d?(?:st|nd|rd|th)?(?: ?$|[,.;)]| (?:or|and|at)\b)|-\d| (?:week|after|or so|onwards?|and \d+ (?:day|hour))\b)/;
 /** An amount of time that `dayShift` does not cover: "2 hours before". */
 const SHIFT_PATTERN =
   /(?:\b(?:minute|hour|day|night|evening|week|weekend|month)s?|\d ?(?:hrs?|h)) (?:before|after|prior to) $/;
+const EXCEPTION_PATTERN = /\bexcept(?: on| for)? $/;
+/** Text that puts a weekday or a repeat in another week or month: "every Friday from March". */
+const TRAILING_PERIOD_PATTERN = new RegExp(
+  `^,? (?:next month|(?:in|of|from|(?:starting|beginning)(?: in| from)?) (?:${MONTH}(?! ?\\d)|next (?:week|month)))`,
+);
+/** Words beside a repeat that may say on which day it falls: "monthly on the last day". */
+const DAY_WORD_PATTERN = new RegExp(
+  `\\b(?:days?|first|last|start|starting|beginning|end|mid|middle|${MONTH}|${WEEKDAY})\\b`,
+);
 const NAMED_DAY_PATTERN =
   /\b(?:(?:black|good|casual|freaky) friday|(?:cyber|easter|blue|whit|meatless) monday|(?:super|taco|giving|shrove|fat|patch|pancake) tuesday|ash wednesday|(?:maundy|throwback) thursday|(?:holy|business) saturday|(?:easter|palm|bowl|mothering) sunday|(?:usa|psychology) today)$/;
 /** After a work that has a subject, "on" may introduce the subject: "Essay on 9/11". */
@@ -93,11 +102,36 @@ function isOrdinaryText({ parts }: Phrase, surroundings: Surroundings): boolean 
   return isAlsoWord && (precedesNoun || DETERMINER_PATTERN.test(textBefore));
 }
 
+/** Returns whether the day depends on words that are not read, so that any reading would be wrong. */
+function hasUnknownDay({ parts }: Phrase, { textBefore, textAfter }: Surroundings): boolean {
+  if (findPart(parts, 'unreadDay')) return true;
+  const repeat = findPart(parts, 'repeat')?.repeat;
+  const [datePart] = listDateParts(parts);
+  if (!datePart) {
+    const mayNameDay =
+      DAY_WORD_PATTERN.test(`${textBefore} ${textAfter}`) ||
+      textBefore.endsWith(' of ') ||
+      /^,? (?:on |from |\d)/.test(textAfter);
+    return repeat !== undefined && mayNameDay;
+  }
+  // A range resolves to its last day, which is not where "every Friday, March 5-26" starts.
+  if (datePart.rangeText !== undefined) return repeat?.unit === 'week';
+  const { form } = datePart.date;
+  return (form === 'weekday' || form === 'dayOfMonth') && TRAILING_PERIOD_PATTERN.test(textAfter);
+}
+
 function isNoDeadline(phrase: Phrase, surroundings: Surroundings): boolean {
   const { phraseText, textBefore, textAfter } = surroundings;
   const isName = NAMED_DAY_PATTERN.test(textBefore + phraseText) || /^'s\b/.test(textAfter);
   const isPast = PAST_PATTERN.test(textBefore) && !isAbsoluteDate(findMainDate(phrase.parts));
-  return isName || isPast || SHIFT_PATTERN.test(textBefore) || isOrdinaryText(phrase, surroundings);
+  return (
+    isName ||
+    isPast ||
+    SHIFT_PATTERN.test(textBefore) ||
+    EXCEPTION_PATTERN.test(textBefore) ||
+    isOrdinaryText(phrase, surroundings) ||
+    hasUnknownDay(phrase, surroundings)
+  );
 }
 
 /** True for "3/8" and "10.12.27", which may be a fraction and a version. */
@@ -150,10 +184,11 @@ export function judgePhrase(scan: ScanText, phrase: Phrase): PhraseRole {
     !(isRange && /from $/.test(textBefore));
   const lacksDay =
     !hasDate(parts) && (findPart(parts, 'repeat') ?? findPart(parts, 'dayShift')) !== undefined;
-  // No monthly rule falls on the same weekday each time.
-  const isMonthlyWeekday =
-    findPart(parts, 'repeat')?.repeat.unit === 'month' && findMainDate(parts)?.form === 'weekday';
-  if (hasQualifier || lacksDay || isMonthlyWeekday || TRAILING_QUALIFIER_PATTERN.test(textAfter))
+  // "Quarterly on the 15th" does not say in which month it starts.
+  const lacksMonth =
+    (findPart(parts, 'repeat')?.repeat.interval ?? 1) > 1 &&
+    findMainDate(parts)?.form === 'dayOfMonth';
+  if (hasQualifier || lacksDay || lacksMonth || TRAILING_QUALIFIER_PATTERN.test(textAfter))
     return 'qualified';
   if (isDue) return 'due';
 

@@ -23,7 +23,7 @@ describe('a phrase with several readings', () => {
     ['Draft 03.02.2027', 'en-US', ['02-03T17:00', '03-02T17:00']],
     ['Paper Friday May 15', 'en-US', ['05-15T17:00', '01-15T17:00']],
     ['Lab out Jan 14, due Jan 28', 'en-US', ['01-28T17:00', '01-14T17:00']],
-    ['Tomorrow call Al at 4pm', 'en-US', ['01-13T16:00']],
+    ['Tomorrow call IT at 4pm', 'en-US', ['01-13T16:00']],
     ['Paper May 15 11:59 AoE', 'en-GB', ['05-15T23:59', '05-15T11:59']],
   ])('offers "%s" in %s as %j', (text, locale, expectedWallClocks) => {
     const readings = listReadings(text, { locale });
@@ -203,12 +203,12 @@ it.each([
   'Essay due on 9/11',
   'Dentist on 9/11',
   'Talk on Feb 3 at 5pm',
-  'Call Dana at noon',
+  'Call IT at noon',
   'Essay Due Tomorrow',
   'Gym on Tuesdays',
   'Call 9am Jordan time',
   'Call fri 5pm Rome',
-  'Call Zoë 18:00',
+  'Book café 18:00',
 ])('applies "%s", which only resembles a name', (text) => {
   expect(parseDeadline(text, CONTEXT).isCertain).toBe(true);
 });

@@ -5,23 +5,15 @@
 import { type Candidate, findCandidates } from './find-candidates';
 import { mayNameForeignDay } from './foreign-days';
 import { createParserSettings, type ParseContext, type ParserSettings } from './parse-context';
-import {
-  findMainDate,
-  findPart,
-  hasDate,
-  hasTime,
-  hasZone,
-  isAbsoluteDate,
-  listDateParts,
-} from './phrase';
+import { findMainDate, hasDate, hasTime, hasZone, isAbsoluteDate, listDateParts } from './phrase';
 import { removePhrases } from './remove-phrases';
 import {
   hasImplausibleYear,
   type Reading,
   removeDuplicateReadings,
   resolvePhrase,
-  resolveRepeat,
 } from './resolve-phrase';
+import { isRepeatIncomplete, resolveRepeat } from './resolve-repeat';
 import {
   createScanText,
   getSourceSpan,
@@ -104,14 +96,12 @@ function isCertainReading(
   // On a device in another language, any word of the title may name the day.
   const mayHaveForeignDay =
     !reading.hasDate && (!/^en\b/i.test(parseContext.locale) || mayNameForeignDay(scan.text));
-  const losesEndDate =
-    findPart(candidate.parts, 'repeatEnd') !== undefined && !reading.repeat?.endDate;
   return (
     (candidate.role === 'due' || candidate.role === 'plain') &&
     !candidate.isGuess &&
     !candidate.hasDetachedTime &&
     !mayHaveForeignDay &&
-    !losesEndDate &&
+    !isRepeatIncomplete(candidate.parts, reading.repeat) &&
     !skipsYear(candidate, reading, parseContext.nowMs) &&
     !hasImplausibleYear(reading, parseContext.nowMs) &&
     !hasUnreadText(scan, candidate, candidate.spans)

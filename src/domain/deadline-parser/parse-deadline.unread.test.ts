@@ -73,7 +73,7 @@ it.each([
   'Essay due by 5pm',
   'Essay due on or before friday',
   'Essay due no later than friday',
-  'Essay due to Prof Kim friday',
+  'Essay due to the tutor friday',
   'Due diligence friday',
   'Buy birthday cake 5pm',
   'Return library book 5pm',

@@ -76,6 +76,7 @@ export type Part =
   | DatePart
   | TimePart
   | ZonePart
+  | (Span & { readonly kind: 'unreadDay' })
   | (Span & { readonly kind: 'period'; readonly time: string })
   | (Span & { readonly kind: 'duration'; readonly durationMs: number })
   | (Span & { readonly kind: 'dayShift'; readonly dayCount: number })

@@ -5,6 +5,8 @@ import { getSpanText, getTextBefore, type Span } from './scan-text';
 import {
   COUNT,
   DAY,
+  END_OF,
+  EVERY,
   MONTH,
   NUMBER_START,
   ORDINAL_SUFFIX,
@@ -28,7 +30,6 @@ const UNIT_LENGTHS: Readonly<Record<string, readonly [dayCount: number, monthCou
 };
 const HOUR_UNIT = ' ?(?:hours?|hrs?|h)';
 const MINUTE_UNIT = ' ?(?:minutes?|mins?|m)';
-const END_OF = '(?:the )?end of ';
 
 function createDateParts(span: Span, date: DateValue): Part[] {
   return [{ ...span, kind: 'date', date }];
@@ -88,9 +89,9 @@ export const RELATIVE_DATE_RULES: readonly PartRule[] = [
     readUnitOffset,
   ),
   createRule(`${WORD_START}(?:in )?(${COUNT}) ${DAY_UNIT} from now${WORD_END}`, readUnitOffset),
-  // "2 weeks before", "a week on", which shift the date that follows.
+  // "2 weeks before", "a week on", which shift the date that follows, unlike "twice a week on".
   createRule(
-    `${WORD_START}(?:(${COUNT}) (day|week)s? (before|after|from)|a week on)(?= )`,
+    `${WORD_START}(?<!${EVERY} |twice |times )(?:(${COUNT}) (day|week)s? (before|after|from)|a week on)(?= )`,
     ([count = '1', unit = 'week', direction], span) => {
       const dayCount = readCount(count) * (unit === 'week' ? 7 : 1);
       return [

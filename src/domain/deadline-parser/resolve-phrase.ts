@@ -1,7 +1,6 @@
 /** The instants that a phrase can mean, each in its own zone. */
 import { findPart, listParts, type Part, type ZonePart } from './phrase';
-import { listDates } from './resolve-date';
-import { createDateContext, listWallClocks, type ResolveContext } from './resolve-wall-clocks';
+import { listWallClocks, type ResolveContext } from './resolve-wall-clocks';
 import {
   formatInstant,
   MAX_INSTANT_UTC,
@@ -10,8 +9,8 @@ import {
   truncateToMinute,
 } from '../time/instant';
 import { getWallClock, isKnownZone, resolveWallClock } from '../time/time-zone';
-import { getDatePart, getYear } from '../time/wall-clock';
-import type { Deadline, RepeatSchedule } from '../types';
+import { getYear } from '../time/wall-clock';
+import type { Deadline } from '../types';
 
 export interface Reading extends Deadline {
   /** As written, before any adjustment for a DST gap. */
@@ -103,20 +102,4 @@ export function resolvePhrase(parts: readonly Part[], resolveContext: ResolveCon
 export function hasImplausibleYear({ wallClock }: Reading, nowMs: number): boolean {
   const yearsAfter = getYear(wallClock) - getYear(formatInstant(nowMs));
   return yearsAfter < -MAX_YEARS_BEFORE || yearsAfter > MAX_YEARS_AFTER;
-}
-
-/** Returns the repeat of a phrase whose first occurrence is `reading`. */
-export function resolveRepeat(
-  parts: readonly Part[],
-  reading: Reading,
-  resolveContext: ResolveContext,
-): RepeatSchedule | null {
-  const repeat = findPart(parts, 'repeat')?.repeat;
-  if (!repeat) return null;
-  const end = findPart(parts, 'repeatEnd');
-  const firstDate = getDatePart(reading.wallClock);
-  const [endDate = null] = end
-    ? listDates(end.date, createDateContext(parts, firstDate, resolveContext))
-    : [];
-  return { ...repeat, endDate: endDate !== null && endDate >= firstDate ? endDate : null };
 }

@@ -8,6 +8,7 @@ import {
   isAbsoluteDate,
   type Phrase,
 } from './phrase';
+import { statesUnsupportedRepeat } from './repeat-rules';
 import {
   getTextAfter,
   getTextBefore,
@@ -126,6 +127,7 @@ export function hasUnreadText(scan: ScanText, phrase: Phrase, readSpans: readonl
   return (
     hasUnreadTime(scan, phrase, unreadText) ||
     hasUnreadRepeat ||
+    statesUnsupportedRepeat(scan.text) ||
     (ADJACENT_NUMBER_PATTERN.test(getTextAfter(scan.text, phrase)) &&
       !isLeadingSpan(scan.text, phrase)) ||
     hasUnreadDate(scan, phrase, unreadText) ||

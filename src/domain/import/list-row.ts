@@ -18,8 +18,8 @@ import {
   hasImplausibleYear,
   removeDuplicateReadings,
   resolvePhrase,
-  resolveRepeat,
 } from '../deadline-parser/resolve-phrase';
+import { isRepeatIncomplete, resolveRepeat } from '../deadline-parser/resolve-repeat';
 import { getTextAfter, getTextBefore, MAX_SCANNED_LENGTH } from '../deadline-parser/scan-text';
 import { hasUnreadText } from '../deadline-parser/unread-text';
 import { getZonedDate } from '../time/time-zone';
@@ -91,12 +91,18 @@ function isDistantReading({ term }: RowEntry, reading: ImportedReading, nowMs: n
 function getUncertaintyReason(
   row: RowEntry,
   choice: RowChoice,
-  reading: ImportedReading,
+  reading: ImportedReading & Pick<ImportedDeadline, 'repeat'>,
   { nowMs }: ParserSettings,
 ): UncertaintyReason | null {
   if (row.sharedTitle !== null) return null;
-  if (isUnclear(row, choice) || hasImplausibleYear(reading, nowMs)) return 'unclear-text';
-  const date = findMainDate(choice.candidate.parts);
+  const { parts } = choice.candidate;
+  if (
+    isUnclear(row, choice) ||
+    hasImplausibleYear(reading, nowMs) ||
+    isRepeatIncomplete(parts, reading.repeat)
+  )
+    return 'unclear-text';
+  const date = findMainDate(parts);
   const lacksYear = isAbsoluteDate(date) && date.year === null;
   return lacksYear && isDistantReading(row, reading, nowMs) ? 'distant-date' : null;
 }
@@ -117,18 +123,18 @@ export function resolveRow(
     [candidate, ...rivals].flatMap((each) => listReadings(each, row, listDefaults, settings)),
   );
   if (!best) return null;
+  const reading = { ...best, repeat: resolveRepeat(candidate.parts, best, settings) };
   return {
-    ...best,
+    ...reading,
     title,
     uncertaintyReason:
       alternatives.length > 0
         ? 'several-readings'
-        : getUncertaintyReason(row, choice, best, settings),
+        : getUncertaintyReason(row, choice, reading, settings),
     alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
     rangeText: listDateParts(candidate.parts)[0]?.rangeText ?? null,
     notes: '',
     details: [],
-    repeat: resolveRepeat(candidate.parts, best, settings),
     calendarTaskId: null,
   };
 }
