@@ -17,7 +17,8 @@ let touchTimeMs = 0;
 function tapControl(getControl: GetControl, delayMs: number) {
   touchTimeMs += delayMs;
   fireEvent.press(getControl(), {
-    nativeEvent: { pageX: 200, pageY: 600, timestamp: touchTimeMs },
+    timeStamp: touchTimeMs,
+    nativeEvent: { pageX: 200, pageY: 600 },
   });
 }
 
@@ -110,6 +111,17 @@ describe.each([
 
     expect(screen.queryByRole('button', { name: 'Close' }) === null).toBe(isSecondTapApplied);
   });
+});
+
+it('ignores a second tap whose delivery a slow render has delayed', async () => {
+  const { store } = await renderApp({ tasks: [createTaskFixture()], launchUrl: 'dueline://focus' });
+  tapControl(getButton('Focus on this'), 1000);
+  await advanceClock(2000);
+
+  tapControl(getButton('Done'), 150);
+  await advanceClock();
+
+  expect(store.getState().taskRecords).toMatchObject([{ status: 'open' }]);
 });
 
 it('a month arrow takes both of two quick taps', async () => {

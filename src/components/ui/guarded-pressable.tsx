@@ -20,10 +20,10 @@ let previousPress: Press | null = null;
 
 /** Records the press that `event` ends, and returns whether its control should act on it. */
 function acceptPress(event: GestureResponderEvent | undefined, isRepeatable: boolean): boolean {
-  const { pageX = 0, pageY = 0, timestamp } = event?.nativeEvent ?? {};
+  const { pageX = 0, pageY = 0 } = event?.nativeEvent ?? {};
   const press = {
     // The touch's own time is unaffected by a slow render between the two taps.
-    timeMs: timestamp ?? performance.now(),
+    timeMs: event?.timeStamp ?? 0,
     position: pageX === 0 && pageY === 0 ? null : { x: pageX, y: pageY },
     isRepeatable,
   };
