@@ -205,3 +205,14 @@ describe('actions', () => {
     expectShownTask('Nearest deadline', 'Slides');
   });
 });
+
+it('closes the task picker when the last open task is completed elsewhere', async () => {
+  const { store } = await renderFocus();
+  await pressButton('Switch task');
+
+  await emitExternalEvent(() =>
+    ['essay', 'slides'].forEach((id) => store.actions.completeTask(id)),
+  );
+
+  expect(screen.getByRole('button', { name: 'Add a deadline' })).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 
 import { type SheetOptions, useOverlays } from '@/components/overlay/overlay-context';
@@ -32,6 +32,12 @@ function TaskPickerSheet(): ReactElement {
   const padding = useSheetPadding();
   const focusedTaskId = useAppState((state) => state.focus.taskId);
   const tasks = orderByNearest(useAppState(selectOpenTasks), displayContext.nowMs);
+
+  // Another device or a notification's button can complete the last task while the sheet is open.
+  const isEmpty = tasks.length === 0;
+  useEffect(() => {
+    if (isEmpty) closeSheet();
+  }, [isEmpty, closeSheet]);
 
   function renderTask({ item: task, index }: ListRenderItemInfo<Task>): ReactElement {
     const remainingMs = getRemainingMs(task.deadlineUtc, displayContext.nowMs);
