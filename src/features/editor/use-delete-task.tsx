@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ActionSheet } from '@/components/overlay/action-sheet';
 import { useOverlays } from '@/components/overlay/overlay-context';
-import { SheetHeader, SheetScrollView } from '@/components/overlay/sheet-content';
 import { useTaskCommands } from '@/components/task/use-task-commands';
 import { Button } from '@/components/ui/button';
-import { Card, Divider } from '@/components/ui/card';
-import { ActionRow } from '@/components/ui/list-row';
 import { getRepeatSchedule } from '@/domain/repeat/repeat-rule';
 import type { Task } from '@/domain/types';
 import { SPACING } from '@/theme/metrics';
@@ -30,8 +28,8 @@ export function useDeleteTask(): (task: Task) => Promise<void> {
         label: 'Delete a repeating deadline',
         content: (
           <SkipOrStopSheet
-            onSkip={() => closeSheet(() => finishEditing(commands.skipOccurrence))}
-            onStop={() => closeSheet(() => finishEditing(commands.stopRepeating))}
+            onSkip={() => finishEditing(commands.skipOccurrence)}
+            onStop={() => finishEditing(commands.stopRepeating)}
             onCancel={() => closeSheet()}
           />
         ),
@@ -59,25 +57,25 @@ interface SkipOrStopSheetProps {
 
 function SkipOrStopSheet({ onSkip, onStop, onCancel }: SkipOrStopSheetProps): ReactElement {
   return (
-    <SheetScrollView>
-      <SheetHeader title="This deadline repeats" />
-      <Card>
-        <ActionRow
-          icon="postpone"
-          title="Skip this one"
-          subtitle="Deletes it and keeps the later ones"
-          onPress={onSkip}
-        />
-        <Divider />
-        <ActionRow
-          icon="delete"
-          title="Stop repeating"
-          subtitle="Deletes it and ends the repeat"
-          onPress={onStop}
-        />
-      </Card>
+    <ActionSheet
+      title="This deadline repeats"
+      actions={[
+        {
+          icon: 'postpone',
+          title: 'Skip this one',
+          subtitle: 'Deletes it and keeps the later ones',
+          onSelect: onSkip,
+        },
+        {
+          icon: 'delete',
+          title: 'Stop repeating',
+          subtitle: 'Deletes it and ends the repeat',
+          onSelect: onStop,
+        },
+      ]}
+    >
       <Button label="Keep it" variant="secondary" onPress={onCancel} style={styles.cancelButton} />
-    </SheetScrollView>
+    </ActionSheet>
   );
 }
 
