@@ -26,7 +26,7 @@ import { encodeStoredData } from './sample-data/stored-data';
 const CLOUD_POLL_INTERVAL_MS = 1000;
 const LARGE_TASK_COUNT = 5000;
 
-export interface DevServices extends Services {
+interface DevServices extends Services {
   readonly notifier: FakeNotifier;
 }
 

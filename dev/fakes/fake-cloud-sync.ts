@@ -14,7 +14,7 @@ export type CloudMode = 'available' | 'slow' | 'signed-out' | 'full' | 'unreacha
 /** The duration of each pull and each push in the `slow` mode. */
 const SLOW_RESPONSE_MS = 3000;
 
-export interface FakeCloudSyncOptions {
+interface FakeCloudSyncOptions {
   readonly files: DevFiles;
   readonly accountId: string;
   readonly deviceId: string;
@@ -23,7 +23,7 @@ export interface FakeCloudSyncOptions {
   readonly pollIntervalMs?: number;
 }
 
-export interface FakeCloudSync extends CloudSync {
+interface FakeCloudSync extends CloudSync {
   readonly nativeModule: FakeICloudModule;
   /** Notifies listeners, as iCloud does when the connection or the account changes. */
   setMode(mode: CloudMode): void;

@@ -3,7 +3,7 @@ import { FakeICloudContainer } from './fake-icloud-container';
 import { Listeners } from './listeners';
 import type { ICloudFileInfo, ICloudSyncModule } from '../../modules/icloud-sync';
 
-export type NativeMethodName = Exclude<keyof ICloudSyncModule, 'addListener'>;
+type NativeMethodName = Exclude<keyof ICloudSyncModule, 'addListener'>;
 
 const ARCHIVE_SEPARATOR = '#';
 

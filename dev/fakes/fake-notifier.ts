@@ -11,7 +11,7 @@ const IOS_MAX_PENDING_COUNT = 64;
 /** A longer delay overflows, and `setTimeout` fires at once. */
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
-export type FailingMethod = Exclude<keyof Notifier, 'maxPendingCount' | 'subscribeToResponses'>;
+type FailingMethod = Exclude<keyof Notifier, 'maxPendingCount' | 'subscribeToResponses'>;
 
 export interface FakeNotifierOptions {
   permission?: NotificationPermission;

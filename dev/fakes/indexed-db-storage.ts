@@ -7,7 +7,7 @@ import type { KeyValueStorage, StorageEntry } from '@/services/key-value-storage
 /** The same as the AsyncStorage adapter's. */
 const READ_BATCH_SIZE = 250;
 
-export interface StorageChanges {
+interface StorageChanges {
   readonly entries?: readonly StorageEntry[];
   readonly removedKeys?: readonly string[];
 }

@@ -23,7 +23,7 @@ function createTasks(hoursByTitle: Readonly<Record<string, number>>): Task[] {
   );
 }
 
-export const OVERDUE_TASKS = createTasks({
+const OVERDUE_TASKS = createTasks({
   'Library books': -500,
   'Course survey': -290,
   'Reference letter': -170,

@@ -16,7 +16,7 @@ const NO_OFFSET: Offset = { x: 0, y: 0 };
 type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd';
 type SendTouchEvent = (type: TouchEventType, offset?: Offset) => Promise<unknown>;
 
-export interface Touch {
+interface Touch {
   /** Moves the finger in steps to this offset from where it went down. */
   moveBy(offsetX: number, offsetY: number): Promise<void>;
   release(): Promise<void>;

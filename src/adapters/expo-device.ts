@@ -7,7 +7,7 @@ import { getUsableZone } from '@/domain/time/time-zone';
 import { getCurrentZoneId, UTC_ZONE } from '@/domain/zones/zone-ids';
 import type { Device, Unsubscribe } from '@/services/device';
 
-export const REGION_POLL_INTERVAL_MS = 30 * SECOND_MS;
+const REGION_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 function subscribeToAppState(expectedState: AppStateStatus, listener: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', (appState) => {

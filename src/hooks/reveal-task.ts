@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 /** Each request is a new object, so the same task can be revealed twice in a row. */
-export interface RevealRequest {
+interface RevealRequest {
   readonly taskId: string;
 }
 

@@ -20,7 +20,7 @@ interface ReconcilerOptions {
   readonly onPlanned: (nextFireAtMs: number | null) => void;
 }
 
-export interface Reconciler {
+interface Reconciler {
   /**
    * Makes the system's notifications match the store. Unless `permission` is granted, it only
    * removes outdated ones. Rejects if a call to list, cancel or schedule failed, after attempting

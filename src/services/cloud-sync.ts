@@ -3,7 +3,7 @@ import type { RecordSet } from '@/domain/types';
 
 import type { Unsubscribe } from './device';
 
-export type CloudErrorReason = 'unreachable' | 'full';
+type CloudErrorReason = 'unreachable' | 'full';
 
 /** A failure of the cloud or of the connection to it. Any other error is the app's own. */
 export class CloudError extends Error {

@@ -22,7 +22,7 @@ import type { ActionContext } from './app-state';
 import { replaceRecords, setTaskRecords } from './commit-tasks';
 
 /** A task as the import left it, and the record that its id had before, if any. */
-export interface ImportChange {
+interface ImportChange {
   readonly task: Task;
   readonly previousRecord: TaskRecord | undefined;
 }

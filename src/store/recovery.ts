@@ -47,7 +47,7 @@ function excludeEntries(
   return entries.filter((entry) => !excludedTexts.has(JSON.stringify(entry)));
 }
 
-export interface RecoveryPlan {
+interface RecoveryPlan {
   /** The entries to write. */
   readonly newCopies: readonly StorageEntry[];
   /** The number of copies once `newCopies` are written. */

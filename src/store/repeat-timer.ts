@@ -14,17 +14,17 @@ export function startRepeatTimer(store: AppStore, device: Device): Unsubscribe {
     const nowMs = device.getNowMs();
     const nextMs = getNextReconciliationMs(selectSeries(store.getState()), nowMs);
     if (nextMs !== null)
-      timeoutId = setTimeout(reconcile, Math.min(nextMs - nowMs, MAX_TIMER_DELAY_MS));
+      timeoutId = setTimeout(reconcileAndReschedule, Math.min(nextMs - nowMs, MAX_TIMER_DELAY_MS));
   }
 
-  function reconcile(): void {
+  function reconcileAndReschedule(): void {
     store.actions.reconcileAllSeries();
     scheduleReconciliation();
   }
 
-  reconcile();
+  reconcileAndReschedule();
   const subscriptions = [
-    device.subscribeToForeground(reconcile),
+    device.subscribeToForeground(reconcileAndReschedule),
     store.subscribe((state, previousState) => {
       if (state.taskRecords !== previousState.taskRecords) scheduleReconciliation();
     }),

@@ -1,4 +1,4 @@
-export interface SerialJob {
+interface SerialJob {
   /** Resolves when a run that started after this call has finished. */
   requestRun(): Promise<void>;
 }

@@ -30,7 +30,7 @@ export interface SyncEngine {
   acceptAccountChange(): void;
 }
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   readonly store: AppStore;
   readonly device: Device;
   readonly logger: Logger;
@@ -43,7 +43,7 @@ export interface SyncEngineOptions {
 interface ActiveSync {
   readonly runner: SyncRunner;
   readonly job: DeferredJob;
-  readonly stop: () => void;
+  readonly stopSync: () => void;
 }
 
 /**
@@ -101,16 +101,16 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     updateState({ status: 'syncing', isCheckingCloud });
     void job.runNow();
 
-    function stop(): void {
+    function stopSync(): void {
       controller.abort();
       clearTimeout(checkTimer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
     }
-    return { runner, job, stop };
+    return { runner, job, stopSync };
   }
 
   function stopSync(): void {
-    activeSync?.stop();
+    activeSync?.stopSync();
     activeSync = null;
   }
 

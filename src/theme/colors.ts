@@ -4,7 +4,7 @@ export type ColorScheme = 'light' | 'dark';
 export type HexColor = `#${string}`;
 
 /** `solid` is for shapes, `text` for text and icons, and `tint` for the background behind them. */
-export interface Tone {
+interface Tone {
   readonly solid: HexColor;
   readonly text: HexColor;
   readonly tint: HexColor;

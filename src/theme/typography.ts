@@ -8,7 +8,7 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
-export interface TextToken {
+interface TextToken {
   readonly fontSize: number;
   readonly lineHeight: number;
   readonly fontFamily: string;

@@ -9,7 +9,7 @@ import { createWidgetTimeline } from '@/domain/widgets/widget-timeline';
 import { BRAND_MARK } from '@/theme/brand-mark';
 import { type ColorScheme, type HexColor, type Palette, PALETTES } from '@/theme/colors';
 
-export interface IosWidgetColors {
+interface IosWidgetColors {
   readonly surface: HexColor;
   /** The background of a widget that shows one task. The next deadline is tinted, as on the Timeline. */
   readonly singleTaskSurface: Readonly<Record<Urgency, HexColor>>;
@@ -29,7 +29,7 @@ export interface IosWidgetProps {
   readonly emptyState?: WidgetMessage & { readonly mark: typeof BRAND_MARK };
 }
 
-export interface IosWidgetEntry {
+interface IosWidgetEntry {
   readonly date: Date;
   readonly props: IosWidgetProps;
 }

@@ -16,7 +16,7 @@ import { showToast } from '../overlay/show-toast';
  * Task actions with the toast that reports each one and offers Undo. A command and its Undo both
  * read the current record, and show a notice when the task is gone.
  */
-export interface TaskCommands extends StatusCommands {
+interface TaskCommands extends StatusCommands {
   deleteTask(taskId: string): void;
   /** Deletes one occurrence of a repeating task, after which the next one appears. */
   skipOccurrence(taskId: string): void;

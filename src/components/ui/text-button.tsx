@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '@/theme/metrics';
 
@@ -9,12 +9,11 @@ import { Touchable } from './touchable';
 interface TextButtonProps extends Pick<TextProps, 'variant' | 'weight' | 'color' | 'isCompact'> {
   readonly label: string;
   readonly onPress: () => void;
-  readonly style?: StyleProp<ViewStyle>;
 }
 
-export function TextButton({ label, onPress, style, ...textProps }: TextButtonProps): ReactElement {
+export function TextButton({ label, onPress, ...textProps }: TextButtonProps): ReactElement {
   return (
-    <Touchable label={label} onPress={onPress} targetStyle={style} style={styles.surface}>
+    <Touchable label={label} onPress={onPress} style={styles.surface}>
       <Text weight="semibold" color="accent" isCentered {...textProps}>
         {label}
       </Text>

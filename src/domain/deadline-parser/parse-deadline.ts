@@ -5,7 +5,7 @@
 import { type Candidate, findCandidates } from './find-candidates';
 import { mayNameForeignDay } from './foreign-days';
 import { createParserSettings, type ParseContext, type ParserSettings } from './parse-context';
-import { findMainDate, hasDate, hasTime, hasZone, isAbsoluteDate, listDateParts } from './phrase';
+import { findMainDate, hasDate, hasTime, hasZone, isAbsoluteDate } from './phrase';
 import { removePhrases } from './remove-phrases';
 import {
   hasImplausibleYear,
@@ -16,7 +16,6 @@ import {
 import { isRepeatIncomplete, resolveRepeat } from './resolve-repeat';
 import {
   createScanText,
-  getSourceSpan,
   getSourceText,
   MAX_SCANNED_LENGTH,
   type ScanText,
@@ -35,14 +34,11 @@ export interface DeadlineReading extends Reading {
   readonly title: string;
   /** The words used, as typed. */
   readonly phrase: string;
-  readonly phraseRange: Span;
   /** Each is false when that part of the reading is a default. */
   readonly hasDate: boolean;
   readonly hasTime: boolean;
   readonly hasZone: boolean;
   readonly repeat: RepeatSchedule | null;
-  /** "24–30", when the deadline is the last day of a range. */
-  readonly dayRange: string | null;
 }
 
 /** The inherited fields hold the best reading. */
@@ -71,12 +67,10 @@ function listReadings(
     ...reading,
     title,
     phrase: formatPhrase(scan, candidate.spans),
-    phraseRange: getSourceSpan(scan, candidate),
     hasDate: hasDate(parts),
     hasTime: hasTime(parts),
     hasZone: hasZone(parts),
     repeat: resolveRepeat(parts, reading, settings),
-    dayRange: listDateParts(parts)[0]?.rangeText ?? null,
   }));
 }
 

@@ -83,7 +83,7 @@ export type Part =
   | (Span & { readonly kind: 'repeat'; readonly repeat: RepeatInterval })
   | (Span & { readonly kind: 'repeatEnd'; readonly date: DateValue });
 
-export type PartOfKind<Kind extends Part['kind']> = Extract<Part, { kind: Kind }>;
+type PartOfKind<Kind extends Part['kind']> = Extract<Part, { kind: Kind }>;
 
 export interface Phrase extends Span {
   readonly parts: readonly Part[];

@@ -8,7 +8,7 @@ import { findMainDate, hasTime, hasZone, isAbsoluteDate, type Part } from './phr
 import { getSourceText, type ScanText } from './scan-text';
 import { WEEKDAY } from './vocabulary';
 
-export interface SharedPhrase {
+interface SharedPhrase {
   readonly title: string;
   readonly candidate: Candidate;
 }

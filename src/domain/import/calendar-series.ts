@@ -26,7 +26,7 @@ export interface SeriesContext {
   readonly resolveTime: TimeResolver;
 }
 
-export interface Occurrence extends ResolvedTime {
+interface Occurrence extends ResolvedTime {
   /** The override of this occurrence, or else the main entry. */
   readonly entry: CalendarEntry;
   /** Identifies the occurrence in its series by its original start. */

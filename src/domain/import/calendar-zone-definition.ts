@@ -19,7 +19,7 @@ import { addDays, getYear } from '../time/wall-clock';
 import { parseUtcOffset } from '../zones/zone-offset';
 
 /** Returns the minutes by which the zone is ahead of UTC, or null if its definition is unusable. */
-export type OffsetLookup = (wallClock: string) => number | null;
+type OffsetLookup = (wallClock: string) => number | null;
 
 /** A `STANDARD` or `DAYLIGHT` component. */
 interface Observance {

@@ -47,7 +47,7 @@ export interface ImportedDeadline extends ImportedReading {
   readonly isNextOccurrence?: boolean;
 }
 
-export interface ImportContent {
+interface ImportContent {
   readonly deadlines: readonly ImportedDeadline[];
   /** Lines without a date and to-dos without a due time, in their original order. */
   readonly undatedLines: readonly string[];

@@ -17,7 +17,7 @@ import { createScanText, type ScanText } from '../deadline-parser/scan-text';
 import { findSharedPhrase } from '../deadline-parser/shared-phrase';
 import { mayHoldDateOrTime, MONTH } from '../deadline-parser/vocabulary';
 
-export interface ScannedLine {
+interface ScannedLine {
   readonly scan: ScanText;
   readonly candidates: readonly Candidate[];
   /** The title of a line that Share wrote. */

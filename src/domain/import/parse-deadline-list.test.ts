@@ -117,8 +117,12 @@ describe('layouts', () => {
     ]);
   });
 
-  it('names the range whose last day is the deadline', () => {
-    expect(parseLines(['Author response: March 24–30']).deadlines[0].rangeText).toBe('24–30');
+  it.each([
+    ['March 24–30', '24–30'],
+    ['March 24-30', '24–30'],
+    ['Tue 30 Mar to Fri 2 Apr', '30 Mar – 2 Apr'],
+  ])('names the range "%s", whose last day is the deadline, as "%s"', (phrase, expectedText) => {
+    expect(parseLines([`Author response: ${phrase}`]).deadlines[0].rangeText).toBe(expectedText);
   });
 });
 

@@ -8,7 +8,7 @@ import { getDatePart, getTimePart, joinWallClock } from '../time/wall-clock';
 import type { RepeatSchedule } from '../types';
 
 /** What the source said about a row. No edit on the review screen changes it. */
-export interface RowOrigin {
+interface RowOrigin {
   /** A calendar's row updates the task with `taskId`. A pasted row only recognizes that task. */
   readonly kind: 'calendar' | 'list';
   readonly taskId: string;

@@ -31,7 +31,7 @@ export interface ValidBackup {
   readonly duplicateIdCount: number;
 }
 
-export type ParsedBackup = ValidBackup | { readonly isValid: false; readonly error: BackupError };
+type ParsedBackup = ValidBackup | { readonly isValid: false; readonly error: BackupError };
 
 const BACKUP_FORMAT = 'dueline-backup';
 /** Identifies a backup in text that cannot be parsed or validated. */

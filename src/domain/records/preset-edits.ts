@@ -2,7 +2,7 @@ import { editFields, PRESET_FIELDS } from './stamped-fields';
 import { getStampInstant, NO_STAMP } from './stamps';
 import type { PresetFields, ReminderPreset } from '../types';
 
-export type PresetValues = PresetFields & Pick<ReminderPreset, 'sortOrder'>;
+type PresetValues = PresetFields & Pick<ReminderPreset, 'sortOrder'>;
 
 export function createPresetStamps(stamp: number): ReminderPreset['stamps'] {
   return {

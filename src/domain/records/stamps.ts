@@ -8,7 +8,7 @@ import { formatClampedInstant } from '../time/instant';
 const STAMP_BASES = { generated: 1e15, migrated: 2e15, edited: 3e15 } as const;
 const STAMP_BASE_INTERVAL = 1e15;
 
-export type StampKind = keyof typeof STAMP_BASES;
+type StampKind = keyof typeof STAMP_BASES;
 
 /** The stamp of something that has never been written. */
 export const NO_STAMP = 0;

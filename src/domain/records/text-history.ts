@@ -6,7 +6,7 @@
 import { compareValues } from './compare-values';
 
 /** A writer numbers its writes to one field in ascending order. */
-export interface WriteId {
+interface WriteId {
   readonly writerId: string;
   readonly sequence: number;
 }

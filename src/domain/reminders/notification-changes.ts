@@ -13,7 +13,7 @@ const IMMINENT_DELIVERY_MS = 2 * SECOND_MS;
 /** Android delivers an inexact alarm up to an hour after its fire time. */
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
-export interface SystemNotifications {
+interface SystemNotifications {
   readonly pendingNotifications: readonly ReminderNotification[];
   readonly deliveredNotifications: readonly ReminderNotification[];
   readonly maxPendingCount: number;
@@ -21,7 +21,7 @@ export interface SystemNotifications {
   readonly shouldRescheduleAll: boolean;
 }
 
-export interface NotificationChanges {
+interface NotificationChanges {
   /** Apply these first: one can share its id with a notification to schedule. */
   readonly idsToCancel: readonly string[];
   readonly notificationsToSchedule: readonly ReminderNotification[];

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../time/instant';
 import type { ReminderFields } from '../types';
 
 export const OFFSET_UNITS = ['minutes', 'hours', 'days'] as const;
-export type OffsetUnit = (typeof OFFSET_UNITS)[number];
+type OffsetUnit = (typeof OFFSET_UNITS)[number];
 
 /** An offset as the user enters it. */
 export interface OffsetInput {
@@ -13,7 +13,7 @@ export interface OffsetInput {
   readonly unit: OffsetUnit;
 }
 
-export type ParsedOffset =
+type ParsedOffset =
   | { readonly offsetMinutes: number; readonly error: null }
   | { readonly offsetMinutes: null; readonly error: string };
 

@@ -2,7 +2,7 @@ import { findCurrentIndex, generateOccurrence, getRuleDeadline, type Series } fr
 import { compareByDeadline } from '../tasks/task-order';
 import type { Task } from '../types';
 
-export interface ProjectionRange {
+interface ProjectionRange {
   readonly nowMs: number;
   /** When given, no occurrence is due after this. */
   readonly untilMs?: number;

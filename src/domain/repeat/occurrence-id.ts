@@ -1,6 +1,6 @@
 /** The first task of a series has index 0, and its id is the series id. */
 
-export interface OccurrenceKey {
+interface OccurrenceKey {
   readonly seriesId: string;
   readonly index: number;
 }

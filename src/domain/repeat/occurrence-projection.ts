@@ -9,7 +9,7 @@ import type { Task } from '../types';
 
 export const PROJECTED_OCCURRENCE_COUNT = 8;
 
-export interface OccurrenceProjection {
+interface OccurrenceProjection {
   /** Tasks that do not exist yet, in deadline order. */
   readonly occurrences: readonly Task[];
   /** For each series that continues after `occurrences`, the first one left out, in deadline order. */

@@ -14,7 +14,7 @@ const TICK_STEPS_MS = [
 ];
 const MAX_TICK_COUNT = 4;
 
-export interface ScaleTick {
+interface ScaleTick {
   readonly label: string;
   /** Position on the scale, in (0, 1]. */
   readonly fraction: number;

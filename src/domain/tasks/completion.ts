@@ -7,7 +7,7 @@ import { getWallClock } from '../time/time-zone';
 import { countDaysBetween, getDatePart, getTimePart } from '../time/wall-clock';
 import type { Task } from '../types';
 
-export interface CompletionMargin {
+interface CompletionMargin {
   readonly isLate: boolean;
   /** "2d early", "1d late" or "On time". */
   readonly label: string;

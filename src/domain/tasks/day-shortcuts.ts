@@ -11,7 +11,7 @@ import {
 } from '../time/wall-clock';
 import { ANYWHERE_ON_EARTH_ZONE } from '../zones/zone-ids';
 
-export interface DayShortcut {
+interface DayShortcut {
   readonly label: string;
   readonly date: string;
   /** When null, the default time applies. */

@@ -8,7 +8,7 @@ const MAX_WEEK_COUNT = 8;
 const MAX_MONTH_COUNT = 23;
 const DAYS_PER_MONTH = 365 / 12;
 
-export interface TimeRange {
+interface TimeRange {
   readonly startMs: number;
   readonly endMs: number;
 }

@@ -1,11 +1,11 @@
 /** A step is a line of the notes that starts with a checkbox, such as "- [x] Plot the curve". */
 
-export interface Step {
+interface Step {
   readonly isDone: boolean;
   readonly text: string;
 }
 
-export interface StepProgress {
+interface StepProgress {
   readonly doneCount: number;
   readonly stepCount: number;
 }
@@ -50,7 +50,7 @@ export function getStepProgress(notes: string): StepProgress {
   return { doneCount: steps.filter(({ isDone }) => isDone).length, stepCount: steps.length };
 }
 
-export interface NoteBlock {
+interface NoteBlock {
   /** The index of the block's first line in the notes. */
   readonly lineIndex: number;
   readonly text: string;

@@ -30,7 +30,7 @@ export interface TaskGroup extends GroupHeading {
   readonly tasks: readonly Task[];
 }
 
-export interface DayTasks {
+interface DayTasks {
   readonly date: string;
   readonly tasks: readonly Task[];
 }

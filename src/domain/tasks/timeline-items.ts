@@ -12,12 +12,12 @@ const MAX_UNFOLDED_OVERDUE_COUNT = 3;
 const FOLDED_VISIBLE_COUNT = 2;
 
 /** The first row of the Overdue card, which shows or hides the older tasks. */
-export interface FoldItem {
+interface FoldItem {
   readonly kind: 'fold';
   readonly olderTaskCount: number;
 }
 
-export interface FreeTimeItem {
+interface FreeTimeItem {
   readonly kind: 'freeTime';
   readonly label: string;
   readonly nextGroupTitle: string;
@@ -26,7 +26,7 @@ export interface FreeTimeItem {
 export type GroupedItem = Task | TaskGroup;
 export type TimelineItem = GroupedItem | FoldItem | FreeTimeItem;
 
-export interface OpenListOptions {
+interface OpenListOptions {
   readonly seriesList: readonly Series[];
   readonly isOverdueExpanded: boolean;
 }

@@ -4,7 +4,7 @@ import { memoizeByKey } from '../memoize';
 import { getDatePart, joinWallClock } from './wall-clock';
 import { getFixedOffsetMinutes, listZoneAliases } from '../zones/zone-ids';
 
-export interface ResolvedWallClock {
+interface ResolvedWallClock {
   readonly deadlineUtc: string;
   readonly adjustment: 'none' | 'gap' | 'ambiguous';
 }

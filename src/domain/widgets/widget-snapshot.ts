@@ -18,7 +18,7 @@ export interface WidgetItem extends Pick<Task, 'title' | 'deadlineUtc' | 'timeZo
   readonly visibleFrom?: string;
 }
 
-export interface WidgetSnapshot {
+interface WidgetSnapshot {
   readonly generatedAt: string;
   /** The nearest open tasks at `generatedAt`, three at most. */
   readonly items: readonly WidgetItem[];

@@ -13,7 +13,7 @@ const MIN_BAR_UPDATE_INTERVAL_MS = 5 * MINUTE_MS;
 /** More distant deadlines get no entries, which keeps date arithmetic within four-digit years. */
 const HORIZON_MS = 3650 * DAY_MS;
 
-export interface WidgetTimelineEntry {
+interface WidgetTimelineEntry {
   /** `rows` apply from this instant until the next entry's. The last entry never expires. */
   readonly startMs: number;
   readonly rows: readonly WidgetRow[];

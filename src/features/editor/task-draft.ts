@@ -52,7 +52,7 @@ export interface DraftContext {
 }
 
 /** The values that Save writes. The deadline and its zone change together. */
-export interface DraftValues extends Omit<TaskFields, keyof Deadline> {
+interface DraftValues extends Omit<TaskFields, keyof Deadline> {
   readonly deadline: Deadline | null;
 }
 

@@ -1,4 +1,4 @@
-export interface TextInsertion {
+interface TextInsertion {
   readonly index: number;
   readonly text: string;
 }

@@ -38,7 +38,7 @@ export interface ReviewState {
   readonly taskIndexBeforeAdd: TaskIndex | null;
 }
 
-export type ReviewStore = StoreApi<ReviewState>;
+type ReviewStore = StoreApi<ReviewState>;
 
 export const ReviewStoreContext = createContext<ReviewStore | null>(null);
 
