@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { DEMO_DATA } from '../states/screen-state';
 import { launchApp } from '../support/launch-app';
@@ -9,15 +9,22 @@ import { dragElement, longPressElement, startTouch } from '../support/touch';
 
 const LAB_REPORT = 'Lab report';
 
-test('one swipe and one tap postpone a task, and Undo restores it', async ({ page }) => {
-  await launchApp(page, DEMO_DATA);
+test.describe('one swipe and one tap', () => {
+  test.beforeEach(async ({ page }) => {
+    await launchApp(page, DEMO_DATA);
+    await dragElement(getTaskRow(page, LAB_REPORT), 110);
+    await tapInSheet(getButton(page, /^Postpone 1 hour/));
+  });
 
-  await dragElement(getTaskRow(page, LAB_REPORT), 110);
-  await tapInSheet(getButton(page, /^Postpone 1 hour/));
-  await expect(getTaskRow(page, LAB_REPORT)).toContainText('Tue 23:00');
+  test('postpone a task', async ({ page }) => {
+    await expect(getTaskRow(page, LAB_REPORT)).toContainText('Tue 23:00');
+  });
 
-  await getButton(page, 'Undo').tap();
-  await expect(getTaskRow(page, LAB_REPORT)).toContainText('Tue 22:00');
+  test('are reversed by Undo', async ({ page }) => {
+    await getButton(page, 'Undo').tap();
+
+    await expect(getTaskRow(page, LAB_REPORT)).toContainText('Tue 22:00');
+  });
 });
 
 test('a swipe to the left advances a task', async ({ page }) => {
@@ -88,16 +95,32 @@ test('a sheet closes when dragged down', async ({ page }) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('a tap on the next minute turns the wheel', async ({ page }) => {
-  await launchApp(page, { ...DEMO_DATA, path: '/editor?taskId=report' });
-  await getButton(page, /^Time, /).tap();
-  await waitForSheet(page);
-  const wheel = page.getByRole('slider', { name: 'Minute' });
-  await expect(wheel.getByText('01').last()).toBeInViewport();
+test.describe('the minute wheel', () => {
+  const NEXT_MINUTE_POSITION = { x: 34, y: 96 };
 
-  await wheel.tap({ position: { x: 34, y: 96 } });
-  await expect(wheel).toHaveAttribute('aria-valuetext', '01');
-  await getButton(page, 'Set deadline').tap();
+  function getWheel(page: Page) {
+    return page.getByRole('slider', { name: 'Minute' });
+  }
 
-  await expect(getButton(page, 'Time, 17:01')).toBeVisible();
+  test.beforeEach(async ({ page }) => {
+    await launchApp(page, { ...DEMO_DATA, path: '/editor?taskId=report' });
+    await getButton(page, /^Time, /).tap();
+    await waitForSheet(page);
+    await expect(getWheel(page).getByText('01').last()).toBeInViewport();
+  });
+
+  test('turns on a tap on the next minute', async ({ page }) => {
+    await getWheel(page).tap({ position: NEXT_MINUTE_POSITION });
+
+    await expect(getWheel(page)).toHaveAttribute('aria-valuetext', '01');
+  });
+
+  test('gives its minute to the deadline', async ({ page }) => {
+    await getWheel(page).tap({ position: NEXT_MINUTE_POSITION });
+    await getWheel(page).and(page.locator('[aria-valuetext="01"]')).waitFor();
+
+    await getButton(page, 'Set deadline').tap();
+
+    await expect(getButton(page, 'Time, 17:01')).toBeVisible();
+  });
 });

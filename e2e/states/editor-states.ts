@@ -4,7 +4,7 @@ import type { Task } from '@/domain/types';
 
 import { DEMO_DATA, LONGEST_TITLE, type ScreenState } from './screen-state';
 import { addSampleConflict } from '../../dev/sample-data/sample-task';
-import { createTaskFixture, createTombstoneFixture } from '../../test/support/fixtures';
+import { createTaskFixture, createTombstoneFixture, WEEKLY } from '../../test/support/fixtures';
 import type { AppLaunch } from '../support/launch-app';
 import { getButton, getInput } from '../support/locators';
 import { pushFromOtherDevice } from '../support/other-device';
@@ -26,7 +26,6 @@ const FULL_TASK = {
   ],
 };
 
-const WEEKLY = { unit: 'week', interval: 1, endDate: null } as const;
 const LAB_REPORT = createTaskFixture({
   id: 'lab',
   title: 'Lab report',

@@ -1,22 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 
 import { pickFile } from './expo-picked-file';
+import { mockPickedFile } from '../../test/support/picked-file';
 
 // jest-expo runs expo-file-system over the in-memory native module that the package ships.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const IOS_COPY_URI = 'file:///app/tmp/com.dueline.app-Inbox/term.ics';
 const ANDROID_ORIGINAL_URI = 'content://documents/document/term.ics';
-
-function mockPickedFile(uri: string, text: string) {
-  const file = new File(uri);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(text);
-  const assets = [{ name: 'term.ics', uri, lastModified: 0 }];
-  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
-  return file;
-}
 
 it('returns the name and text of a file at the size limit', async () => {
   mockPickedFile(IOS_COPY_URI, 'Café');

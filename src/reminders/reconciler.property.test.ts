@@ -15,13 +15,13 @@ import {
   getInstantFromNow,
   NEW_YORK_REGION,
   NOW_MS,
+  WEEKLY,
 } from '../../test/support/fixtures';
 import { startReminders, waitForReconciliation } from '../../test/support/start-reminders';
 
 type App = Awaited<ReturnType<typeof startReminders>>;
 
 const MAX_TASK_COUNT = 45;
-const WEEKLY = { unit: 'week', interval: 1, endDate: null } as const;
 
 const taskId = fc
   .tuple(fc.nat(MAX_TASK_COUNT - 1), fc.constantFrom('', '', '', '~1'))

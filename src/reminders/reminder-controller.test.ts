@@ -19,6 +19,14 @@ describe('permission', () => {
     expect(notifier.permissionRequestCount).toBe(0);
   });
 
+  it.each(['granted', 'denied'] as const)('%s at the prompt becomes the status', async (answer) => {
+    const { controller } = await startWithNotifier({ permissionAfterRequest: answer });
+
+    await controller.requestPermission();
+
+    expect(controller.statusStore.getState().permission).toBe(answer);
+  });
+
   it.each([
     ['granted', 1],
     ['denied', 0],
@@ -26,7 +34,6 @@ describe('permission', () => {
     const { controller, notifier } = await startWithNotifier({ permissionAfterRequest: answer });
 
     await controller.requestPermission();
-    expect(controller.statusStore.getState().permission).toBe(answer);
     await waitForReconciliation();
 
     expect(notifier.getPendingTaskNotifications()).toHaveLength(expectedCount);

@@ -5,12 +5,11 @@ import { DAY_MS, MINUTE_MS } from '@/domain/time/instant';
 import type { TaskFields } from '@/domain/types';
 
 import { selectDeletedTasks, selectOpenTasks, selectTask } from './selectors';
-import { createRemoteEdit, getInstantFromNow, NOW_MS } from '../../test/support/fixtures';
+import { createRemoteEdit, getInstantFromNow, NOW_MS, WEEKLY } from '../../test/support/fixtures';
 import { startStore } from '../../test/support/start-store';
 
 const FIRST_UTC = getInstantFromNow(5 * DAY_MS);
 const MOVED_UTC = getInstantFromNow(9 * DAY_MS);
-const WEEKLY = { unit: 'week', interval: 1, endDate: null } as const;
 
 function createImportedTask(overrides: Partial<TaskFields> = {}, id = 'essay'): ImportedTask {
   const fields = {

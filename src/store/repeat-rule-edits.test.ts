@@ -4,10 +4,9 @@ import type { RepeatSchedule } from '@/domain/types';
 
 import type { AppStore } from './app-store';
 import { selectOpenTasks, selectSeries } from './selectors';
-import { createTaskFixture, NEW_YORK_REGION, NOW_MS } from '../../test/support/fixtures';
+import { createTaskFixture, NEW_YORK_REGION, NOW_MS, WEEKLY } from '../../test/support/fixtures';
 import { startStore } from '../../test/support/start-store';
 
-const WEEKLY = { unit: 'week', interval: 1, endDate: null } as const;
 const MONTHLY = { unit: 'month', interval: 1, endDate: null } as const;
 
 function createDeadline(wallClock: string, timeZone = NEW_YORK_REGION.timeZone) {

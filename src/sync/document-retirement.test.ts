@@ -2,7 +2,7 @@ import { QUOTA_ERROR_CODE } from '@/adapters/icloud-files';
 import { DAY_MS } from '@/domain/time/instant';
 
 import { RETIREMENT_AGE_MS } from './cloud-documents';
-import { FakeICloudAccount } from '../../dev/fakes/fake-icloud-account';
+import type { FakeICloudAccount } from '../../dev/fakes/fake-icloud-account';
 import { createTaskFixture, NOW_MS } from '../../test/support/fixtures';
 import {
   flushPromises,
@@ -15,17 +15,14 @@ import {
   type SyncClient,
   syncUntilIdle,
 } from '../../test/support/sync-client';
+import { essay, report, startSyncedPhone } from '../../test/support/synced-phone';
 
 const RETIRED_AT_MS = NOW_MS - RETIREMENT_AGE_MS;
-const report = createTaskFixture({ title: 'Report' });
-const essay = createTaskFixture({ title: 'Essay' });
 let account: FakeICloudAccount;
 let phone: SyncClient;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: NOW_MS });
-  account = new FakeICloudAccount();
-  phone = await startSyncedClient(account, 'phone', { tasks: [report] });
+  ({ account, phone } = await startSyncedPhone());
   phone.nativeModule.calls.length = 0;
 });
 

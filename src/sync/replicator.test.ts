@@ -3,8 +3,8 @@ import { RECOVERY_KEY_PREFIX } from '@/store/recovery';
 import { selectPresets } from '@/store/selectors';
 
 import { SYNC_DEBOUNCE_MS } from './sync-engine';
-import { FakeICloudAccount } from '../../dev/fakes/fake-icloud-account';
-import { createRemoteEdit, createTaskFixture, NOW_MS } from '../../test/support/fixtures';
+import type { FakeICloudAccount } from '../../dev/fakes/fake-icloud-account';
+import { createRemoteEdit, createTaskFixture } from '../../test/support/fixtures';
 import {
   getOpenTitles,
   getSyncState,
@@ -12,21 +12,17 @@ import {
   restartClient,
   serializeTasks,
   startClient,
-  startSyncedClient,
   type SyncClient,
   syncUntilIdle,
 } from '../../test/support/sync-client';
+import { essay, report, startSyncedPhone } from '../../test/support/synced-phone';
 
-const report = createTaskFixture({ title: 'Report' });
-const essay = createTaskFixture({ title: 'Essay' });
 const invoice = createTaskFixture({ title: 'Invoice' });
 let account: FakeICloudAccount;
 let phone: SyncClient;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: NOW_MS });
-  account = new FakeICloudAccount();
-  phone = await startSyncedClient(account, 'phone', { tasks: [report] });
+  ({ account, phone } = await startSyncedPhone());
 });
 
 async function startTablet() {

@@ -1,5 +1,5 @@
 import { FakeICloudAccount } from '../../dev/fakes/fake-icloud-account';
-import { createTaskFixture, NOW_MS } from '../../test/support/fixtures';
+import { createTaskFixture } from '../../test/support/fixtures';
 import {
   flushPromises,
   getOpenTitles,
@@ -8,20 +8,16 @@ import {
   readUploadedTasks,
   restartClient,
   serializeTasks,
-  startSyncedClient,
   type SyncClient,
   syncUntilIdle,
 } from '../../test/support/sync-client';
+import { essay, report, startSyncedPhone } from '../../test/support/synced-phone';
 
-const report = createTaskFixture({ title: 'Report' });
-const essay = createTaskFixture({ title: 'Essay' });
 let account: FakeICloudAccount;
 let phone: SyncClient;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: NOW_MS });
-  account = new FakeICloudAccount();
-  phone = await startSyncedClient(account, 'phone', { tasks: [report] });
+  ({ account, phone } = await startSyncedPhone());
 });
 
 it('is not paused by a new archive of the same identity token', async () => {

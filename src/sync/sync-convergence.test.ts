@@ -16,15 +16,9 @@ import {
   type SyncClient,
   syncUntilIdle,
 } from '../../test/support/sync-client';
-import {
-  ALL_OPERATIONS,
-  createStepsArbitrary,
-  EDITS,
-  type History,
-  recoverClient,
-  runStep,
-  startHistory,
-} from '../../test/support/sync-history';
+import { type History, recoverClient, startHistory } from '../../test/support/sync-history';
+import { ALL_OPERATIONS, EDITS } from '../../test/support/sync-operations';
+import { createStepsArbitrary, runStep } from '../../test/support/sync-steps';
 
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 100);
 const SEQUENTIAL_HISTORY_COUNT = Math.ceil(HISTORY_COUNT / 10);

@@ -5,31 +5,26 @@ import { QUOTA_ERROR_CODE } from '@/adapters/icloud-files';
 import { HOUR_MS } from '@/domain/time/instant';
 
 import { RETRY_DELAYS_MS, RETRY_INTERVAL_MS } from './sync-engine';
-import { FakeICloudAccount } from '../../dev/fakes/fake-icloud-account';
-import { createTaskFixture, NOW_MS } from '../../test/support/fixtures';
+import type { FakeICloudAccount } from '../../dev/fakes/fake-icloud-account';
 import {
   getOpenTitles,
   getSyncState,
   readUploadedTasks,
   restartClient,
   serializeTasks,
-  startSyncedClient,
   type SyncClient,
   syncUntilIdle,
 } from '../../test/support/sync-client';
+import { essay, report, startSyncedPhone } from '../../test/support/synced-phone';
 
 /** Foundation's `NSUbiquitousFileUbiquityServerNotAvailable`. */
 const SERVER_UNAVAILABLE_ERROR_CODE = 4355;
 
-const report = createTaskFixture({ title: 'Report' });
-const essay = createTaskFixture({ title: 'Essay' });
 let account: FakeICloudAccount;
 let phone: SyncClient;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: NOW_MS });
-  account = new FakeICloudAccount();
-  phone = await startSyncedClient(account, 'phone', { tasks: [report] });
+  ({ account, phone } = await startSyncedPhone());
 });
 
 describe.each(['getAccountToken', 'getDeviceId', 'listFiles', 'writeFile'] as const)(

@@ -59,17 +59,27 @@ it('3: 09:00 in Tokyo shows as 19:00 on the previous day in New York', async () 
   expect(screen.getByText('Wed 20 Jan 19:00 · Thu 09:00 Tokyo')).toBeOnTheScreen();
 });
 
-it('4: a time in a DST gap is saved as 03:00, with a notice', async () => {
-  const { store } = await renderApp();
+describe('4: a time in a DST gap', () => {
+  const gapTask = { title: 'Migration', month: 'March', day: /14 March/, time: '02:30' };
 
-  await fillNewTask({ title: 'Migration', month: 'March', day: /14 March/, time: '02:30' });
-  expect(
-    screen.getByText('Clocks skip 02:30 in New York that night, so the deadline is 03:00.'),
-  ).toBeOnTheScreen();
-  await pressButton('Save');
+  it('gets a notice', async () => {
+    await renderApp();
 
-  expect(screen.getByText('Sun 14 Mar 03:00')).toBeOnTheScreen();
-  expect(selectOpenTasks(store.getState())[0].deadlineUtc).toBe('2027-03-14T07:00:00.000Z');
+    await fillNewTask(gapTask);
+
+    expect(
+      screen.getByText('Clocks skip 02:30 in New York that night, so the deadline is 03:00.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is saved as 03:00', async () => {
+    const { store } = await renderApp();
+
+    await addTask(gapTask);
+
+    expect(screen.getByText('Sun 14 Mar 03:00')).toBeOnTheScreen();
+    expect(selectOpenTasks(store.getState())[0].deadlineUtc).toBe('2027-03-14T07:00:00.000Z');
+  });
 });
 
 it('5: a reminder is delivered at its offset before the deadline', async () => {
@@ -87,33 +97,46 @@ it('5: a reminder is delivered at its offset before the deadline', async () => {
   ]);
 });
 
-it('6: postponing moves the deadline and its reminder, and Undo restores both', async () => {
-  const task = createTaskFixture({
-    deadlineUtc: getInstantFromNow(10 * MINUTE_MS),
-    reminderOffsetsMinutes: [5],
+describe('6: postponing', () => {
+  async function postponeTask() {
+    const task = createTaskFixture({
+      deadlineUtc: getInstantFromNow(10 * MINUTE_MS),
+      reminderOffsetsMinutes: [5],
+    });
+    const app = await renderApp({ tasks: [task] });
+    await swipeRow(task.id, 100);
+    await pressButton('+1h');
+    return app;
+  }
+
+  it('moves the deadline with its reminder', async () => {
+    const { notifier } = await postponeTask();
+
+    expect(screen.getByText('Tue 15:30')).toBeOnTheScreen();
+    expect(notifier.getPendingTaskNotifications()).toMatchObject([
+      { fireAtMs: NOW_MS + 65 * MINUTE_MS },
+    ]);
   });
-  const { notifier } = await renderApp({ tasks: [task] });
 
-  await swipeRow(task.id, 100);
-  await pressButton('+1h');
-  expect(screen.getByText('Tue 15:30')).toBeOnTheScreen();
-  expect(notifier.getPendingTaskNotifications()).toMatchObject([
-    { fireAtMs: NOW_MS + 65 * MINUTE_MS },
-  ]);
+  it('is reversed by Undo', async () => {
+    const { notifier } = await postponeTask();
 
-  await pressButton('Undo');
-  expect(screen.getByText('Tue 14:30')).toBeOnTheScreen();
-  expect(notifier.getPendingTaskNotifications()).toMatchObject([
-    { fireAtMs: NOW_MS + 5 * MINUTE_MS },
-  ]);
+    await pressButton('Undo');
+
+    expect(screen.getByText('Tue 14:30')).toBeOnTheScreen();
+    expect(notifier.getPendingTaskNotifications()).toMatchObject([
+      { fireAtMs: NOW_MS + 5 * MINUTE_MS },
+    ]);
+  });
 });
 
-it('7: reminders made from a preset outlive it', async () => {
+describe('7: a preset that two tasks use', () => {
   async function deletePreset(label) {
     await pressButton(label);
     await pressButton('Delete preset');
     await pressButton('Delete');
   }
+
   async function expectReminderOnBothTasks() {
     for (const title of ['Essay', 'Slides']) {
       await pressButton(title);
@@ -121,46 +144,62 @@ it('7: reminders made from a preset outlive it', async () => {
       await pressButton('Cancel');
     }
   }
-  const deadlineUtc = getInstantFromNow(5 * DAY_MS);
-  await renderApp({
-    tasks: ['Essay', 'Slides'].map((title) => createTaskFixture({ title, deadlineUtc })),
-  });
-  await pressTab('Settings');
-  await pressButton('Reminder presets');
-  for (const { label } of STARTER_PRESETS) await deletePreset(label);
 
-  await pressButton('Add preset');
-  enterOffset('2', 'days');
-  await pressButton('Save');
-  await pressButton('Done');
-  await pressTab('Timeline');
-  for (const title of ['Essay', 'Slides']) {
-    await pressButton(title);
-    await pressControl('checkbox', '2 days before');
+  beforeEach(async () => {
+    const deadlineUtc = getInstantFromNow(5 * DAY_MS);
+    await renderApp({
+      tasks: ['Essay', 'Slides'].map((title) => createTaskFixture({ title, deadlineUtc })),
+    });
+    await pressTab('Settings');
+    await pressButton('Reminder presets');
+    for (const { label } of STARTER_PRESETS) await deletePreset(label);
+
+    await pressButton('Add preset');
+    enterOffset('2', 'days');
     await pressButton('Save');
-  }
-  await expectReminderOnBothTasks();
+    await pressButton('Done');
+    await pressTab('Timeline');
+    for (const title of ['Essay', 'Slides']) {
+      await pressButton(title);
+      await pressControl('checkbox', '2 days before');
+      await pressButton('Save');
+    }
+  });
 
-  await pressTab('Settings');
-  await pressButton('Reminder presets');
-  await deletePreset('2 days before');
-  await pressButton('Done');
-  await pressTab('Timeline');
-  await expectReminderOnBothTasks();
+  it('gives both a reminder', async () => {
+    await expectReminderOnBothTasks();
+  });
+
+  it('leaves their reminders when it is deleted', async () => {
+    await pressTab('Settings');
+    await pressButton('Reminder presets');
+    await deletePreset('2 days before');
+    await pressButton('Done');
+    await pressTab('Timeline');
+
+    await expectReminderOnBothTasks();
+  });
 });
 
-it('8: Focus shows only the chosen task, then offers the other', async () => {
-  await renderApp({ tasks: ['Essay', 'Slides'].map((title) => createTaskFixture({ title })) });
+describe('8: Focus', () => {
+  beforeEach(async () => {
+    await renderApp({ tasks: ['Essay', 'Slides'].map((title) => createTaskFixture({ title })) });
+    await longPressRow('Slides');
+    await pressButton('Focus');
+  });
 
-  await longPressRow('Slides');
-  await pressButton('Focus');
-  expect(screen.getByText('In focus')).toBeOnTheScreen();
-  expect(screen.getByText('Slides')).toBeOnTheScreen();
-  expect(screen.queryByText('Essay')).toBeNull();
+  it('shows only the chosen task', () => {
+    expect(screen.getByText('In focus')).toBeOnTheScreen();
+    expect(screen.getByText('Slides')).toBeOnTheScreen();
+    expect(screen.queryByText('Essay')).toBeNull();
+  });
 
-  await pressButton('Done');
-  expect(screen.getByText('Nearest deadline')).toBeOnTheScreen();
-  expect(screen.getByText('Essay')).toBeOnTheScreen();
+  it('offers the other task after Done', async () => {
+    await pressButton('Done');
+
+    expect(screen.getByText('Nearest deadline')).toBeOnTheScreen();
+    expect(screen.getByText('Essay')).toBeOnTheScreen();
+  });
 });
 
 it('9: a blank title blocks Save with an error', async () => {
@@ -203,17 +242,28 @@ it('11: after offline edits on two devices, the later one wins on both', async (
   expect(selectOpenTasks(tablet.store.getState())).toMatchObject([{ title: 'Later edit' }]);
 });
 
-it('12: the medium widget lists the nearest three tasks, and a row opens Focus', async () => {
-  const tasks = Object.entries({ Thesis: 90, Essay: 30, Invoice: 3, Slides: 50 }).map(
-    ([title, hours]) =>
-      createTaskFixture({ title, deadlineUtc: getInstantFromNow(hours * HOUR_MS) }),
-  );
-  const { widgetHost } = await renderApp({ tasks });
+describe('12: the medium widget', () => {
+  async function renderWidgetRows() {
+    const tasks = Object.entries({ Thesis: 90, Essay: 30, Invoice: 3, Slides: 50 }).map(
+      ([title, hours]) =>
+        createTaskFixture({ title, deadlineUtc: getInstantFromNow(hours * HOUR_MS) }),
+    );
+    const { widgetHost } = await renderApp({ tasks });
+    return renderMediumWidgetRows(Platform.OS, await widgetHost.readPayload());
+  }
 
-  const rows = renderMediumWidgetRows(Platform.OS, await widgetHost.readPayload());
-  expect(rows.map((row) => row.title)).toEqual(['Invoice', 'Essay', 'Slides']);
+  it('lists the nearest three tasks', async () => {
+    const rows = await renderWidgetRows();
 
-  await openUrl(rows[1].url);
-  expect(screen.getByText('In focus')).toBeOnTheScreen();
-  expect(screen.getByText('Essay')).toBeOnTheScreen();
+    expect(rows.map((row) => row.title)).toEqual(['Invoice', 'Essay', 'Slides']);
+  });
+
+  it('opens the task of a row in Focus', async () => {
+    const rows = await renderWidgetRows();
+
+    await openUrl(rows[1].url);
+
+    expect(screen.getByText('In focus')).toBeOnTheScreen();
+    expect(screen.getByText('Essay')).toBeOnTheScreen();
+  });
 });

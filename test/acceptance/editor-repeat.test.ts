@@ -5,7 +5,7 @@ import { DAY_MS } from '@/domain/time/instant';
 import { selectOpenTasks } from '@/store/selectors';
 
 import { getFirstTask, renderEditor, renderNewTask } from '../support/editor-actions';
-import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
+import { createTaskFixture, getInstantFromNow, WEEKLY } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 import {
   enterText,
@@ -15,7 +15,6 @@ import {
   submitDateSheet,
 } from '../support/user-actions';
 
-const WEEKLY = { unit: 'week', interval: 1, endDate: null } as const;
 const weeklyTask = createTaskFixture({ repeatSchedule: WEEKLY });
 const endingTask = createTaskFixture({ repeatSchedule: { ...WEEKLY, endDate: '2027-01-21' } });
 

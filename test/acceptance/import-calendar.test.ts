@@ -87,9 +87,14 @@ describe('a first import', () => {
     expect(describeRow('Paper')).toMatch(/The time zone is unclear/);
   });
 
-  it('mounts only the visible rows of 2,000, and adds them all', async () => {
-    const app = await reviewCalendar(createLargeCalendar(2000));
+  it('mounts only the visible rows of 2,000', async () => {
+    await reviewCalendar(createLargeCalendar(2000));
+
     expect(screen.getAllByRole('checkbox').length).toBeLessThan(40);
+  });
+
+  it('adds all of 2,000 rows', async () => {
+    const app = await reviewCalendar(createLargeCalendar(2000));
 
     await pressButton('Add 2,000 deadlines');
 

@@ -1,14 +1,13 @@
 /** Imports and shares through index.ts with its real adapters. Only native sides are replaced. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 import { Share } from 'react-native';
 
 import { parseDeadline } from '@/domain/deadline-parser/parse-deadline';
 
 import { createCalendar, createEvent } from '../support/calendar-fixtures';
 import { NEW_YORK_REGION, NOW_MS } from '../support/fixtures';
+import { mockPickedFile } from '../support/picked-file';
 import { renderProductionEntry } from '../support/production-entry';
 import { pickCalendar } from '../support/review-actions';
 import { longPressRow, pressButton } from '../support/user-actions';
@@ -28,14 +27,6 @@ const CALENDAR_TEXT = createCalendar(
 
 const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 let librariesAtLaunch: string[];
-
-function mockPickedFile(uri: string, text: string) {
-  const file = new File(uri);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(text);
-  const assets = [{ name: 'term.ics', uri, lastModified: 0 }];
-  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
-}
 
 beforeAll(async () => {
   mockPickedFile('file:///documents/term.ics', CALENDAR_TEXT);

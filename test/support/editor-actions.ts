@@ -39,3 +39,9 @@ export async function mergeRemoteEdit(store, task, changes) {
   const tasks = [createRemoteEdit(task, changes, Date.now())];
   await emitExternalEvent(() => store.actions.mergeRecordSet({ tasks, presets: [] }));
 }
+
+/** Appends `text` to the title one character at a time. */
+export function typeCharacters(text: string) {
+  for (const character of text)
+    enterText('Title', screen.getByLabelText('Title').props.value + character);
+}

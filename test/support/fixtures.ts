@@ -19,6 +19,8 @@ export type { StoredData };
 /** Tuesday 12 January 2027, 14:20 in New York. */
 export const NOW_MS = Date.parse('2027-01-12T19:20:00.000Z');
 
+export const WEEKLY = { unit: 'week', interval: 1, endDate: null } as const;
+
 export const NEW_YORK_REGION: Region = {
   timeZone: 'America/New_York',
   locale: 'en-GB',
