@@ -1,32 +1,32 @@
-import * as v from 'valibot';
+import * as S from 'sury';
 
-const launchOptionsSchema = v.object({
+const launchOptionsSchema = S.object({
   /** Sample tasks, which are added only to a profile that has no data. */
-  scenario: v.optional(v.picklist(['demo', 'large'])),
+  scenario: S.optional(S.union(['demo', 'large'])),
   /** Defaults to granted with a scenario. Otherwise it is undetermined, and a request is granted. */
-  permission: v.optional(v.picklist(['undetermined', 'granted', 'denied'])),
+  permission: S.optional(S.union(['undetermined', 'granted', 'denied'])),
   /** `failing` refuses to schedule any notification. */
-  notifier: v.optional(v.picklist(['available', 'failing']), 'available'),
+  notifier: S.optional(S.union(['available', 'failing']), 'available'),
   /** `none` is a platform without iCloud. */
-  cloud: v.optional(
-    v.picklist(['available', 'slow', 'signed-out', 'full', 'unreachable', 'none']),
+  cloud: S.optional(
+    S.union(['available', 'slow', 'signed-out', 'full', 'unreachable', 'none']),
     'available',
   ),
   /** Profiles with the same account are devices of one user. The profile remembers it. */
-  account: v.optional(v.pipe(v.string(), v.nonEmpty())),
+  account: S.optional(S.string.with(S.nonEmpty)),
   /** `damaged` adds two invalid tasks, and `partly-unreadable` one whose value fails to read. */
-  storage: v.optional(
-    v.picklist(['available', 'unreadable', 'partly-unreadable', 'damaged', 'full']),
+  storage: S.optional(
+    S.union(['available', 'unreadable', 'partly-unreadable', 'damaged', 'full']),
     'available',
   ),
   /** The system text size that the app is told. The screenshots enlarge the text to match. */
-  fontScale: v.optional(v.pipe(v.string(), v.toNumber(), v.gtValue(0))),
+  fontScale: S.optional(S.string.with(S.to, S.number.with(S.gt, 0))),
 });
 
-export type LaunchOptions = v.InferOutput<typeof launchOptionsSchema>;
+export type LaunchOptions = S.Output<typeof launchOptionsSchema>;
 
 /** Reads the query of the launch URL. Throws, listing the valid values, on an unknown one. */
 export function parseLaunchOptions(launchUrl: string | null): LaunchOptions {
   const query = launchUrl === null ? [] : new URL(launchUrl).searchParams;
-  return v.parse(launchOptionsSchema, Object.fromEntries(query));
+  return S.parseOrThrow(launchOptionsSchema, Object.fromEntries(query));
 }

@@ -1,6 +1,6 @@
 /** Converts between `ReminderNotification` and the requests of expo-notifications. */
 import * as Notifications from 'expo-notifications';
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { instantSchema } from '@/domain/records/value-schemas';
 import type { ReminderNotification } from '@/domain/reminders/notification';
@@ -12,10 +12,10 @@ export const CHANNEL_ID = 'reminders';
 export const TASK_CATEGORY_ID = 'taskReminder';
 
 /** The fire time is stored here because an iOS date trigger reads back as an interval. */
-const dataSchema = v.object({
+const dataSchema = S.object({
   fireAtUtc: instantSchema,
-  taskId: v.optional(v.string()),
-  deadlineUtc: v.optional(instantSchema),
+  taskId: S.optional(S.string),
+  deadlineUtc: S.optional(instantSchema),
 });
 
 export function buildRequest(
@@ -48,7 +48,7 @@ export function parseRequest({
   identifier,
   content,
 }: Notifications.NotificationRequest): ReminderNotification | null {
-  const { success, output: data } = v.safeParse(dataSchema, content.data);
+  const { success, value: data } = S.parseAsResult(dataSchema, content.data);
   if (!success) return null;
   return {
     id: identifier,

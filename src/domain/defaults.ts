@@ -1,5 +1,5 @@
 /** The state of a fresh install. */
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { settingsSchema } from './records/device-schemas';
 import { createPresetRecord } from './records/preset-edits';
@@ -8,7 +8,7 @@ import type { FocusState, ReminderPreset, Settings, SyncMetadata } from './types
 
 export const NO_FOCUS: FocusState = { taskId: null, startedAt: null };
 
-export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});
+export const DEFAULT_SETTINGS: Settings = S.parseOrThrow(settingsSchema, {});
 
 export const INITIAL_SYNC_METADATA: SyncMetadata = { lastSyncAt: null, accountId: null };
 

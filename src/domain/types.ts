@@ -1,11 +1,11 @@
 /** Every instant in the model is a string from `Date.toISOString`, so instants sort as strings. */
-import type * as v from 'valibot';
+import type * as S from 'sury';
 
 import type * as deviceSchemas from './records/device-schemas';
 import type * as recordSchemas from './records/schemas';
 
 type DeepReadonly<T> = T extends object ? { readonly [Key in keyof T]: DeepReadonly<T[Key]> } : T;
-type Infer<Schema extends v.GenericSchema> = DeepReadonly<v.InferOutput<Schema>>;
+type Infer<Schema> = DeepReadonly<S.Output<Schema>>;
 
 export type Task = Infer<typeof recordSchemas.taskSchema>;
 export type ReminderPreset = Infer<typeof recordSchemas.presetSchema>;

@@ -1,5 +1,5 @@
 /** Converts between the stored state and storage entries. */
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import {
   DEFAULT_SETTINGS,
@@ -37,10 +37,10 @@ const FOCUS_KEY = `${STATE_KEY_PREFIX}focus`;
 const SETTINGS_KEY = `${STATE_KEY_PREFIX}settings`;
 const SNOOZES_KEY = `${STATE_KEY_PREFIX}snoozes`;
 
-const presetListSchema = v.object({ presets: v.array(v.unknown()) });
-const snoozeListSchema = v.object({ snoozes: v.array(snoozeSchema) });
+const presetListSchema = S.object({ presets: S.array(S.unknown) });
+const snoozeListSchema = S.object({ snoozes: S.array(snoozeSchema) });
 /** The two share a key, so that their migration from version 1's one object is a single write. */
-const settingsDocumentSchema = v.object({
+const settingsDocumentSchema = S.object({
   settings: settingsSchema,
   syncMetadata: syncMetadataSchema,
 });

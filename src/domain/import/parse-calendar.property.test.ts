@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { MAX_IMPORTED_DEADLINE_COUNT } from './import-result';
 import { parseCalendar } from './parse-calendar';
@@ -109,7 +109,7 @@ function listViolations(text: string) {
       validateTitle(title),
       validateNotes(notes),
       ...details.map(validateDetail),
-      v.safeParse(instantSchema, deadlineUtc).success ? null : deadlineUtc,
+      S.parseAsResult(instantSchema, deadlineUtc).success ? null : deadlineUtc,
       isKnownZone(timeZone) ? null : timeZone,
     ])
     .filter((violation) => violation !== null);

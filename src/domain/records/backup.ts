@@ -1,5 +1,5 @@
 /** The backup file. */
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { isActiveRecord } from './deletion';
 import {
@@ -37,11 +37,11 @@ const BACKUP_FORMAT = 'dueline-backup';
 /** Identifies a backup in text that cannot be parsed or validated. */
 const FORMAT_FIELD_PATTERN = new RegExp(`"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
 
-const backupSchema = v.object({
-  format: v.literal(BACKUP_FORMAT),
+const backupSchema = S.object({
+  format: S.literal(BACKUP_FORMAT),
   exportedAt: instantSchema,
-  tasks: v.array(v.unknown()),
-  presets: v.array(v.unknown()),
+  tasks: S.array(S.unknown),
+  presets: S.array(S.unknown),
 });
 
 /** Omits deleted records, so a shared file holds no text that the user deleted. */

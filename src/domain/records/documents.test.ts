@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { settingsSchema } from './device-schemas';
 import { parseDocument, parseTaskRecord, serializeDocument } from './documents';
@@ -6,7 +6,7 @@ import { SCHEMA_VERSION } from './schemas';
 import { createTaskFixture } from '../../../test/support/fixtures';
 import { DEFAULT_SETTINGS } from '../defaults';
 
-const contentSchema = v.object({ title: v.string() });
+const contentSchema = S.object({ title: S.string });
 
 it('parseDocument inverts serializeDocument', () => {
   const content = { title: 'Résumé "final"\n🎓' };
@@ -36,7 +36,7 @@ it('parseTaskRecord does not read a damaged deleted task as a tombstone', () => 
 });
 
 it('a missing setting takes its default', () => {
-  expect(v.parse(settingsSchema, { zoneDisplay: 'task' })).toEqual({
+  expect(S.parseOrThrow(settingsSchema, { zoneDisplay: 'task' })).toEqual({
     ...DEFAULT_SETTINGS,
     zoneDisplay: 'task',
   });

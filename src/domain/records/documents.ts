@@ -1,5 +1,5 @@
 /** A document is a JSON object with a `schemaVersion`. Storage, sync and backup all use them. */
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { migrateValue, type ValueKind } from './migrations';
 import { presetRecordSchema, SCHEMA_VERSION, taskRecordSchema } from './schemas';
@@ -17,14 +17,13 @@ export interface ParsedContent<Content> {
 export type ParsedDocument<Content> =
   ParsedContent<Content> | { readonly isValid: false; readonly error: DocumentError };
 
-export type Schema<Output> = v.GenericSchema<unknown, Output>;
+export type Schema<Output> = S.Schema<unknown, Output>;
 
-const versionSchema = v.object({ schemaVersion: createIntegerSchema(1) });
+const versionSchema = S.object({ schemaVersion: createIntegerSchema(1) });
 
 /** Returns undefined when `value` is invalid. */
 function parseValue<Output>(schema: Schema<Output>, value: unknown): Output | undefined {
-  const result = v.safeParse(schema, value, { abortEarly: true });
-  return result.success ? result.output : undefined;
+  return S.parseAsResult(schema)(value).value;
 }
 
 export function serializeDocument(content: object): string {

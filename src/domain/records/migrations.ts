@@ -1,5 +1,5 @@
 /** Upgrades values from earlier format versions. Storage, sync and backup all read through this. */
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { createPresetStamps } from './preset-edits';
 import { createStamp, MIN_USER_STAMP } from './stamps';
@@ -23,9 +23,9 @@ function migrateFromVersion1(kind: ValueKind, value: JsonObject): JsonObject {
     return { settings, syncMetadata: { lastSyncAt, accountId: syncAccountId } };
   }
 
-  const updatedAt = v.safeParse(instantSchema, value.updatedAt);
+  const updatedAt = S.parseAsResult(instantSchema, value.updatedAt);
   if (!updatedAt.success) return value;
-  const updatedAtMs = Math.max(Date.parse(updatedAt.output), 0);
+  const updatedAtMs = Math.max(Date.parse(updatedAt.value), 0);
   const stamp = createStamp('migrated', updatedAtMs);
   const deletionStamps = value.deleted ? { deleted: stamp, undeleted: MIN_USER_STAMP } : {};
   if (kind === 'preset')

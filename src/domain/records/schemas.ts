@@ -2,7 +2,7 @@
  * The shape of the records that are stored, synced and exported. Any change to their fields must
  * raise `SCHEMA_VERSION` and add a migration, or an older device would strip the field.
  */
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { MAX_OFFSET_MINUTES } from '../limits';
 import {
@@ -19,80 +19,80 @@ export const MAX_OCCURRENCE_INDEX = 999_999;
 const counterSchema = createIntegerSchema(0);
 const stampSchema = counterSchema;
 const offsetMinutesSchema = createIntegerSchema(0, MAX_OFFSET_MINUTES);
-const detailsSchema = v.array(v.object({ label: v.string(), value: v.string() }));
+const detailsSchema = S.array(S.object({ label: S.string, value: S.string }));
 
 /** An id goes into links, which cannot encode an unpaired surrogate. */
-const recordIdSchema = v.pipe(v.string(), v.regex(/^[^\ud800-\udfff]+$/u));
+const recordIdSchema = S.string.with(S.pattern, /^[^\ud800-\udfff]+$/u);
 
-const recordSchema = v.object({
+const recordFields = {
   id: recordIdSchema,
   updatedAt: instantSchema,
-  deleted: v.boolean(),
-});
-const deletionStampsSchema = v.object({ deleted: stampSchema, undeleted: stampSchema });
+  deleted: S.boolean,
+};
+const deletionStampsFields = { deleted: stampSchema, undeleted: stampSchema };
 
-export const tombstoneSchema = v.object({
-  ...recordSchema.entries,
-  deleted: v.literal(true),
-  stamps: v.object({ deleted: stampSchema }),
+export const tombstoneSchema = S.object({
+  ...recordFields,
+  deleted: S.literal(true),
+  stamps: S.object({ deleted: stampSchema }),
   // A damaged record that still has content must be reported, not read as a tombstone.
-  title: v.optional(v.never()),
-  label: v.optional(v.never()),
-});
+  title: S.optional(S.never),
+  label: S.optional(S.never),
+}).with(S.shape, ({ id, updatedAt, deleted, stamps }) => ({ id, updatedAt, deleted, stamps }));
 
-const writeIdSchema = v.object({ writerId: nonEmptyStringSchema, sequence: counterSchema });
+const writeIdSchema = S.object({ writerId: nonEmptyStringSchema, sequence: counterSchema });
 
 /** See `text-history.ts`. */
-const textHistorySchema = v.object({
-  writeId: v.nullable(writeIdSchema),
-  versionVector: v.record(v.string(), counterSchema),
-});
-const conflictSchema = v.object({ writeId: writeIdSchema, stamp: stampSchema });
+const textHistoryFields = {
+  writeId: S.nullable(writeIdSchema),
+  versionVector: S.record(counterSchema),
+};
+const conflictFields = { writeId: writeIdSchema, stamp: stampSchema };
 
-export const repeatRuleSchema = v.object({
+export const repeatRuleSchema = S.object({
   anchorWallClock: wallClockSchema,
   timeZone: nonEmptyStringSchema,
-  unit: v.picklist(['week', 'month']),
+  unit: S.union(['week', 'month']),
   interval: createIntegerSchema(1, 12),
   /** The last date in `timeZone` on which an occurrence may fall. */
-  endDate: v.nullable(dateSchema),
+  endDate: S.nullable(dateSchema),
 });
 
-export const taskSchema = v.object({
-  ...recordSchema.entries,
+export const taskSchema = S.object({
+  ...recordFields,
   title: nonEmptyStringSchema,
   deadlineUtc: instantSchema,
   /** An IANA id, which this device may not know. See `getUsableZone`. */
   timeZone: nonEmptyStringSchema,
-  notes: v.string(),
+  notes: S.string,
   details: detailsSchema,
-  reminders: v.array(
-    v.object({
+  reminders: S.array(
+    S.object({
       id: nonEmptyStringSchema,
       taskId: nonEmptyStringSchema,
       offsetMinutes: offsetMinutesSchema,
       /** It may name a preset that has since been deleted, which reads as null. */
-      presetId: v.nullable(nonEmptyStringSchema),
+      presetId: S.nullable(nonEmptyStringSchema),
     }),
   ),
-  status: v.picklist(['open', 'done']),
+  status: S.union(['open', 'done']),
   createdAt: instantSchema,
-  completedAt: v.nullable(instantSchema),
+  completedAt: S.nullable(instantSchema),
   /** Every occurrence of a series holds the same value. It is null if the task never repeated. */
-  repeat: v.nullable(
-    v.object({
+  repeat: S.nullable(
+    S.object({
       /** The index of the occurrence at which the rule was set or stopped. */
       anchorIndex: createIntegerSchema(0, MAX_OCCURRENCE_INDEX),
       /** When null, the series was stopped. */
-      rule: v.nullable(repeatRuleSchema),
+      rule: S.nullable(repeatRuleSchema),
     }),
   ),
   /** The deadline that the task's calendar gave at its latest import. */
-  importedDeadlineUtc: v.nullable(instantSchema),
+  importedDeadlineUtc: S.nullable(instantSchema),
 
   // Only `domain/records` reads the merge metadata below.
-  stamps: v.object({
-    ...deletionStampsSchema.entries,
+  stamps: S.object({
+    ...deletionStampsFields,
     title: stampSchema,
     deadline: stampSchema,
     notes: stampSchema,
@@ -102,34 +102,34 @@ export const taskSchema = v.object({
     status: stampSchema,
     importedDeadline: stampSchema,
   }),
-  notesHistory: v.object({
-    ...textHistorySchema.entries,
-    conflicts: v.array(
-      v.object({
-        ...conflictSchema.entries,
-        value: v.string(),
+  notesHistory: S.object({
+    ...textHistoryFields,
+    conflicts: S.array(
+      S.object({
+        ...conflictFields,
+        value: S.string,
       }),
     ),
   }),
-  detailsHistory: v.object({
-    ...textHistorySchema.entries,
-    conflicts: v.array(
-      v.object({
-        ...conflictSchema.entries,
+  detailsHistory: S.object({
+    ...textHistoryFields,
+    conflicts: S.array(
+      S.object({
+        ...conflictFields,
         value: detailsSchema,
       }),
     ),
   }),
 });
 
-export const presetSchema = v.object({
-  ...recordSchema.entries,
+export const presetSchema = S.object({
+  ...recordFields,
   label: nonEmptyStringSchema,
   offsetMinutes: offsetMinutesSchema,
   sortOrder: createIntegerSchema(Number.MIN_SAFE_INTEGER),
-  isDefault: v.boolean(),
-  stamps: v.object({
-    ...deletionStampsSchema.entries,
+  isDefault: S.boolean,
+  stamps: S.object({
+    ...deletionStampsFields,
     label: stampSchema,
     offsetMinutes: stampSchema,
     sortOrder: stampSchema,
@@ -137,5 +137,6 @@ export const presetSchema = v.object({
   }),
 });
 
-export const taskRecordSchema = v.union([taskSchema, tombstoneSchema]);
-export const presetRecordSchema = v.union([presetSchema, tombstoneSchema]);
+// The tombstone is first because `deleted` rules it out at once, and a failed member costs an exception.
+export const taskRecordSchema = S.union([tombstoneSchema, taskSchema]);
+export const presetRecordSchema = S.union([tombstoneSchema, presetSchema]);

@@ -2,7 +2,7 @@
  * A synced document is JSON Lines, so that it can be parsed in batches: a header with the record
  * counts, then one line for each task, then one for each preset. Every line ends in a newline.
  */
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { forEachBatch, mapInBatches } from '../batches';
 import { parseDocument, parsePresetRecord, parseTaskRecord, serializeDocument } from './documents';
@@ -26,7 +26,7 @@ export interface LineIndex {
 }
 
 const countSchema = createIntegerSchema(0);
-const headerSchema = v.object({ taskCount: countSchema, presetCount: countSchema });
+const headerSchema = S.object({ taskCount: countSchema, presetCount: countSchema });
 
 /** Records are immutable, so each is serialized once. */
 const linesByRecord = new WeakMap<SyncRecord, string>();

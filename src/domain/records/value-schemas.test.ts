@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { instantSchema } from './value-schemas';
 
@@ -12,13 +12,13 @@ it.each([
   '2027-01-15t10:00:00z',
   '20270115T100000Z',
 ])('instantSchema reads %s in UTC', (text) => {
-  expect(v.parse(instantSchema, text)).toBe('2027-01-15T10:00:00.000Z');
+  expect(S.parseOrThrow(instantSchema, text)).toBe('2027-01-15T10:00:00.000Z');
 });
 
 it.each(['2027-01-15', '2027-01-15T10:00:00', '2027-02-30T10:00:00.000Z', 'tomorrow', ''])(
   'instantSchema rejects "%s"',
   (text) => {
-    expect(v.safeParse(instantSchema, text).success).toBe(false);
+    expect(S.parseAsResult(instantSchema, text).success).toBe(false);
   },
 );
 
@@ -30,7 +30,7 @@ it.each([2027, 2028])('instantSchema accepts exactly the dates that %i has', (ye
       `${year}-${padNumber(Math.floor(index / 33))}-${padNumber(index % 33)}T10:00:00.000Z`,
   );
 
-  expect(texts.filter((text) => v.is(instantSchema, text))).toEqual(
+  expect(texts.filter((text) => S.parseAsResult(instantSchema, text).success)).toEqual(
     texts.filter((text) => new Date(text).toJSON() === text),
   );
 });
@@ -39,5 +39,5 @@ it.each([
   ['9999-12-31T23:59:59.999Z', '9000-01-01T00:00:00.000Z'],
   ['0001-01-01T00:00:00.000Z', '1900-01-01T00:00:00.000Z'],
 ])('instantSchema clamps %s to %s', (text, expectedUtc) => {
-  expect(v.parse(instantSchema, text)).toBe(expectedUtc);
+  expect(S.parseOrThrow(instantSchema, text)).toBe(expectedUtc);
 });

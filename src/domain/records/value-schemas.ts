@@ -1,6 +1,6 @@
 /** Schemas of the values that several documents hold. */
 import { parseISO } from 'date-fns/parseISO';
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { formatClampedInstant } from '../time/instant';
 
@@ -12,38 +12,28 @@ const TIME_WITH_OFFSET_PATTERN = /[T ]\d[\d:.,]*(Z|[+-]\d\d(:?\d\d)?)$/i;
 /** A supported instant can fall on a local date just outside the supported range. */
 const LOCAL_YEAR_PATTERN = /^(1899|19\d\d|[2-8]\d{3}|90\d\d)-/;
 
-/** Returns any ISO 8601 instant in UTC and within the supported range, and null for other text. */
-function normalizeInstant(text: string): string | null {
+/** Returns any ISO 8601 instant in UTC and within the supported range. Throws for other text. */
+function normalizeInstant(text: string): string {
   if (COMMON_INSTANT_PATTERN.test(text)) return text;
-  if (!TIME_WITH_OFFSET_PATTERN.test(text)) return null;
   const instantMs = parseISO(text.toUpperCase()).getTime();
-  return Number.isNaN(instantMs) ? null : formatClampedInstant(instantMs);
+  if (!TIME_WITH_OFFSET_PATTERN.test(text) || Number.isNaN(instantMs))
+    throw new RangeError('text must be an ISO 8601 date and time with an offset');
+  return formatClampedInstant(instantMs);
 }
 
 /** Accepts local text that `suffix` completes to a canonical instant. */
-function createLocalTimeSchema(suffix: string): v.GenericSchema<string> {
-  return v.pipe(
-    v.string(),
-    v.regex(LOCAL_YEAR_PATTERN),
-    v.check((text) => new Date(text + suffix).toJSON() === text + suffix),
-  );
+function createLocalTimeSchema(suffix: string): S.Schema<string> {
+  return S.string
+    .with(S.pattern, LOCAL_YEAR_PATTERN)
+    .with(S.refine, (text) => new Date(text + suffix).toJSON() === text + suffix);
 }
 
-export const instantSchema = v.pipe(v.string(), v.transform(normalizeInstant), v.string());
+export const instantSchema = S.string.with(S.to, S.string, normalizeInstant);
 export const wallClockSchema = createLocalTimeSchema(':00.000Z');
 export const dateSchema = createLocalTimeSchema('T00:00:00.000Z');
-export const timeSchema = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
+export const timeSchema = S.string.with(S.pattern, /^([01]\d|2[0-3]):[0-5]\d$/);
+export const nonEmptyStringSchema = S.string.with(S.nonEmpty);
 
-// Every task is validated at launch, and one custom check costs a third as much as a pipe.
-export const nonEmptyStringSchema = v.custom<string>(
-  (value) => typeof value === 'string' && value !== '',
-);
-
-export function createIntegerSchema(
-  min: number,
-  max = Number.MAX_SAFE_INTEGER,
-): v.GenericSchema<number> {
-  return v.custom<number>(
-    (value) => typeof value === 'number' && value >= min && value <= max && value % 1 === 0,
-  );
+export function createIntegerSchema(min: number, max = Number.MAX_SAFE_INTEGER): S.Schema<number> {
+  return S.integer.with(S.gte, min).with(S.lte, max);
 }

@@ -1,5 +1,5 @@
 /** What the app hands to the home-screen widgets. No field depends on the time of rendering. */
-import * as v from 'valibot';
+import * as S from 'sury';
 
 import { parseDocument } from '../records/documents';
 import { instantSchema } from '../records/value-schemas';
@@ -32,26 +32,26 @@ export interface WidgetPayload {
   readonly zoneDisplay: ZoneDisplay;
 }
 
-const itemListSchema = v.array(
-  v.object({
-    taskId: v.string(),
-    title: v.string(),
+const itemListSchema = S.array(
+  S.object({
+    taskId: S.string,
+    title: S.string,
     deadlineUtc: instantSchema,
-    timeZone: v.string(),
-    visibleFrom: v.optional(instantSchema),
+    timeZone: S.string,
+    visibleFrom: S.optional(instantSchema),
   }),
 );
 
-const payloadSchema: v.GenericSchema<unknown, WidgetPayload> = v.object({
-  snapshot: v.object({ generatedAt: instantSchema, items: itemListSchema }),
+const payloadSchema: S.Schema<unknown, WidgetPayload> = S.object({
+  snapshot: S.object({ generatedAt: instantSchema, items: itemListSchema }),
   queuedItems: itemListSchema,
-  region: v.object({
-    timeZone: v.string(),
-    locale: v.string(),
-    uses24HourClock: v.boolean(),
-    firstWeekday: v.number(),
+  region: S.object({
+    timeZone: S.string,
+    locale: S.string,
+    uses24HourClock: S.boolean,
+    firstWeekday: S.number,
   }),
-  zoneDisplay: v.picklist(['device', 'task']),
+  zoneDisplay: S.union(['device', 'task']),
 });
 
 /** Returns `items` in deadline order. Equal deadlines keep their order. */
