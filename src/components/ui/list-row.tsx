@@ -9,7 +9,7 @@ import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
 import { GuardedPressable } from './guarded-pressable';
 import { Icon, type IconName } from './icon';
 import { Text, UserText } from './text';
-import { ROW_PRESS_DELAY_MS, Touchable, type TouchableProps } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 interface RowContent {
   readonly title: string;
@@ -78,11 +78,7 @@ export function ActionRow({
   ...content
 }: PropsWithChildren<RowContent & { onPress: () => void }>): ReactElement {
   return (
-    <Touchable
-      unstable_pressDelay={ROW_PRESS_DELAY_MS}
-      label={formatRowLabel(content)}
-      onPress={onPress}
-    >
+    <Touchable isInRow label={formatRowLabel(content)} onPress={onPress}>
       <ListRow {...content} />
     </Touchable>
   );
@@ -101,7 +97,7 @@ export function NavigationRow({
   const styles = useStyles();
   return (
     <Touchable
-      unstable_pressDelay={ROW_PRESS_DELAY_MS}
+      isInRow
       label={formatRowLabel(content)}
       onPress={onPress}
       accessibilityActions={accessibilityActions}
@@ -135,7 +131,7 @@ export function ChoiceRow({
   const styles = useStyles();
   return (
     <Touchable
-      unstable_pressDelay={ROW_PRESS_DELAY_MS}
+      isInRow
       label={label ?? formatRowLabel(content)}
       role={role}
       aria-checked={isSelected}

@@ -14,11 +14,13 @@ export interface TouchableProps extends Omit<GuardedPressableProps, 'style' | 'c
   readonly style?: StyleProp<ViewStyle>;
   /** The touch target, for its layout among siblings. */
   readonly targetStyle?: StyleProp<ViewStyle>;
+  /** Set on a row or a part of one. A press darkens it without scaling it. */
+  readonly isInRow?: boolean;
   readonly children?: ReactNode;
 }
 
-/** For `unstable_pressDelay`. Keeps a row from showing as pressed when a scroll or a swipe starts. */
-export const ROW_PRESS_DELAY_MS = 45;
+/** Keeps a row from showing as pressed when a scroll or a swipe starts. */
+const ROW_PRESS_DELAY_MS = 45;
 
 const PRESS_TRANSITION = {
   transitionProperty: 'transform',
@@ -32,15 +34,19 @@ export function Touchable({
   role = 'button',
   style,
   targetStyle,
+  isInRow = false,
   children,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const styles = useStyles();
+  // An animated view costs more to mount and to recycle, which a list does for every row.
+  const Surface = isInRow ? StaticSurface : ScalingSurface;
   return (
     <GuardedPressable
       role={role}
       aria-label={label}
       style={[styles.target, targetStyle]}
+      unstable_pressDelay={isInRow ? ROW_PRESS_DELAY_MS : undefined}
       {...pressableProps}
     >
       {({ pressed }) => (
@@ -53,11 +59,20 @@ export function Touchable({
   );
 }
 
-function Surface({
-  isPressed,
-  style,
-  children,
-}: Pick<TouchableProps, 'style' | 'children'> & { isPressed: boolean }): ReactElement {
+interface SurfaceProps extends Pick<TouchableProps, 'style' | 'children'> {
+  readonly isPressed: boolean;
+}
+
+function StaticSurface({ isPressed, style, children }: SurfaceProps): ReactElement {
+  return (
+    <View style={style}>
+      {children}
+      {isPressed && <PressedOverlay surfaceStyle={style} />}
+    </View>
+  );
+}
+
+function ScalingSurface({ isPressed, style, children }: SurfaceProps): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   return (
@@ -65,16 +80,14 @@ function Surface({
       style={[style, PRESS_TRANSITION, isPressed && !isMotionReduced && styles.pressed]}
     >
       {children}
-      {isPressed && (
-        <View
-          style={[
-            styles.pressedOverlay,
-            { borderRadius: StyleSheet.flatten([style]).borderRadius },
-          ]}
-        />
-      )}
+      {isPressed && <PressedOverlay surfaceStyle={style} />}
     </Animated.View>
   );
+}
+
+function PressedOverlay({ surfaceStyle }: { surfaceStyle: StyleProp<ViewStyle> }): ReactElement {
+  const { borderRadius } = StyleSheet.flatten([surfaceStyle]);
+  return <View style={[useStyles().pressedOverlay, { borderRadius }]} />;
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -6,7 +6,7 @@ import { FieldError, LengthCounter } from '@/components/ui/field-message';
 import { IconButton } from '@/components/ui/icon-button';
 import { UserText } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
-import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { MAX_DETAIL_LABEL_LENGTH, MAX_DETAIL_VALUE_LENGTH } from '@/domain/limits';
 import { validateDetail } from '@/domain/tasks/task-validation';
 import { getDetailUrl } from '@/domain/text/text-links';
@@ -60,7 +60,7 @@ export function DetailRow({ detail, rowNumber }: DetailRowProps): ReactElement {
           <Touchable
             label={[detail.label, detail.value].filter(Boolean).join(', ')}
             accessibilityHint="Edits this detail"
-            unstable_pressDelay={ROW_PRESS_DELAY_MS}
+            isInRow
             onPress={() => setIsEditing(true)}
             targetStyle={styles.textTarget}
             style={styles.text}

@@ -7,7 +7,7 @@ import { useOpenLink } from '@/components/task/open-link';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { UserText } from '@/components/ui/text';
-import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { splitDetailLinks } from '@/domain/text/text-links';
 import type { Detail } from '@/domain/types';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -57,7 +57,7 @@ function DetailRow({ label, value }: Detail): ReactElement {
         role={url ? 'link' : 'button'}
         accessibilityHint={url ? undefined : 'Copies it'}
         onPress={url ? () => openLink(url) : copyValue}
-        unstable_pressDelay={ROW_PRESS_DELAY_MS}
+        isInRow
         targetStyle={styles.flexible}
         style={styles.content}
       >

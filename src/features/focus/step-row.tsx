@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CheckMark } from '@/components/ui/check-mark';
 import { UserText } from '@/components/ui/text';
-import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { splitLinks } from '@/domain/text/text-links';
 import { CARD_PADDING, MIN_TOUCH_TARGET, SPACING } from '@/theme/metrics';
 
@@ -23,7 +23,7 @@ export function StepRow({ text, isDone, onPress }: StepRowProps): ReactElement {
         role="checkbox"
         aria-checked={isDone}
         onPress={onPress}
-        unstable_pressDelay={ROW_PRESS_DELAY_MS}
+        isInRow
         targetStyle={styles.flexible}
         style={styles.content}
       >

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, UserText } from '@/components/ui/text';
-import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import type { ReviewRow } from '@/domain/import/review-rows';
 import {
   findMovedTask,
@@ -78,7 +78,7 @@ export function DeadlineRow({ row, statusContext, formatContext }: DeadlineRowPr
         <Touchable
           label={[title, ...captions, warning, tag].filter(Boolean).join(', ')}
           accessibilityHint="Changes the title, date or time zone"
-          unstable_pressDelay={ROW_PRESS_DELAY_MS}
+          isInRow
           onPress={openRowEditor}
           targetStyle={styles.fill}
           style={[styles.body, isTagInline && styles.bodyInline]}

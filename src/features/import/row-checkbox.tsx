@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CHECK_MARK_RADIUS, CHECK_MARK_SIZE, CheckMark } from '@/components/ui/check-mark';
-import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { CARD_PADDING } from '@/theme/metrics';
 
 export const CHECKBOX_TARGET_WIDTH = CARD_PADDING + CHECK_MARK_SIZE + 10;
@@ -20,7 +20,7 @@ export function RowCheckbox({ label, isChecked, onPress }: RowCheckboxProps): Re
       role="checkbox"
       label={label}
       aria-checked={isChecked}
-      unstable_pressDelay={ROW_PRESS_DELAY_MS}
+      isInRow
       onPress={onPress}
       targetStyle={styles.target}
       style={styles.surface}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { createDeadlineSheet } from '@/components/deadline-picker/deadline-sheet';
 import { useOverlays } from '@/components/overlay/overlay-context';
 import { Text, UserText } from '@/components/ui/text';
-import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { resolveReading, type UndatedLine } from '@/domain/import/review-rows';
 import { fitTitle } from '@/domain/import/review-text';
 import { useTheme } from '@/hooks/use-theme';
@@ -31,7 +31,7 @@ export function UndatedRow({ line }: { line: UndatedLine }): ReactElement {
   return (
     <Touchable
       label={`${title}, Set date`}
-      unstable_pressDelay={ROW_PRESS_DELAY_MS}
+      isInRow
       onPress={openDeadlineSheet}
       style={[styles.row, !isLargeText && styles.rowInline]}
     >

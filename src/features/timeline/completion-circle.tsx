@@ -31,6 +31,7 @@ export function CompletionCircle({
       label={`Mark ${taskTitle} done`}
       role="checkbox"
       aria-checked={isChecked}
+      isInRow
       onPress={onPress}
       targetStyle={styles.target}
       style={[

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text, UserText } from '@/components/ui/text';
-import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { formatCompletion, getCompletionMargin } from '@/domain/tasks/completion';
 import type { FormatContext } from '@/domain/time/date-format';
 import type { Task } from '@/domain/types';
@@ -42,6 +42,7 @@ export function DoneTaskRow({
         label={`Reopen ${task.title}`}
         role="checkbox"
         aria-checked={!isReopening}
+        isInRow
         onPress={() => onToggle(task.id)}
         targetStyle={styles.checkboxTarget}
         style={styles.checkbox}
@@ -51,7 +52,7 @@ export function DoneTaskRow({
       <Touchable
         label={`${task.title}, ${completion}, ${margin.description}`}
         onPress={() => openEditor({ taskId: task.id })}
-        unstable_pressDelay={ROW_PRESS_DELAY_MS}
+        isInRow
         targetStyle={styles.flexible}
         style={[styles.content, !isLargeText && styles.contentInline]}
       >

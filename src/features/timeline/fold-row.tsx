@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { formatInteger } from '@/domain/text/number-format';
 import { CARD_PADDING, MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
@@ -30,7 +30,7 @@ export function FoldRow({
         label={label}
         aria-expanded={isExpanded}
         onPress={() => onExpandedChange(!isExpanded)}
-        unstable_pressDelay={ROW_PRESS_DELAY_MS}
+        isInRow
         style={styles.row}
       >
         <Text variant="chip" weight="semibold" color="accent" style={styles.label}>

@@ -6,7 +6,7 @@ import { createShiftSheet } from '@/components/task/shift-sheet';
 import { useShareTask } from '@/components/task/use-share-task';
 import { createAccessibilityActions } from '@/components/ui/accessibility-actions';
 import { playLongPressHaptic } from '@/components/ui/haptics';
-import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { type DisplayContext, getDeadlineParts } from '@/domain/tasks/deadline-format';
 import type { ShiftDirection } from '@/domain/tasks/shift';
 import { formatSpokenCountdown, getRemainingMs, getUrgency } from '@/domain/time/countdown';
@@ -107,7 +107,7 @@ export function OpenTaskRow({
               onPress={() => openEditor({ taskId: task.id })}
               onLongPress={openMenu}
               delayLongPress={LONG_PRESS_DELAY_MS}
-              unstable_pressDelay={ROW_PRESS_DELAY_MS}
+              isInRow
               style={isChecked && styles.checked}
               {...createAccessibilityActions({
                 'Mark done': () => onToggle(task.id),
