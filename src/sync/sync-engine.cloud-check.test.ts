@@ -13,18 +13,13 @@ import {
   type SyncClient,
 } from '../../test/support/sync-client';
 
-const task = createTaskFixture({ title: 'Report' });
-let account: FakeICloudAccount;
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: NOW_MS });
-  account = new FakeICloudAccount();
-});
+beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 
 describe('isCheckingCloud', () => {
   /** Starts a device that has listed another device's document and not downloaded it. */
   async function startDownloadingClient(storedData = {}) {
-    await account.writeFile('tablet.jsonl', await serializeTasks([task]));
+    const account = new FakeICloudAccount();
+    await account.writeFile('tablet.jsonl', await serializeTasks([createTaskFixture()]));
     const nativeModule = new FakeICloudModule('phone', account);
     await nativeModule.downloadMetadata();
     const client = await launchClient(nativeModule, storedData);
@@ -45,7 +40,7 @@ describe('isCheckingCloud', () => {
   });
 
   it('does not wait for the upload to an empty account', async () => {
-    const phone = await startClient({ account });
+    const phone = await startClient();
     await flushPromises();
 
     expect(getSyncState(phone)).toMatchObject({ status: 'syncing', isCheckingCloud: false });
