@@ -17,7 +17,7 @@ const MAX_GAP_LENGTH = 24;
 const MAX_PART_COUNT = 10;
 const PUNCTUATION_PATTERN = /[ ,:@|/·•()[\]"-]+/g;
 const RANGE_GAP_PATTERN = /^ ?(?:--?|~|to|through|thru|until|till) ?$/;
-const REPEAT_END_GAP_PATTERN = /^[ ,(]*(?:until|till|through|thru|ending|ends)(?: on)? $/;
+const REPEAT_END_GAP_PATTERN = /^[ ,(]*(?:until|'?till?|through|thru|ending|ends)(?: on)? $/;
 
 /** The words that may join a part of each kind to the part before it. */
 const JOINING_WORD_PATTERNS: Readonly<Record<Part['kind'], RegExp>> = {

@@ -42,7 +42,7 @@ const TRAILING_QUALIFIER_PATTERN =
 /** An amount of time that `dayShift` does not cover: "2 hours before". */
 const SHIFT_PATTERN =
   /(?:\b(?:minute|hour|day|night|evening|week|weekend|month)s?|\d ?(?:hrs?|h)) (?:before|after|prior to) $/;
-const EXCEPTION_PATTERN = /\bexcept(?: on| for)? $/;
+const EXCEPTION_PATTERN = /(?:\bexcept(?: on| for)?|, not) $/;
 /** Text that puts a weekday or a repeat in another week or month: "every Friday from March". */
 const TRAILING_PERIOD_PATTERN = new RegExp(
   `^,? (?:next month|(?:in|of|from|(?:starting|beginning)(?: in| from)?) (?:${MONTH}(?! ?\\d)|next (?:week|month)))`,
@@ -60,6 +60,8 @@ const TOPIC_PATTERN =
 const CAPITALIZED_TIME_PATTERN = /^(?:Noon|Midday|Midnight|Today|Tonight|Tomorrow)\D*$/;
 const TRAILING_NAME_PATTERN = /\b[A-Z][\w']* (?:[a-z]{1,3} )?$/;
 const PLURAL_WEEKDAY_PATTERN = new RegExp(`^${FULL_WEEKDAY}s$`);
+/** The first day of "Mon-Fri" or "Tue/Thu". */
+const PRECEDING_WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY}[/-]$`);
 const COMMON_DENOMINATORS = [2, 3, 4, 8, 16];
 
 interface Surroundings {
@@ -116,6 +118,7 @@ function hasUnknownDay({ parts }: Phrase, { textBefore, textAfter }: Surrounding
   }
   // A range resolves to its last day, which is not where "every Friday, March 5-26" starts.
   if (datePart.rangeText !== undefined) return repeat?.unit === 'week';
+  if (repeat && textAfter.startsWith(' after ')) return true;
   const { form } = datePart.date;
   return (form === 'weekday' || form === 'dayOfMonth') && TRAILING_PERIOD_PATTERN.test(textAfter);
 }
@@ -187,8 +190,16 @@ export function judgePhrase(scan: ScanText, phrase: Phrase): PhraseRole {
   // "Quarterly on the 15th" does not say in which month it starts.
   const lacksMonth =
     (findPart(parts, 'repeat')?.repeat.interval ?? 1) > 1 &&
-    findMainDate(parts)?.form === 'dayOfMonth';
-  if (hasQualifier || lacksDay || lacksMonth || TRAILING_QUALIFIER_PATTERN.test(textAfter))
+    ['dayOfMonth', 'monthEnd'].includes(findMainDate(parts)?.form ?? '');
+  const isOneOfSeveralDays =
+    findMainDate(parts)?.form === 'weekday' && PRECEDING_WEEKDAY_PATTERN.test(textBefore);
+  if (
+    hasQualifier ||
+    isOneOfSeveralDays ||
+    lacksDay ||
+    lacksMonth ||
+    TRAILING_QUALIFIER_PATTERN.test(textAfter)
+  )
     return 'qualified';
   if (isDue) return 'due';
 

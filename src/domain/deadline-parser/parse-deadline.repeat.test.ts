@@ -30,8 +30,8 @@ it.each([
   });
 });
 
-it('reads the date after "until" as the last date', () => {
-  expect(parseDeadline('Quiz every Thursday 23:59 until May 6', CONTEXT)).toMatchObject({
+it.each(['until', 'til'])('reads the date after "%s" as the last date', (word) => {
+  expect(parseDeadline(`Quiz every Thursday 23:59 ${word} May 6`, CONTEXT)).toMatchObject({
     title: 'Quiz',
     wallClock: '2027-01-14T23:59',
     isCertain: true,
@@ -66,6 +66,10 @@ it.each([
   'every 3 weeks on friday',
   'every day at 9am',
   'quarterly on the 15th',
+  'quarterly, end of month',
+  'every 2 wks on Friday',
+  'biannually March 3',
+  'Mon-Fri 9am',
   'Monday of every month',
   'every Thursday until summer',
   'every Thursday until Jan 1, 2027',
@@ -81,6 +85,7 @@ it.each([
   ['Fridays every 3 weeks', '2027-01-15T17:00'],
   ['every 4 weeks from Jan 22', '2027-01-22T17:00'],
   ['every night at 11pm', '2027-01-12T23:00'],
+  ['every Friday after Feb 5', '2027-02-05T17:00'],
   ['most Fridays', '2027-01-15T17:00'],
   ['monthly on Friday', '2027-01-15T17:00'],
   ['5 days before the end of every month', '2027-01-26T17:00'],
@@ -104,8 +109,8 @@ it('offers the last day of a short month without a repeat, which would stay on t
   });
 });
 
-it('does not offer an excepted date', () => {
-  expect(parseDeadline('Quiz every Friday except Jan 22', CONTEXT).alternatives).toEqual([]);
+it.each([' except', ', not'])('does not offer the date after "%s"', (words) => {
+  expect(parseDeadline(`Quiz every Friday${words} Jan 22`, CONTEXT).alternatives).toEqual([]);
 });
 
 it.each([
@@ -160,5 +165,12 @@ it.each([
     wallClock: '2027-01-15T17:00',
     isCertain: true,
     repeat: null,
+  });
+});
+
+it('reads no date from a name that starts with "last day of"', () => {
+  expect(parseDeadline('Last day of March break party Friday', CONTEXT)).toMatchObject({
+    wallClock: '2027-01-15T17:00',
+    alternatives: [],
   });
 });

@@ -46,6 +46,7 @@ it.each([
   'Essay due 28 thursday',
   'Essay w/c 1 Feb',
   'Essay in a week and a half',
+  'Invoice end of month + 30',
   'Essay in 2 weeks and 3 days',
   'Revise 3 days before the exam on Feb 10',
 ])('only offers "%s", whose other words move the day', (text) => {

@@ -5,8 +5,8 @@ import { getSpanText, getTextBefore, type Span } from './scan-text';
 import {
   COUNT,
   DAY,
-  END_OF,
   EVERY,
+  LAST_DAY_OF,
   MONTH,
   NUMBER_START,
   ORDINAL_SUFFIX,
@@ -30,6 +30,7 @@ const UNIT_LENGTHS: Readonly<Record<string, readonly [dayCount: number, monthCou
 };
 const HOUR_UNIT = ' ?(?:hours?|hrs?|h)';
 const MINUTE_UNIT = ' ?(?:minutes?|mins?|m)';
+const END_OF = '(?:the )?end of ';
 
 function createDateParts(span: Span, date: DateValue): Part[] {
   return [{ ...span, kind: 'date', date }];
@@ -100,7 +101,7 @@ export const RELATIVE_DATE_RULES: readonly PartRule[] = [
     },
   ),
   createRule(
-    `${WORD_START}(?:${END_OF}(?:the |this |(next ))?month|eom)${WORD_END}`,
+    `${WORD_START}(?:${LAST_DAY_OF}(?:the |this |(next ))?month|eom)${WORD_END}`,
     ([next], span) => createDateParts(span, { form: 'monthEnd', monthCount: next ? 1 : 0 }),
   ),
   createRule(

@@ -4,9 +4,10 @@ import type { Part } from './phrase';
 import { getTextAfter, getTextBefore } from './scan-text';
 import {
   COUNT,
-  END_OF,
   EVERY,
   FULL_WEEKDAY,
+  LAST_DAY_OF,
+  MONTH,
   readWeekday,
   WEEKDAY,
   WORD_END,
@@ -54,7 +55,7 @@ export const REPEAT_RULES: readonly PartRule[] = [
     return hasOtherInterval ? [datePart] : [{ ...span, kind: 'repeat', repeat: WEEKLY }, datePart];
   }),
   // "the last day of every month"
-  createRule(`${WORD_START}${END_OF}${EVERY} month${WORD_END}`, (_groups, span) => [
+  createRule(`${WORD_START}${LAST_DAY_OF}${EVERY} month${WORD_END}`, (_groups, span) => [
     { ...span, kind: 'repeat', repeat: MONTHLY },
     { ...span, kind: 'date', date: { form: 'monthEnd', monthCount: 0 } },
   ]),
@@ -64,11 +65,11 @@ const SUPPORTED_REPEAT = `(?:${REPEAT_SOURCES.map(([source]) => source).join('|'
 const UNSUPPORTED_REPEAT_PATTERN = new RegExp(
   `\\b(?:${[
     // "every 3 weeks", "every night"
-    `(?!${SUPPORTED_REPEAT})${EVERY} (?:\\w{1,6} )?(?:day|morning|evening|night|week(?:day|end)?|month|quarter|year)s?\\b`,
+    `(?!${SUPPORTED_REPEAT})${EVERY} (?:\\w{1,6} )?(?:day|morning|evening|night|week(?:day|end)?|wk|month|mo|quarter|year|yr)s?\\b`,
     // "twice a month", "2x weekly"
     `(?:twice|\\d ?x|${COUNT} times)[ -](?:(?:a|per|${EVERY}) )?(?:day|daily|week|month|quarter|year|annual)`,
     // "semi-monthly", unless it describes a noun.
-    `(?:(?:bi|semi|half)[ -]?(?:monthly|yearly|annually)|semi[ -]?weekly)(?! (?!(?:on|at|by|from|starting|due)\\b|${WEEKDAY})[a-z])`,
+    `(?:(?:bi|semi|half)[ -]?(?:monthly|yearly|annually)|semi[ -]?weekly)(?! (?!(?:on|at|by|from|starting|due)\\b|${WEEKDAY}|${MONTH})[a-z])`,
     // "most Fridays"
     `(?:most|some) ${FULL_WEEKDAY}s`,
   ].join('|')})`,

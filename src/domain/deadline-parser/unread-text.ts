@@ -78,7 +78,7 @@ const CAPITALIZED_WORD_PATTERN = /^(?: [A-Z]| ?\([A-Z]{2,5}\))/;
 
 /** A number straight after a phrase may continue it: "tomorrow 10-11", "in 1 day 3 hours", "5pm +2". */
 const ADJACENT_NUMBER_PATTERN =
-  /^ ?[+-]?\d(?![\d.]{0,4} ?(?:%|(?:pages?|words|points|pts|marks)\b))/;
+  /^ ?(?:\+ ?|-)?\d(?![\d.]{0,4} ?(?:%|(?:pages?|words|points|pts|marks)\b))/;
 
 function hasUnreadTime({ text }: ScanText, phrase: Phrase, unreadText: string): boolean {
   if (hasTime(phrase.parts)) return false;

@@ -24,7 +24,7 @@ export const ORDINAL_SUFFIX = '(?:st|nd|rd| ?th)';
 export const NUMBER_WORD = `(?:${NUMBER_WORDS.join('|')})`;
 export const COUNT = `(?:\\d{1,3}|an?|${NUMBER_WORD})`;
 export const EVERY = '(?:every|each)';
-export const END_OF = '(?:the )?(?:end|last day) of ';
+export const LAST_DAY_OF = '(?:the )?(?:end|last day) of ';
 
 /** A short number that ends a text, as in "Lab 2", is a time only after a preposition. */
 const NUMBER_HINT = '\\d\\D|\\d{3}|(?:at|by|before|@)\\s?\\d';
