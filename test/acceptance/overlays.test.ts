@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TOAST_TIMEOUT_MS } from '@/components/overlay/toast-store';
 
@@ -88,6 +88,21 @@ describe('a task’s sheet', () => {
 
     expect(screen.getByRole('button', { name: /^Edit Slides/ })).toBeOnTheScreen();
   });
+});
+
+it('opens the next sheet when the library and the timeout both report a close', async () => {
+  await renderApp({ tasks });
+  await longPressRow('Essay');
+  const { onClose } = screen.UNSAFE_getByType(BottomSheet).props;
+  fireEvent.press(screen.getByRole('button', { name: 'Move deadline' }));
+
+  act(() => {
+    onClose();
+    jest.advanceTimersByTime(500);
+  });
+  await advanceClock();
+
+  expect(screen.getByRole('button', { name: 'Custom' })).toBeOnTheScreen();
 });
 
 // The library's mock never slides a sheet in, which is the failure that these tests need.

@@ -53,6 +53,7 @@ export function Sheet({
   const animatedIndex = useSharedValue(CLOSED_INDEX);
   const bottomSheetRef = useRef<BottomSheet>(null);
   const closeRequestRef = useRef<{ callback?: () => void }>(null);
+  const hasClosedRef = useRef(false);
   const [isClosing, setIsClosing] = useState(false);
 
   function closeSheet(callback?: () => void): void {
@@ -62,11 +63,13 @@ export function Sheet({
     bottomSheetRef.current?.forceClose();
   }
 
+  // While JavaScript is busy, the library and the timeout below can both call this. A second
+  // `onClosed` would remove the sheet that the callback has opened.
   function handleClosed(): void {
-    const callback = closeRequestRef.current?.callback;
-    closeRequestRef.current = {};
+    if (hasClosedRef.current) return;
+    hasClosedRef.current = true;
     onClosed();
-    callback?.();
+    closeRequestRef.current?.callback?.();
   }
 
   // The library can drop its opening animation when it mounts while JavaScript is busy.
