@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ROUTE_TABLE } from '@/domain/links';
 
 import { createTaskFixture } from '../support/fixtures';
-import { renderApp } from '../support/render-app';
+import { advanceClock, renderApp } from '../support/render-app';
 import { enterText, openUrl, pressButton, pressTab } from '../support/user-actions';
 
 const tasks = [
@@ -44,6 +44,44 @@ it.each(['invoice', 'unknown'])('a link to task "%s" keeps the current focus', a
   await openUrl(`dueline://focus?taskId=${taskId}`);
 
   expect(store.getState().focus.taskId).toBe('essay');
+});
+
+describe('a link over a review that covers an edited task', () => {
+  beforeEach(async () => {
+    await renderApp({ tasks });
+    await pressButton('Add deadline');
+    enterText('Notes', 'Ask about the format');
+    enterText('Title', 'Quiz: Feb 1\nExam: Feb 8');
+    await advanceClock();
+    await advanceClock();
+    await openUrl('dueline://focus?taskId=essay');
+  });
+
+  it('is followed after Discard', async () => {
+    await pressButton('Discard');
+
+    expect(screen.getByText('In focus')).toBeOnTheScreen();
+  });
+
+  it('leaves the review open after "Keep editing"', async () => {
+    await pressButton('Keep editing');
+
+    expect(screen.getByRole('button', { name: 'Add 2 deadlines' })).toBeOnTheScreen();
+  });
+});
+
+it('saving a task that a link started over an edited preset form returns to that form', async () => {
+  await renderApp({ launchUrl: 'dueline://presets' });
+  await pressButton('Add preset');
+  enterText('Name', 'Start drafting');
+  await openUrl('dueline://editor');
+  enterText('Title', 'Quiz tomorrow');
+
+  await pressButton('Save');
+  await advanceClock();
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Start drafting');
 });
 
 it('Discard follows a link that arrived over an edited preset form', async () => {

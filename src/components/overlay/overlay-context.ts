@@ -37,6 +37,7 @@ export interface Overlays {
   openSheet(options: SheetOptions): void;
   /** Closes the sheet, unless it is already closing. Navigate, or open the next overlay, in `onClosed`. */
   closeSheet(onClosed?: () => void): void;
+  /** Shows the dialog above the topmost screen, even when a modal covers the caller. */
   showDialog(options: DialogOptions): Promise<DialogResult>;
 }
 

@@ -18,6 +18,9 @@ interface DialogRequest {
   readonly resolve: (result: DialogResult) => void;
 }
 
+/** The `setDialog` of each mounted host. The last one belongs to the host that is on top. */
+const dialogSetters = new Set<(request: DialogRequest) => void>();
+
 /**
  * Shows one sheet, one dialog and the toasts above `children`. The tabs and each modal stack have their own
  * host, because on iOS a native modal covers everything hosted outside it.
@@ -41,9 +44,18 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
     },
     showDialog(options) {
       Keyboard.dismiss();
-      return new Promise((resolve) => setDialog({ options, resolve }));
+      // A covered screen can ask too, as a form does when a link would close it.
+      const setTopDialog = [...dialogSetters].at(-1) ?? setDialog;
+      return new Promise((resolve) => setTopDialog({ options, resolve }));
     },
   };
+
+  useEffect(() => {
+    dialogSetters.add(setDialog);
+    return () => {
+      dialogSetters.delete(setDialog);
+    };
+  }, []);
 
   // The caller of a dialog that is replaced or unmounted must not wait forever.
   useEffect(() => () => dialog?.resolve('dismiss'), [dialog]);

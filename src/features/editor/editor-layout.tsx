@@ -2,7 +2,8 @@ import { type PropsWithChildren, type ReactElement, useEffect, useState } from '
 
 import { DiscardGuard } from '@/components/overlay/discard-guard';
 import { ModalStack } from '@/components/overlay/modal-stack';
-import { openRoute, useLayoutRouteParams } from '@/hooks/navigation';
+import { useLayoutRouteParams } from '@/hooks/navigation';
+import { useExitToTimeline } from '@/hooks/use-exit-to-timeline';
 import { useRuntime } from '@/hooks/use-runtime';
 
 import {
@@ -39,9 +40,7 @@ function EditorDiscardGuard(): ReactElement {
   const hasChanges = useEditorState(selectHasChanges);
   const isFinished = useEditorState((state) => state.isFinished);
   const isAdded = useEditorState((state) => state.isFinished && state.taskId === null);
-  useEffect(() => {
-    if (isAdded) openRoute('timeline');
-  }, [isAdded]);
+  useExitToTimeline(isAdded);
 
   return <DiscardGuard hasChanges={hasChanges && !isAdded} isFinished={isFinished && !isAdded} />;
 }
