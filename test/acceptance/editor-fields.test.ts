@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { getFirstTask, renderEditor, renderNewTask } from '../support/editor-actions';
+import {
+  getFirstTask,
+  mergeRemoteEdit,
+  renderEditor,
+  renderNewTask,
+} from '../support/editor-actions';
 import { createTaskFixture } from '../support/fixtures';
 import {
   addCustomReminder,
@@ -176,5 +181,39 @@ describe('a custom reminder', () => {
     await addCustomReminder('15', 'minutes');
 
     expect(screen.getByRole('checkbox', { name: '15 minutes before' })).toBeChecked();
+  });
+
+  describe('whose screen is open when another device adds a reminder', () => {
+    async function renderWithRemoteReminder() {
+      const task = createTaskFixture({ reminderOffsetsMinutes: [] });
+      const app = await renderEditor(task);
+      await pressButton('Custom reminder');
+      await mergeRemoteEdit(app.store, task, {
+        reminders: [{ offsetMinutes: 90, presetId: null }],
+      });
+      return app;
+    }
+
+    it('is added beside that reminder', async () => {
+      const { store } = await renderWithRemoteReminder();
+
+      enterOffset('45', 'minutes');
+      await pressButton('Add');
+      await pressButton('Save');
+
+      expect(getFirstTask(store).reminders).toMatchObject([
+        { offsetMinutes: 90 },
+        { offsetMinutes: 45 },
+      ]);
+    });
+
+    it('is refused when it repeats that reminder', async () => {
+      await renderWithRemoteReminder();
+
+      enterOffset('90', 'minutes');
+      await pressButton('Add');
+
+      expect(screen.getByRole('alert')).toHaveTextContent(/already/);
+    });
   });
 });

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectPresets } from '@/store/selectors';
 
 import { createPresetFixture } from '../support/fixtures';
-import { renderApp, emitExternalEvent } from '../support/render-app';
+import { advanceClock, emitExternalEvent, renderApp } from '../support/render-app';
 import {
   enterOffset,
   enterText,
@@ -103,6 +103,52 @@ it('keeps a change that arrived while the form was open', async () => {
     label: 'Start drafting',
     isDefault: true,
   });
+});
+
+it('refuses an offset that a preset took while the form was open', async () => {
+  const { store } = await renderPresets();
+  await pressButton('Add preset');
+  const presets = [createPresetFixture({ label: 'Start drafting', offsetMinutes: 45 })];
+  await emitExternalEvent(() => store.actions.mergeRecordSet({ tasks: [], presets }));
+
+  enterOffset('45', 'minutes');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/“Start drafting” already reminds you/);
+});
+
+describe('a preset that is deleted while its form is open', () => {
+  async function renderDeletedPresetForm() {
+    const { store } = await renderPresets();
+    await pressButton('1 week before');
+    await emitExternalEvent(() => store.actions.deletePreset('starter-1-week'));
+  }
+
+  it('says so', async () => {
+    await renderDeletedPresetForm();
+
+    expect(screen.getByText(/This preset was deleted on another device/)).toBeOnTheScreen();
+  });
+
+  it('is kept by Save', async () => {
+    await renderDeletedPresetForm();
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: '1 week before' })).toBeOnTheScreen();
+  });
+});
+
+it('edits the second of two presets that are tapped before the form covers them', async () => {
+  await renderPresets();
+  const rows = ['1 week before', '2 hours before'].map((name) =>
+    screen.getByRole('button', { name }),
+  );
+
+  rows.forEach((row) => fireEvent.press(row));
+  await advanceClock();
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('2');
 });
 
 it('refuses a sixth default', async () => {

@@ -15,6 +15,7 @@ import {
 import { isPastDeadline } from '@/domain/time/countdown';
 import { type FormatContext, formatInDeviceZone } from '@/domain/time/date-format';
 import { formatInstant } from '@/domain/time/instant';
+import type { ReminderFields } from '@/domain/types';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDisplayContext } from '@/hooks/use-display-context';
 
@@ -40,18 +41,23 @@ export function CustomReminderScreen(): ReactElement {
   const displayContext = useDisplayContext();
   const deadlineUtc = useEditorState((state) => getEntryDeadline(state.deadlineEntry)?.deadlineUtc);
   const areRemindersBlocked = useAreRemindersBlocked();
-  // The list is read once, so that the added reminder is not reported as its own duplicate.
-  const [reminders] = useState(editorStore.getState().reminders);
+  const reminders = useEditorState((state) => state.reminders);
   const [input, setInput] = useState<OffsetInput>({ amountText: '30', unit: 'minutes' });
   const [hasAttemptedAdd, setHasAttemptedAdd] = useState(false);
+  const [addedReminder, setAddedReminder] = useState<ReminderFields | null>(null);
 
+  // While the screen slides away, the added reminder must not be reported as its own duplicate.
+  const otherReminders = reminders.filter((reminder) => reminder !== addedReminder);
   const { offsetMinutes, error: parseError } = parseOffset(input);
-  const error = offsetMinutes === null ? parseError : validateNewReminder(reminders, offsetMinutes);
+  const error =
+    offsetMinutes === null ? parseError : validateNewReminder(otherReminders, offsetMinutes);
 
   function addReminder(): void {
     setHasAttemptedAdd(true);
     if (offsetMinutes === null || error !== null) return;
-    editorStore.setState({ reminders: [...reminders, { offsetMinutes, presetId: null }] });
+    const reminder = { offsetMinutes, presetId: null };
+    setAddedReminder(reminder);
+    editorStore.setState({ reminders: [...otherReminders, reminder] });
     closeScreen();
   }
 

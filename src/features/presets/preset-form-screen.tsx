@@ -10,6 +10,7 @@ import { FieldError, FieldMessage, HelpText } from '@/components/ui/field-messag
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { SwitchRow } from '@/components/ui/list-row';
 import { BackButton, ModalHeader, SubmitButton } from '@/components/ui/modal-header';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { CardTextInput } from '@/components/ui/text-input';
@@ -20,10 +21,24 @@ import { SPACING } from '@/theme/metrics';
 import { usePresetForm } from './use-preset-form';
 
 export function PresetFormScreen(): ReactElement {
-  const { showDialog } = useOverlays();
   const { presetId } = useRouteParams('presetForm');
-  const { preset, input, status, defaultName, errors, updateInput, savePreset, deletePreset } =
-    usePresetForm(presetId);
+  // A second row can be tapped before this screen covers the list, which changes only `presetId`.
+  return <PresetForm key={presetId} presetId={presetId} />;
+}
+
+function PresetForm({ presetId }: { presetId: string | undefined }): ReactElement {
+  const { showDialog } = useOverlays();
+  const {
+    preset,
+    isDeletedElsewhere,
+    input,
+    status,
+    defaultName,
+    errors,
+    updateInput,
+    savePreset,
+    deletePreset,
+  } = usePresetForm(presetId);
 
   async function confirmDelete(): Promise<void> {
     const result = await showDialog({
@@ -46,6 +61,13 @@ export function PresetFormScreen(): ReactElement {
         trailing={<SubmitButton label="Save" onPress={savePreset} />}
       />
       <FormScrollView>
+        {isDeletedElsewhere && (
+          <Notice
+            icon="delete"
+            message="This preset was deleted on another device. Save to keep it."
+            style={styles.notice}
+          />
+        )}
         <OffsetField
           value={input}
           onChange={updateInput}
@@ -71,7 +93,7 @@ export function PresetFormScreen(): ReactElement {
           />
         </Card>
         {errors.isDefault !== null && <FieldError message={errors.isDefault} />}
-        {preset && (
+        {preset && !isDeletedElsewhere && (
           <Button
             label="Delete preset"
             icon="delete"
@@ -85,4 +107,7 @@ export function PresetFormScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: SPACING.lg } });
+const styles = StyleSheet.create({
+  notice: { marginTop: SPACING.xs },
+  section: { marginTop: SPACING.lg },
+});

@@ -19,10 +19,11 @@ import {
 } from '@/domain/reminders/reminder-offset';
 import { normalizeLine } from '@/domain/text/strings';
 import type { ReminderPreset } from '@/domain/types';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useActions, useAppState } from '@/hooks/use-runtime';
 import { selectPresets } from '@/store/selectors';
 
 const NEW_PRESET_OFFSET_MINUTES = 360;
+const NO_ERRORS = { offset: null, name: null, isDefault: null };
 
 interface PresetInput extends OffsetInput {
   /** Empty names the preset after its offset. */
@@ -33,6 +34,7 @@ interface PresetInput extends OffsetInput {
 interface PresetForm {
   /** The preset as it was when the form opened. Undefined for a new one. */
   readonly preset: ReminderPreset | undefined;
+  readonly isDeletedElsewhere: boolean;
   readonly input: PresetInput;
   readonly status: FormStatus;
   readonly defaultName: string | null;
@@ -51,14 +53,16 @@ function createInput(preset: ReminderPreset | undefined): PresetInput {
 }
 
 export function usePresetForm(presetId: string | undefined): PresetForm {
-  const { store } = useRuntime();
-  // Read once, so that a saved preset is not reported as its own duplicate.
-  const [presets] = useState(() => selectPresets(store.getState()));
-  const preset = presets.find(({ id }) => id === presetId);
+  const actions = useActions();
+  const presets = useAppState(selectPresets);
+  const [preset] = useState(() => presets.find(({ id }) => id === presetId));
   const [input, setInput] = useState(() => createInput(preset));
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
 
+  const otherPresets = presets.filter(({ id }) => id !== presetId);
+  // A preset that was deleted on another device meanwhile is checked and saved as a new one.
+  const activePreset = presets.some(({ id }) => id === presetId) ? preset : undefined;
   const { offsetMinutes, error: parseError } = parseOffset(input);
   const defaultName = offsetMinutes === null ? null : formatOffset(offsetMinutes);
   const label = normalizeLine(input.name) || defaultName;
@@ -66,15 +70,14 @@ export function usePresetForm(presetId: string | undefined): PresetForm {
   // Only changed values are checked, because a merge can leave duplicates or exceed a limit.
   function validateOffset(): string | null {
     if (offsetMinutes === null) return parseError;
-    if (offsetMinutes === preset?.offsetMinutes) return null;
+    if (offsetMinutes === activePreset?.offsetMinutes) return null;
     return (
-      validatePresetOffset(offsetMinutes, presets) ??
-      (preset ? null : validatePresetCapacity(presets))
+      validatePresetOffset(offsetMinutes, otherPresets) ??
+      (activePreset ? null : validatePresetCapacity(presets))
     );
   }
   function validateLabel(): string | null {
-    if (label === null || label === preset?.label) return null;
-    const otherPresets = presets.filter(({ id }) => id !== presetId);
+    if (label === null || label === activePreset?.label) return null;
     return validateUniqueLabel(label, otherPresets);
   }
   const offsetError = validateOffset();
@@ -83,32 +86,37 @@ export function usePresetForm(presetId: string | undefined): PresetForm {
     offset: offsetError,
     // A repeated offset also repeats the default name, and one message is enough for both.
     name: lengthError ?? (offsetError === null ? validateLabel() : null),
-    isDefault: input.isDefault && !preset?.isDefault ? validateDefaultCapacity(presets) : null,
+    isDefault:
+      input.isDefault && !activePreset?.isDefault ? validateDefaultCapacity(otherPresets) : null,
   };
+
+  function getVisibleErrors(): PresetForm['errors'] {
+    // While the form slides away, a new preset would be reported as its own duplicate.
+    if (isFinished) return NO_ERRORS;
+    return hasAttemptedSave ? errors : { ...errors, offset: null, name: lengthError };
+  }
 
   function savePreset(): void {
     setHasAttemptedSave(true);
     if (isFinished || offsetMinutes === null || label === null) return;
     if (Object.values(errors).some(Boolean)) return;
     const fields = { label, offsetMinutes, isDefault: input.isDefault };
-    // A preset that was deleted on another device meanwhile is saved as a new one.
-    const isPresetActive = selectPresets(store.getState()).some(({ id }) => id === presetId);
-    if (preset && isPresetActive)
-      store.actions.updatePreset(preset.id, getChangedValues(fields, preset));
-    else store.actions.createPreset(fields);
+    if (activePreset) actions.updatePreset(activePreset.id, getChangedValues(fields, activePreset));
+    else actions.createPreset(fields);
     setIsFinished(true);
   }
 
   return {
     preset,
+    isDeletedElsewhere: preset !== undefined && !activePreset && !isFinished,
     input,
     status: { hasChanges: !shallow(input, createInput(preset)), isFinished },
     defaultName,
-    errors: hasAttemptedSave ? errors : { ...errors, offset: null, name: lengthError },
+    errors: getVisibleErrors(),
     updateInput: (changes) => setInput((currentInput) => ({ ...currentInput, ...changes })),
     savePreset,
     deletePreset() {
-      if (preset) store.actions.deletePreset(preset.id);
+      if (preset) actions.deletePreset(preset.id);
       setIsFinished(true);
     },
   };

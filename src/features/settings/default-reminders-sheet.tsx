@@ -23,14 +23,13 @@ function DefaultRemindersSheet(): ReactElement {
   const actions = useActions();
   const { closeSheet } = useOverlays();
   const presets = useAppState(selectPresets);
-  const [capacityError, setCapacityError] = useState<{ presetId: string; message: string } | null>(
-    null,
-  );
+  const [refusedPresetId, setRefusedPresetId] = useState<string | null>(null);
+  const capacityError = validateDefaultCapacity(presets);
 
   function toggleDefault(preset: ReminderPreset): void {
-    const message = preset.isDefault ? null : validateDefaultCapacity(presets);
-    setCapacityError(message === null ? null : { presetId: preset.id, message });
-    if (message === null) actions.updatePreset(preset.id, { isDefault: !preset.isDefault });
+    const isRefused = !preset.isDefault && capacityError !== null;
+    setRefusedPresetId(isRefused ? preset.id : null);
+    if (!isRefused) actions.updatePreset(preset.id, { isDefault: !preset.isDefault });
   }
 
   return (
@@ -40,13 +39,13 @@ function DefaultRemindersSheet(): ReactElement {
         message="Every new task starts with the presets you choose here."
       />
       {presets.map((preset, index) => {
-        const hasError = capacityError?.presetId === preset.id;
+        const hasError = capacityError !== null && preset.id === refusedPresetId;
         return (
           <CardSegment key={preset.id} items={presets} index={index}>
             <ChoiceRow
               role="checkbox"
               title={preset.label}
-              subtitle={hasError ? capacityError.message : getOffsetCaption(preset)}
+              subtitle={hasError ? capacityError : getOffsetCaption(preset)}
               subtitleColor={hasError ? 'overdue' : undefined}
               isSelected={preset.isDefault}
               onPress={() => toggleDefault(preset)}
