@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { HOUR_MS } from '@/domain/time/instant';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/instant';
 
 import {
   getFirstTask,
   getShownDeadline,
+  mergeRemoteEdit,
   renderEditor,
   renderNewTask,
 } from '../support/editor-actions';
 import { createTaskFixture, getInstantFromNow, NOW_MS } from '../support/fixtures';
+import { advanceClock } from '../support/render-app';
 import {
   enterText,
   listRowTitles,
@@ -96,6 +98,34 @@ describe('the date sheet', () => {
     await pressButton(/^Date, /);
 
     expect(screen.getByText('Sun 14 Mar, 03:00')).toBeOnTheScreen();
+  });
+
+  it('sets the time and zone that it shows after another device has changed them', async () => {
+    const { store } = await renderEditor(task);
+    await pressButton(/^Date, /);
+    await pressControl('radio', /20 January/);
+    await mergeRemoteEdit(store, task, {
+      deadlineUtc: '2027-01-15T22:00:00.000Z',
+      timeZone: 'Europe/Berlin',
+    });
+
+    await pressButton('Set deadline');
+    await pressButton('Save');
+
+    expect(getFirstTask(store)).toMatchObject({
+      deadlineUtc: '2027-01-20T19:20:00.000Z',
+      timeZone: 'America/New_York',
+    });
+  });
+
+  it('sets the default time that it shows for a typed "today" once 17:00 has passed', async () => {
+    await renderNewTask('Essay today', { nowMs: Date.parse('2027-01-12T21:59:00.000Z') });
+    await pressButton(/^Date, /);
+    await advanceClock(2 * MINUTE_MS);
+
+    await pressButton('Set deadline');
+
+    expect(getShownDeadline()).toBe('Tue 12 Jan 23:59');
   });
 
   it('can jump by year', async () => {

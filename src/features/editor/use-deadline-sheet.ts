@@ -32,6 +32,10 @@ export function useDeadlineSheet(): (options?: OpenOptions) => void {
         ...(!isTypedDate && { date }),
         ...(isTimeEdited && { time: getTimePart(wallClock) }),
       });
+      // While the sheet was open, a sync or the clock may have changed the parts that were left.
+      const result = getEntryDeadline(editorStore.getState().deadlineEntry);
+      if (result?.wallClock !== wallClock || result.timeZone !== timeZone)
+        pickParts({ date, time: getTimePart(wallClock), timeZone });
       closeSheet(onSet);
     }
 
