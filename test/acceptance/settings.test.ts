@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/domain/time/instant';
 
-import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
-import { renderApp } from '../support/render-app';
+import { createPresetFixture, createTaskFixture, getInstantFromNow } from '../support/fixtures';
+import { emitExternalEvent, renderApp } from '../support/render-app';
 import { fillNewTask, pressButton, pressControl, pressTab } from '../support/user-actions';
 
 const task = createTaskFixture({
@@ -47,4 +47,40 @@ it('gives new tasks the chosen default reminders', async () => {
   await fillNewTask({ title: 'Essay' });
 
   expect(screen.getByRole('checkbox', { name: '2 hours before' })).not.toBeChecked();
+});
+
+describe('a sixth default reminder', () => {
+  async function chooseSixthDefault() {
+    const presets = [1, 2].map((offsetMinutes) =>
+      createPresetFixture({ label: `Preset ${offsetMinutes}`, offsetMinutes, isDefault: true }),
+    );
+    const app = await renderApp({ presets, launchUrl: 'dueline://settings' });
+    await pressButton('Default reminders');
+    await pressControl('checkbox', '1 week before');
+    return app;
+  }
+
+  it('is refused', async () => {
+    await chooseSixthDefault();
+
+    expect(screen.getByText(/You can have 5 default reminders/)).toBeOnTheScreen();
+  });
+
+  it('loses its message when another device removes a default', async () => {
+    const { store } = await chooseSixthDefault();
+
+    await emitExternalEvent(() => store.actions.deletePreset('starter-1-day'));
+
+    expect(screen.queryByText(/You can have 5 default reminders/)).toBeNull();
+  });
+});
+
+it('opens no picker for a backup while the picker for a calendar is opening', async () => {
+  const { fileTransfer } = await renderSettings();
+  const pickSpy = jest.spyOn(fileTransfer, 'pickFile').mockReturnValue(new Promise(() => {}));
+  await pressButton('Import calendar');
+
+  await pressButton('Restore from backup');
+
+  expect(pickSpy).toHaveBeenCalledTimes(1);
 });

@@ -7,7 +7,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { showToast } from '../overlay/show-toast';
 
 /** Returns a function that opens the file picker, and calls `onPicked` unless the user cancels. */
-export function usePickCalendar(onPicked: (source: ImportSource) => void): () => void {
+export function usePickCalendar(onPicked: (source: ImportSource) => void): () => Promise<void> {
   const { fileTransfer, logger } = useRuntime();
   // The system rejects a second picker while the first is opening or its file is being read.
   const isPickingRef = useRef(false);
@@ -34,6 +34,6 @@ export function usePickCalendar(onPicked: (source: ImportSource) => void): () =>
 }
 
 /** Returns a function that lets the user pick a calendar file, and opens it on the review screen. */
-export function useImportCalendar(): () => void {
+export function useImportCalendar(): () => Promise<void> {
   return usePickCalendar(openReview);
 }

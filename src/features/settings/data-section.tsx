@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useImportCalendar } from '@/components/import/use-pick-calendar';
 import { useBackupExport } from '@/components/storage/use-backup-export';
+import { useBusyState } from '@/components/storage/use-busy-state';
 import { Card, Divider } from '@/components/ui/card';
 import { HelpText } from '@/components/ui/field-message';
 import { NavigationRow } from '@/components/ui/list-row';
@@ -19,6 +20,7 @@ import { useRecoverySheet } from './use-recovery-sheet';
 
 export function DataSection(): ReactElement {
   const importCalendar = useImportCalendar();
+  const { isBusy: isImporting, runCommand: runImport } = useBusyState();
   const { isExporting, startExport } = useBackupExport();
   const { isRestoring, startRestore } = useBackupRestore();
   const openRecoverySheet = useRecoverySheet();
@@ -29,7 +31,7 @@ export function DataSection(): ReactElement {
 
   /** The system shows one picker or share sheet at a time. */
   function runUnlessBusy(command: () => void): void {
-    if (!isExporting && !isRestoring) command();
+    if (!isImporting && !isExporting && !isRestoring) command();
   }
 
   return (
@@ -39,7 +41,8 @@ export function DataSection(): ReactElement {
         <NavigationRow
           icon="calendarImport"
           title="Import calendar"
-          onPress={() => runUnlessBusy(importCalendar)}
+          value={isImporting ? 'Opening…' : undefined}
+          onPress={() => runUnlessBusy(() => runImport(importCalendar))}
         />
         <Divider />
         <NavigationRow
