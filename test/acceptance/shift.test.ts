@@ -148,6 +148,17 @@ describe('a change that arrives while a sheet is open', () => {
     expect(screen.getByText('Tue 23:15')).toBeOnTheScreen();
   });
 
+  it('stops a move into the past when it completes the task', async () => {
+    const { store } = await renderApp({ tasks: [task] });
+    await swipeRow(task.id, -100);
+    await pressButton('−1d');
+    await emitExternalEvent(() => store.actions.completeTask(task.id));
+
+    await pressButton('Move');
+
+    expect(selectTask(store.getState(), task.id).deadlineUtc).toBe(task.deadlineUtc);
+  });
+
   it('shows in the task menu', async () => {
     const { store } = await renderApp({ tasks: [task] });
     await longPressRow('Report');

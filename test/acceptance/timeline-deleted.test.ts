@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@/domain/time/instant';
 
 import { createTaskFixture, getInstantFromNow } from '../support/fixtures';
-import { renderApp } from '../support/render-app';
+import { emitExternalEvent, renderApp } from '../support/render-app';
 import { listRowTitles, pressButton, pressTab } from '../support/user-actions';
 
 function createDeletedTask(title: string, ageDays: number) {
@@ -72,4 +72,14 @@ it.each([
   await pressButton(answer);
 
   expect(JSON.stringify(store.getState().taskRecords).includes('Private notes')).toBe(isTextKept);
+});
+
+it('says why Remove does nothing to a task that was restored elsewhere', async () => {
+  const { store } = await openRecentlyDeleted([deletedTask]);
+  await pressButton('Remove Essay for good');
+  await emitExternalEvent(() => store.actions.undeleteTask(deletedTask.id));
+
+  await pressButton('Remove');
+
+  expect(screen.getByText('That task is already open')).toBeOnTheScreen();
 });

@@ -23,6 +23,8 @@ interface TaskCommands extends StatusCommands {
   /** Deletes an occurrence and ends its series there. */
   stopRepeating(taskId: string): void;
   undeleteTask(taskId: string): void;
+  /** Permanently removes a deleted task, which has no Undo. */
+  purgeTask(taskId: string): void;
   moveDeadline(taskId: string, deadlineUtc: string, toastTitle: string): void;
   /** Focuses the task that a link or a notification names. Any other focus stays if it cannot. */
   focusLinkedTask(taskId: string): void;
@@ -107,8 +109,12 @@ export function createTaskCommands(runtime: Pick<Runtime, 'store' | 'device'>): 
       });
     },
 
+    purgeTask(taskId) {
+      if (findDeletedTask(taskId)) actions.purgeTask(taskId);
+    },
+
     moveDeadline(taskId, deadlineUtc, toastTitle) {
-      const task = findTask(taskId);
+      const task = findTask(taskId, selectOpenTask);
       if (!task) return;
       actions.moveDeadline(taskId, deadlineUtc);
       showToast({

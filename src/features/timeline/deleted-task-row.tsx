@@ -11,7 +11,6 @@ import { type DisplayContext, formatDeadline } from '@/domain/tasks/deadline-for
 import { formatCount } from '@/domain/text/number-format';
 import { DAY_MS } from '@/domain/time/instant';
 import type { Task } from '@/domain/types';
-import { useActions } from '@/hooks/use-runtime';
 import { useTheme } from '@/hooks/use-theme';
 import { CARD_PADDING, RADIUS, SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
@@ -30,7 +29,6 @@ export function DeletedTaskRow({
 }: DeletedTaskRowProps): ReactElement {
   const { colors, isLargeText } = useTheme();
   const { showDialog } = useOverlays();
-  const actions = useActions();
   const commands = useTaskCommands();
   const remainingDays = Math.round((getContentExpiryMs(task) - displayContext.nowMs) / DAY_MS);
 
@@ -43,7 +41,7 @@ export function DeletedTaskRow({
       cancelLabel: 'Keep',
       confirmLabel: 'Remove',
     });
-    if (result === 'confirm') actions.purgeTask(task.id);
+    if (result === 'confirm') commands.purgeTask(task.id);
   }
 
   return (
