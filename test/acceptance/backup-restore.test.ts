@@ -11,7 +11,7 @@ import {
   createTombstoneFixture,
   NOW_MS,
 } from '../support/fixtures';
-import { renderApp } from '../support/render-app';
+import { emitExternalEvent, renderApp } from '../support/render-app';
 import { listRowTitles, pressButton, pressTab } from '../support/user-actions';
 
 const HUGE_SIZE_BYTES = 200 * 1024 * 1024;
@@ -99,6 +99,15 @@ describe('the summary', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('is shown again when a sync has changed what Restore would do', async () => {
+    const { store } = await pickFile(createBackupFile([task, createTaskFixture()]), [task]);
+    await emitExternalEvent(() => store.actions.deleteTask(task.id));
+
+    await pressButton('Restore');
+
+    expect(screen.getByText('1 deleted task will be brought back.')).toBeOnTheScreen();
+  });
+
   it('says when everything is already here', async () => {
     await pickFile(createBackupFile([task]), [task]);
 
@@ -125,6 +134,7 @@ it.each([
   ['CSV', { text: 'title,deadline' }, /It isn’t a Dueline backup/],
   ['other JSON', { text: '{"name":"other"}' }, /It is a JSON file, but not a Dueline backup/],
   ['a partial file', { text: '{"schemaVersion":1,"format":"dueline-backup","tas' }, /cut short/],
+  ['a quoted file', { text: '> {"format":"dueline-backup"}' }, /starts with other text/],
   ['a newer file', { text: '{"schemaVersion":99,"format":"dueline-backup"}' }, /newer version/],
   ['a huge video', { text: 'ftypmp42', sizeBytes: HUGE_SIZE_BYTES }, /a large file that isn’t/],
   ['only damaged tasks', createBackupFile([damagedTask]), /every task in it is damaged/],

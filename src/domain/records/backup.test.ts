@@ -53,6 +53,8 @@ describe('parseBackup', () => {
     ['whitespace', 'empty', '\uFEFF \r\n'],
     ['CSV', 'not-json', 'title,deadline\nReport,2027-01-15'],
     ['RTF', 'not-json', '{\\rtf1\\ansi'],
+    ['a backup in a Markdown fence', 'leading-text', ['```json', backupText, '```'].join('\n')],
+    ['a backup under a comment', 'leading-text', `// January\n${backupText}`],
     ['a partial backup', 'corrupt', backupText.slice(0, -40)],
     ['a backup without its lists', 'corrupt', '{"schemaVersion":1,"format":"dueline-backup"}'],
     ['a JSON array', 'not-backup', '[]'],

@@ -19,7 +19,8 @@ import type { RecordSet, SyncRecord } from '../types';
 export const MAX_UNIDENTIFIED_FILE_SIZE_BYTES = 10 * 1024 * 1024;
 
 /** `corrupt` is any backup that cannot be read, whether cut off or damaged. */
-export type BackupError = 'empty' | 'not-json' | 'corrupt' | 'not-backup' | 'newer-version';
+export type BackupError =
+  'empty' | 'not-json' | 'leading-text' | 'corrupt' | 'not-backup' | 'newer-version';
 
 export interface ValidBackup {
   readonly isValid: true;
@@ -66,7 +67,8 @@ export function isBackupText(text: string): boolean {
 
 function getBackupError(text: string, documentError: DocumentError): BackupError {
   if (isBackupText(text)) return documentError === 'newer-version' ? 'newer-version' : 'corrupt';
-  return documentError === 'not-json' ? 'not-json' : 'not-backup';
+  if (documentError !== 'not-json') return 'not-backup';
+  return FORMAT_FIELD_PATTERN.test(text) ? 'leading-text' : 'not-json';
 }
 
 function countDuplicateIds(records: readonly SyncRecord[]): number {

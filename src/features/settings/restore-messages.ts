@@ -1,6 +1,7 @@
 import type { DialogItem, DialogOptions } from '@/components/overlay/overlay-context';
 import type { IconName } from '@/components/ui/icon';
 import type { BackupError, ValidBackup } from '@/domain/records/backup';
+import { compareValues } from '@/domain/records/compare-values';
 import type { RestoreCounts, RestorePlan } from '@/domain/records/restore-plan';
 import { formatCount } from '@/domain/text/number-format';
 
@@ -13,6 +14,7 @@ const ERROR_MESSAGES: Readonly<Record<RestoreError, string>> = {
     'It couldn’t be opened as text. Check that it is the backup and has finished downloading.',
   empty: 'It is empty.',
   'not-json': 'It isn’t a Dueline backup. Look for a file named dueline-backup that ends in .json.',
+  'leading-text': 'It holds a Dueline backup, but starts with other text. Use the original file.',
   corrupt: 'It is a Dueline backup, but it is cut short or damaged.',
   'all-damaged': 'It is a Dueline backup, but every task in it is damaged.',
   'not-backup': 'It is a JSON file, but not a Dueline backup.',
@@ -77,6 +79,11 @@ export function hasDamagedRecords(backup: ValidBackup): boolean {
 
 export function hasChanges(plan: RestorePlan): boolean {
   return describeChanges(plan).length > 0;
+}
+
+/** Returns whether the summary would list the same changes for both plans. */
+export function hasSameChanges(plan: RestorePlan, otherPlan: RestorePlan): boolean {
+  return compareValues(describeChanges(plan), describeChanges(otherPlan)) === 0;
 }
 
 export function createErrorDialog(error: RestoreError): DialogOptions {

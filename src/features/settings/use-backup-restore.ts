@@ -1,4 +1,4 @@
-import { useOverlays } from '@/components/overlay/overlay-context';
+import { type Overlays, useOverlays } from '@/components/overlay/overlay-context';
 import { showToast } from '@/components/overlay/show-toast';
 import { useBusyState } from '@/components/storage/use-busy-state';
 import {
@@ -9,7 +9,7 @@ import {
 } from '@/domain/records/backup';
 import { formatDate } from '@/domain/time/date-format';
 import { getZonedDate } from '@/domain/time/time-zone';
-import { useRuntime } from '@/hooks/use-runtime';
+import { type Runtime, useRuntime } from '@/hooks/use-runtime';
 import type { PickOptions } from '@/services/file-transfer';
 import { selectDisplayContext } from '@/store/selectors';
 
@@ -19,6 +19,7 @@ import {
   createSummaryDialog,
   hasChanges,
   hasDamagedRecords,
+  hasSameChanges,
   type RestoreError,
 } from './restore-messages';
 
@@ -32,9 +33,46 @@ interface BackupRestore {
   readonly startRestore: () => void;
 }
 
+function formatBackupDate({ exportedAt }: ValidBackup, { store, device }: Runtime): string {
+  const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
+  const date = getZonedDate(Date.parse(exportedAt), displayContext.region.timeZone);
+  return formatDate(date, displayContext);
+}
+
+async function confirmRestore(
+  backup: ValidBackup,
+  runtime: Runtime,
+  showDialog: Overlays['showDialog'],
+): Promise<void> {
+  const { store } = runtime;
+  const plan = store.actions.previewRestore(backup.recordSet);
+  const backupDate = formatBackupDate(backup, runtime);
+  if (!hasChanges(plan)) {
+    void showDialog(createNoChangeDialog(backup, backupDate));
+    return;
+  }
+
+  if ((await showDialog(createSummaryDialog(backup, backupDate, plan))) !== 'confirm') return;
+  // A sync while the dialog was open may have changed what the user agreed to.
+  if (!hasSameChanges(plan, store.actions.previewRestore(backup.recordSet)))
+    return confirmRestore(backup, runtime, showDialog);
+
+  store.actions.restoreBackup(backup.recordSet);
+  showToast(
+    hasDamagedRecords(backup)
+      ? {
+          title: 'Backup partly restored',
+          message: 'Damaged items were left out.',
+          isError: true,
+        }
+      : { title: 'Backup restored' },
+  );
+}
+
 /** Lets the user pick a backup, says what it would change, and restores it on confirmation. */
 export function useBackupRestore(): BackupRestore {
-  const { store, device, fileTransfer, logger } = useRuntime();
+  const runtime = useRuntime();
+  const { fileTransfer, logger } = runtime;
   const { showDialog } = useOverlays();
   const { isBusy, runCommand } = useBusyState();
 
@@ -48,33 +86,6 @@ export function useBackupRestore(): BackupRestore {
     return null;
   }
 
-  function formatBackupDate({ exportedAt }: ValidBackup): string {
-    const displayContext = selectDisplayContext(store.getState(), device.getNowMs());
-    const date = getZonedDate(Date.parse(exportedAt), displayContext.region.timeZone);
-    return formatDate(date, displayContext);
-  }
-
-  async function confirmRestore(backup: ValidBackup): Promise<void> {
-    const plan = store.actions.previewRestore(backup.recordSet);
-    const backupDate = formatBackupDate(backup);
-    if (!hasChanges(plan)) {
-      void showDialog(createNoChangeDialog(backup, backupDate));
-      return;
-    }
-
-    if ((await showDialog(createSummaryDialog(backup, backupDate, plan))) !== 'confirm') return;
-    store.actions.restoreBackup(backup.recordSet);
-    showToast(
-      hasDamagedRecords(backup)
-        ? {
-            title: 'Backup partly restored',
-            message: 'Damaged items were left out.',
-            isError: true,
-          }
-        : { title: 'Backup restored' },
-    );
-  }
-
   async function restorePickedFile(): Promise<void> {
     const file = await fileTransfer
       .pickFile(PICK_OPTIONS)
@@ -83,7 +94,7 @@ export function useBackupRestore(): BackupRestore {
     if (file.status === 'too-large') return showError('too-large');
 
     const backup = parseBackup(file.text);
-    return backup.isValid ? confirmRestore(backup) : showError(backup.error);
+    return backup.isValid ? confirmRestore(backup, runtime, showDialog) : showError(backup.error);
   }
 
   function startRestore(): void {
