@@ -42,4 +42,13 @@ describe('a paste', () => {
       deadlineUtc: '2027-01-15T22:00:00.000Z',
     });
   });
+
+  it('is not inferred from the autocorrection of a word in a title that is too long', async () => {
+    await renderNewTask('');
+    typeCharacters(EMAIL.replace('the seminar', 'teh seminar'));
+
+    enterText('Title', EMAIL);
+
+    expect(screen.getByLabelText('Title')).toHaveProp('value', EMAIL);
+  });
 });

@@ -1,4 +1,4 @@
-import { findInsertion } from './text-insertion';
+import { findInsertion, getPastedText } from './text-insertion';
 
 it.each([
   ['', 'Essay', { index: 0, text: 'Essay' }],
@@ -15,4 +15,15 @@ it.each([1, 2])('findInsertion places a repeated character at caretIndex %d', (c
 
 it('findInsertion ignores a caretIndex that cannot give the text', () => {
   expect(findInsertion('abc', 'abc\n', 1)).toEqual({ index: 3, text: '\n' });
+});
+
+it.each([
+  ['a typed letter', 'Lab repor', 'Lab report', ''],
+  ['a deletion', 'Lab report due', 'Lab due', ''],
+  ['an autocorrection', 'Send teh report', 'Send the report', ''],
+  ['unchanged text', 'Lab report', 'Lab report', ''],
+  ['inserted words', 'Lab: ', 'Lab: due Friday', 'due Friday'],
+  ['words that replace a selection', 'Exam', 'Essay due Friday', 'Essay due Friday'],
+])('getPastedText handles %s', (_edit, previousText, nextText, expectedText) => {
+  expect(getPastedText(previousText, nextText)).toBe(expectedText);
 });

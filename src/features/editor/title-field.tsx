@@ -15,7 +15,7 @@ import { SPACING } from '@/theme/metrics';
 import { type EditorState, useEditorState, useEditorStore } from './editor-store';
 import { ErrorAnchor } from './error-scroll';
 import { getSavedTitle } from './task-draft';
-import { findInsertion } from './text-insertion';
+import { getPastedText } from './text-insertion';
 import { changeTitle, commitPhrase, createParseContext, divertLongPaste } from './typed-deadline';
 
 /** The tip stays while the user types, so that the form does not move under the first letter. */
@@ -44,9 +44,7 @@ export function TitleField(): ReactElement {
   function handleChange(text: string): void {
     const draft = editorStore.getState();
     const parseContext = getParseContext();
-    // A text input reports no paste. Text that replaces a selection counts as a whole.
-    const isDeletion = findInsertion(text, draft.title) !== null;
-    const pastedText = isDeletion ? '' : (findInsertion(draft.title, text)?.text ?? text);
+    const pastedText = getPastedText(draft.title, text);
 
     if (isNewTask && hasSeveralDeadlines(pastedText, parseContext)) {
       openReview({ kind: 'list', text: pastedText });
