@@ -22,6 +22,8 @@ export function FormScrollView({ ref, children }: FormScrollViewProps): ReactEle
     <KeyboardAwareScrollView
       ref={ref}
       bottomOffset={SPACING.huge}
+      // By default the form returns to its offset at focus, wherever it has been scrolled since.
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'on-drag'}
       contentContainerStyle={{
