@@ -76,6 +76,10 @@ const replacedImportRestrictions = [
   ['memo|useMemo|useCallback', 'React Compiler memoizes components and hooks.'],
   ['Pressable|Touchable[A-Z].*(?<!Props)', 'Use GuardedPressable, which ignores a double tap.'],
   ['router|use(Local|Global)SearchParams', 'Use the typed routes of src/hooks/navigation.ts.'],
+  [
+    'useDeferredValue|useTransition|startTransition',
+    'FlashList throws on a layout event during a concurrent render (Shopify/flash-list#2291).',
+  ],
 ].map(([namePattern, message]) => ({
   selector: `ImportSpecifier[imported.name=/^(${namePattern})$/]`,
   message,
