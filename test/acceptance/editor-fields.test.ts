@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
@@ -20,6 +20,15 @@ describe('steps', () => {
   function moveCaret(index: number) {
     const selection = { start: index, end: index };
     fireEvent(screen.getByLabelText('Notes'), 'selectionChange', { nativeEvent: { selection } });
+  }
+
+  /** iOS reports Return and its caret in one batch, and never a caret that the app has set. */
+  function pressReturnOnIos(caretIndex: number) {
+    const { value } = screen.getByLabelText('Notes').props;
+    act(() => {
+      enterText('Notes', `${value.slice(0, caretIndex)}\n${value.slice(caretIndex)}`);
+      moveCaret(caretIndex + 1);
+    });
   }
 
   it('"Add step" starts a step after the last one and puts the caret there', async () => {
@@ -53,6 +62,19 @@ describe('steps', () => {
     enterText('Notes', '- [x] Plot\n\nTen pages');
 
     expect(screen.getByLabelText('Notes')).toHaveProp('value', '- [x] Plot\n- [ ] \nTen pages');
+  });
+
+  it('a second Return on iOS ends the list before a line of text', async () => {
+    await renderEditor(createTaskFixture({ notes: '- [x] Plot\nTen pages' }));
+    moveCaret(10);
+
+    pressReturnOnIos(10);
+    pressReturnOnIos(17);
+
+    expect(screen.getByLabelText('Notes').props).toMatchObject({
+      value: '- [x] Plot\n\nTen pages',
+      selection: { start: 11, end: 11 },
+    });
   });
 
   it('an empty step is not saved', async () => {

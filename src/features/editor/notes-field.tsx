@@ -27,19 +27,20 @@ export function NotesField(): ReactElement {
   const notes = useEditorState((state) => state.notes);
   const error = validateNotes(notes);
   const inputRef = useRef<NativeTextInput>(null);
-  const caretIndexRef = useRef<number | undefined>(undefined);
+  const reportedCaretIndexRef = useRef<number | undefined>(undefined);
   // The selection is controlled only from an edit of ours until the input next reports one.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
 
   function applyEdit({ notes: editedNotes, caretIndex }: NotesEdit): void {
     editorStore.setState({ notes: editedNotes });
-    caretIndexRef.current = caretIndex;
     setSelection({ start: caretIndex, end: caretIndex });
   }
 
   function handleChange(text: string): void {
     const previousNotes = editorStore.getState().notes;
-    const insertion = findInsertion(previousNotes, text, caretIndexRef.current);
+    // iOS does not report a selection that was set by `applyEdit`.
+    const caretIndex = selection?.start ?? reportedCaretIndexRef.current;
+    const insertion = findInsertion(previousNotes, text, caretIndex);
     const edit = insertion?.text === '\n' ? continueSteps(previousNotes, insertion.index) : null;
     if (edit) {
       applyEdit(edit);
@@ -50,9 +51,11 @@ export function NotesField(): ReactElement {
   }
 
   function handleSelectionChange({ nativeEvent }: TextInputSelectionChangeEvent): void {
-    caretIndexRef.current = nativeEvent.selection.start;
+    reportedCaretIndexRef.current = nativeEvent.selection.start;
     // The event of the Return key itself can be batched with its edit, and must not cancel it.
-    if (selection) setSelection(undefined);
+    setSelection((latestSelection) =>
+      latestSelection === selection ? undefined : latestSelection,
+    );
   }
 
   function startStep(): void {
