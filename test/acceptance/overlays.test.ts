@@ -80,6 +80,16 @@ describe('a task’s sheet', () => {
     expect(screen.queryByText('That task is already done')).toBeNull();
   });
 
+  it('closes when VoiceOver activates its backdrop', async () => {
+    await renderApp({ tasks });
+    await longPressRow('Essay');
+
+    fireEvent(screen.getByRole('button', { name: 'Close' }), 'accessibilityTap');
+    await advanceClock();
+
+    expect(queryMenu()).toBeNull();
+  });
+
   it('closes when a link opens another task on the same screen', async () => {
     await renderApp({ tasks, launchUrl: 'dueline://focus?taskId=Essay' });
     await pressButton('Postpone');

@@ -24,6 +24,8 @@ export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps): R
       role="button"
       aria-label="Close"
       onPress={onPress}
+      // VoiceOver would otherwise tap the centre of the screen, which a tall sheet covers.
+      onAccessibilityTap={() => onPress()}
       style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[styles.scrim, fadeStyle]} />
