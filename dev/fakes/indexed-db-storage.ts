@@ -69,6 +69,7 @@ export async function createIndexedDbStorage(): Promise<KeyValueStorage> {
         batch = await nextBatch;
         entries.push(...batch);
       }
+      onBatch?.(batch);
       return entries;
     },
     writeEntries: (entries) => applyChanges(database, { entries }),

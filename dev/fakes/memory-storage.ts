@@ -25,14 +25,17 @@ export class MemoryStorage implements KeyValueStorage {
   async readEntries(
     keyPrefix: string,
     onUnreadable?: UnreadableValueHandler,
+    onBatch?: (entries: readonly StorageEntry[]) => void,
   ): Promise<StorageEntry[]> {
-    return this.findEntries(keyPrefix).filter(([key]) => {
+    const entries = this.findEntries(keyPrefix).filter(([key]) => {
       if (!this.unreadableKeys.has(key)) return true;
       const error = new Error(`Simulated read failure for key "${key}"`);
       if (!onUnreadable) throw error;
       onUnreadable(key, error);
       return false;
     });
+    onBatch?.(entries);
+    return entries;
   }
 
   async writeEntries(entries: readonly StorageEntry[]): Promise<void> {

@@ -59,6 +59,16 @@ it('starts the native read of the next batch before it calls onBatch', async () 
   expect(onBatch).toHaveNthReturnedWith(1, ['task/250']);
 });
 
+it.each([1, 250, 501])('passes each of %i entries to onBatch once', async (entryCount) => {
+  const entries = Array.from({ length: entryCount }, (_, index) => [`task/${index}`, 'T']);
+  await storage.writeEntries(entries);
+  const onBatch = jest.fn();
+
+  await storage.readEntries('task/', undefined, onBatch);
+
+  expect(onBatch.mock.calls.flatMap(([batch]) => batch)).toEqual(entries);
+});
+
 it('accepts an empty write', async () => {
   await expect(storage.writeEntries([])).resolves.toBeUndefined();
 });

@@ -91,6 +91,7 @@ export const asyncKeyValueStorage: KeyValueStorage = {
       batch = await nextBatch;
       entries.push(...batch);
     }
+    onBatch?.(batch);
     return entries;
   },
 

@@ -7,8 +7,8 @@ export interface KeyValueStorage {
   listKeys(keyPrefix: string): Promise<string[]>;
   /**
    * Returns every entry whose key starts with `keyPrefix`. A value that cannot be read rejects the
-   * call, unless there is an `onUnreadable`, which then receives its key. `onBatch` may receive
-   * entries of the result early, so that the caller can parse them while the rest are being read.
+   * call, unless there is an `onUnreadable`, which then receives its key. `onBatch` receives
+   * each entry of the result once, so that the caller can parse it while the rest are being read.
    */
   readEntries(
     keyPrefix: string,

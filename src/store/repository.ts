@@ -1,14 +1,11 @@
-import { memoizeByKey } from '@/domain/memoize';
 import type { StorageEntry } from '@/services/key-value-storage';
 
 import type { RecoveryState, StoredState } from './app-state';
 import { getSourceKey, planCopies, type StorageServices } from './recovery';
 import {
+  createStateDecoder,
   type DecodedState,
-  decodeState,
-  decodeTaskEntry,
   encodeChanges,
-  isTaskEntry,
   STATE_KEY_PREFIX,
   TASK_KEY_PREFIX,
 } from './storage-format';
@@ -40,23 +37,18 @@ async function readState(
   { storage }: StorageServices,
   discardedKeys: ReadonlySet<string>,
 ): Promise<DecodedState & { unreadableKeys: Set<string> }> {
-  // Each batch of tasks is decoded while storage reads the next one. The cache holds every stored
-  // text, so it must not be in the scope of the repository's closures.
-  const decodeTask = memoizeByKey(decodeTaskEntry);
+  const decoder = createStateDecoder();
   const errorsByKey = new Map<string, unknown>();
-  const entries = await storage.readEntries(
+  await storage.readEntries(
     STATE_KEY_PREFIX,
     (key, cause) => errorsByKey.set(key, cause),
-    (batch) => batch.filter(isTaskEntry).forEach(decodeTask),
+    decoder.addEntries,
   );
   const keys = [...errorsByKey.keys()];
   const blockingKey = keys.find((key) => !discardedKeys.has(key));
   if (blockingKey) throw new UnreadableValuesError(keys, errorsByKey.get(blockingKey));
-  const emptyEntries = keys.map((key): StorageEntry => [key, '']);
-  return {
-    ...decodeState([...entries, ...emptyEntries], decodeTask),
-    unreadableKeys: new Set(keys),
-  };
+  decoder.addEntries(keys.map((key) => [key, '']));
+  return { ...decoder.getDecodedState(), unreadableKeys: new Set(keys) };
 }
 
 /**

@@ -51,22 +51,42 @@ export interface DecodedState {
   readonly invalidEntries: readonly StorageEntry[];
 }
 
-export function isTaskEntry([key]: StorageEntry): boolean {
-  return key.startsWith(TASK_KEY_PREFIX);
+interface StateDecoder {
+  /** Decodes the tasks among `entries` at once. */
+  addEntries(entries: readonly StorageEntry[]): void;
+  getDecodedState(): DecodedState;
 }
 
-/** Returns null when the value is invalid. */
-export function decodeTaskEntry([, value]: StorageEntry): TaskRecord | null {
-  const document = parseDocument(value, taskRecordSchema, 'task');
-  return document.isValid ? document.content : null;
+export function createStateDecoder(): StateDecoder {
+  const taskRecords: TaskRecord[] = [];
+  const invalidTaskEntries: StorageEntry[] = [];
+  const collectionEntries: StorageEntry[] = [];
+
+  function addEntry(entry: StorageEntry): void {
+    const [key, value] = entry;
+    if (!key.startsWith(TASK_KEY_PREFIX)) {
+      collectionEntries.push(entry);
+      return;
+    }
+    const document = parseDocument(value, taskRecordSchema, 'task');
+    if (document.isValid) taskRecords.push(document.content);
+    else invalidTaskEntries.push(entry);
+  }
+
+  return {
+    addEntries: (entries) => entries.forEach(addEntry),
+    getDecodedState() {
+      const { state, invalidEntries } = decodeCollections(collectionEntries, taskRecords);
+      return { state, invalidEntries: [...invalidTaskEntries, ...invalidEntries] };
+    },
+  };
 }
 
-/** `decodeTask` is `decodeTaskEntry`, or a cache of its results. */
-export function decodeState(
+function decodeCollections(
   entries: readonly StorageEntry[],
-  decodeTask: typeof decodeTaskEntry,
+  taskRecords: readonly TaskRecord[],
 ): DecodedState {
-  const valuesByKey = new Map<string, string>();
+  const valuesByKey = new Map(entries);
   const invalidKeys = new Set<string>();
 
   function decodeValue<T>(
@@ -80,17 +100,6 @@ export function decodeState(
     if (document.isValid) return document;
     invalidKeys.add(key);
     return undefined;
-  }
-
-  const taskRecords: TaskRecord[] = [];
-  for (const entry of entries) {
-    if (!isTaskEntry(entry)) {
-      valuesByKey.set(...entry);
-      continue;
-    }
-    const record = decodeTask(entry);
-    if (record) taskRecords.push(record);
-    else invalidKeys.add(entry[0]);
   }
 
   const presetList = decodeValue(PRESETS_KEY, presetListSchema);

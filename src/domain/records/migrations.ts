@@ -51,7 +51,7 @@ function isJsonObject(value: unknown): value is JsonObject {
 
 /** Returns `value`, which a document of `schemaVersion` held, in the current format. */
 export function migrateValue(kind: ValueKind, value: unknown, schemaVersion: number): unknown {
-  if (!isJsonObject(value)) return value;
+  if (schemaVersion > MIGRATIONS.length || !isJsonObject(value)) return value;
   return MIGRATIONS.slice(schemaVersion - 1).reduce(
     (migratedValue, migrate) => migrate(kind, migratedValue),
     value,
