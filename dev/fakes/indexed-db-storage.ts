@@ -2,6 +2,7 @@
  * The browser's stand-in for AsyncStorage, whose web version holds only 5 MB. The exported functions
  * that take a database use nothing from module scope, so Playwright can run them in a page.
  */
+import { splitIntoBatches } from '@/domain/batches';
 import type { KeyValueStorage, StorageEntry } from '@/services/key-value-storage';
 
 /** The same as the AsyncStorage adapter's. */
@@ -21,24 +22,25 @@ export function openDatabase(): Promise<IDBDatabase> {
   });
 }
 
-/** Returns, in key order, at most `maxCount` of the entries that follow `afterKey`. */
+/** Returns the entries from `keyPrefix` to `lastKey`, in key order. */
 export function readEntries(
   database: IDBDatabase,
   keyPrefix: string,
-  afterKey?: string,
-  maxCount?: number,
+  lastKey = `${keyPrefix}\uffff`,
 ): Promise<StorageEntry[]> {
   return new Promise((resolve, reject) => {
-    const keyRange = IDBKeyRange.bound(
-      afterKey ?? keyPrefix,
-      `${keyPrefix}\uffff`,
-      afterKey !== undefined,
-    );
-    const request = database
-      .transaction('entries')
-      .objectStore('entries')
-      .getAll(keyRange, maxCount);
+    const keyRange = IDBKeyRange.bound(keyPrefix, lastKey);
+    const request = database.transaction('entries').objectStore('entries').getAll(keyRange);
     request.onsuccess = () => resolve(request.result);
+    request.onerror = () => reject(request.error);
+  });
+}
+
+function listKeys(database: IDBDatabase, keyPrefix: string): Promise<string[]> {
+  return new Promise((resolve, reject) => {
+    const keyRange = IDBKeyRange.bound(keyPrefix, `${keyPrefix}\uffff`);
+    const request = database.transaction('entries').objectStore('entries').getAllKeys(keyRange);
+    request.onsuccess = () => resolve(request.result as string[]);
     request.onerror = () => reject(request.error);
   });
 }
@@ -59,18 +61,15 @@ export function applyChanges(database: IDBDatabase, changes: StorageChanges): Pr
 export async function createIndexedDbStorage(): Promise<KeyValueStorage> {
   const database = await openDatabase();
   return {
-    listKeys: async (keyPrefix) => (await readEntries(database, keyPrefix)).map(([key]) => key),
+    listKeys: (keyPrefix) => listKeys(database, keyPrefix),
     async readEntries(keyPrefix, _onUnreadable, onBatch) {
-      let batch = await readEntries(database, keyPrefix, undefined, READ_BATCH_SIZE);
-      const entries = [...batch];
-      while (batch.length === READ_BATCH_SIZE) {
-        const nextBatch = readEntries(database, keyPrefix, batch.at(-1)?.[0], READ_BATCH_SIZE);
-        onBatch?.(batch);
-        batch = await nextBatch;
-        entries.push(...batch);
-      }
-      onBatch?.(batch);
-      return entries;
+      const keyBatches = splitIntoBatches(await listKeys(database, keyPrefix), READ_BATCH_SIZE);
+      const batches = keyBatches.map(async (keys) => {
+        const entries = await readEntries(database, keys[0] ?? keyPrefix, keys.at(-1));
+        onBatch?.(entries);
+        return entries;
+      });
+      return (await Promise.all(batches)).flat();
     },
     writeEntries: (entries) => applyChanges(database, { entries }),
     removeEntries: (removedKeys) => applyChanges(database, { removedKeys }),

@@ -50,13 +50,13 @@ it('reads back the entries with a prefix, however many there are', async () => {
   expect(await storage.readEntries('task/')).toEqual(entries);
 });
 
-it('starts the native read of the next batch before it calls onBatch', async () => {
-  await storage.writeEntries(Array.from({ length: 251 }, (_, index) => [`task/${index}`, 'T']));
+it('starts the native read of every batch before it calls onBatch', async () => {
+  await storage.writeEntries(Array.from({ length: 501 }, (_, index) => [`task/${index}`, 'T']));
   const onBatch = jest.fn(() => mockNativeModule.multiGet.mock.lastCall[0]);
 
   await storage.readEntries('task/', undefined, onBatch);
 
-  expect(onBatch).toHaveNthReturnedWith(1, ['task/250']);
+  expect(onBatch).toHaveNthReturnedWith(1, ['task/500']);
 });
 
 it.each([1, 250, 501])('passes each of %i entries to onBatch once', async (entryCount) => {
@@ -109,6 +109,16 @@ describe.each(['Android', 'iOS'])('an unreadable value on %s', (platform) => {
 
   it('does not keep the other values from being read', async () => {
     expect(await storage.readEntries('state/', jest.fn())).toEqual([['state/b', 'B']]);
+  });
+
+  it('does not fail a value of another batch that is retried at the same time', async () => {
+    await storage.writeEntries(Array.from({ length: 250 }, (_, index) => [`state/${index}`, 'T']));
+    const readValues = mockNativeModule.multiGet.getMockImplementation();
+    mockNativeModule.multiGet
+      .mockImplementationOnce(readValues)
+      .mockImplementationOnce((_keys, callback) => callback(NATIVE_ERROR));
+
+    expect(await storage.readEntries('state/', jest.fn())).toHaveLength(251);
   });
 
   it('is reported with its cause on every read', async () => {

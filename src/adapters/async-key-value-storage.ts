@@ -5,6 +5,7 @@
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { splitIntoBatches } from '@/domain/batches';
 import type {
   KeyValueStorage,
   StorageEntry,
@@ -25,9 +26,16 @@ async function listKeys(keyPrefix: string): Promise<string[]> {
   return [...keys].filter((key) => key.startsWith(keyPrefix));
 }
 
+/** Makes a native call of its own. AsyncStorage would join it to others, and fail them together. */
+function requestValues(keys: readonly string[]): ReturnType<typeof AsyncStorage.multiGet> {
+  const pairs = AsyncStorage.multiGet(keys);
+  AsyncStorage.flushGetRequests();
+  return pairs;
+}
+
 /** Reads `key` alone, after `earlierError` failed a read that included it. */
 async function retryRead(key: string, earlierError: unknown): Promise<string> {
-  const [pair] = await AsyncStorage.multiGet([key]);
+  const [pair] = await requestValues([key]);
   const value = pair?.[1] ?? null;
   if (value === null) throw earlierError;
   return value;
@@ -59,7 +67,7 @@ async function readBatch(
   const failedKey = keys.find((key) => readErrorsByKey.has(key));
   if (failedKey) return readSeparately(keys, readErrorsByKey.get(failedKey), onUnreadable);
   try {
-    const pairs = await AsyncStorage.multiGet(keys);
+    const pairs = await requestValues(keys);
     // Null without an error means that the file does not exist. An empty value reports the loss.
     return pairs.map(([key, value]): StorageEntry => [key, value ?? '']);
   } catch (error) {
@@ -75,24 +83,15 @@ export const asyncKeyValueStorage: KeyValueStorage = {
   listKeys,
 
   async readEntries(keyPrefix, onUnreadable = throwCause, onBatch) {
-    const keys = await listKeys(keyPrefix);
-    const entries: StorageEntry[] = [];
-    let batch: StorageEntry[] = [];
-    for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
-      const nextBatch = readBatch(
-        keys.slice(startIndex, startIndex + READ_BATCH_SIZE),
-        onUnreadable,
-      );
-      if (onBatch && batch.length > 0) {
-        // multiGet would otherwise reach the native module only after `onBatch` has returned.
-        AsyncStorage.flushGetRequests();
-        onBatch(batch);
-      }
-      batch = await nextBatch;
-      entries.push(...batch);
-    }
-    onBatch?.(batch);
-    return entries;
+    // The native module has every batch in its queue, so it never waits for `onBatch`.
+    const batches = splitIntoBatches(await listKeys(keyPrefix), READ_BATCH_SIZE).map(
+      async (keys) => {
+        const entries = await readBatch(keys, onUnreadable);
+        onBatch?.(entries);
+        return entries;
+      },
+    );
+    return (await Promise.all(batches)).flat();
   },
 
   async writeEntries(entries) {

@@ -24,6 +24,12 @@ export async function waitForDelay(delayMs: number, signal: AbortSignal): Promis
   throwIfAborted(signal);
 }
 
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
 /** Calls `processBatch` for each batch, and yields to the event loop after each `TIME_SLICE_MS`. */
 export async function forEachBatch<Item>(
   items: readonly Item[],
@@ -31,12 +37,12 @@ export async function forEachBatch<Item>(
   signal: AbortSignal,
 ): Promise<void> {
   let sliceStartMs = performance.now();
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+  for (const batch of splitIntoBatches(items, BATCH_SIZE)) {
     if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
       await waitForDelay(0, signal);
       sliceStartMs = performance.now();
     }
-    processBatch(items.slice(startIndex, startIndex + BATCH_SIZE));
+    processBatch(batch);
   }
 }
 
