@@ -9,6 +9,8 @@ export interface SheetOptions {
   readonly content: ReactNode;
   /** Set when the content has vertical gestures of its own, which the sheet's pan would take. */
   readonly isContentPanDisabled?: boolean;
+  /** A share of the window's height. When omitted, the sheet can fill the screen. */
+  readonly maxHeightFraction?: number;
 }
 
 export interface DialogItem {

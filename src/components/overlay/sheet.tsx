@@ -45,11 +45,13 @@ export function Sheet({
   label,
   content,
   isContentPanDisabled,
+  maxHeightFraction,
   isCovered,
   onClosed,
 }: SheetProps): ReactElement {
   const topInset = useOverlayTopInset();
-  const sideMargin = (useWindowDimensions().width - useContentWidth()) / 2;
+  const { width, height } = useWindowDimensions();
+  const sideMargin = (width - useContentWidth()) / 2;
   const animatedIndex = useSharedValue(CLOSED_INDEX);
   const bottomSheetRef = useRef<BottomSheet>(null);
   const closeRequestRef = useRef<{ callback?: () => void }>(null);
@@ -113,6 +115,7 @@ export function Sheet({
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION}
         topInset={topInset}
+        maxDynamicContentSize={maxHeightFraction && maxHeightFraction * height}
         style={{ marginHorizontal: sideMargin }}
         backgroundComponent={SheetBackground}
         handleComponent={SheetDragIndicator}

@@ -20,9 +20,11 @@ import { useActions, useAppState } from '@/hooks/use-runtime';
 import { selectOpenTasks } from '@/store/selectors';
 
 const TITLE = 'Focus on';
+/** The nearest tasks are first, so a taller sheet would move them out of a thumb's reach. */
+const MAX_HEIGHT_FRACTION = 2 / 3;
 
 export function createTaskPickerSheet(): SheetOptions {
-  return { label: TITLE, content: <TaskPickerSheet /> };
+  return { label: TITLE, content: <TaskPickerSheet />, maxHeightFraction: MAX_HEIGHT_FRACTION };
 }
 
 function TaskPickerSheet(): ReactElement {
@@ -63,7 +65,6 @@ function TaskPickerSheet(): ReactElement {
     <BottomSheetFlatList
       data={tasks}
       renderItem={renderTask}
-      initialNumToRender={14}
       windowSize={3}
       contentContainerStyle={padding}
       ListHeaderComponent={<SheetHeader title={TITLE} />}
