@@ -17,6 +17,8 @@ function getSearchText(task: Task): string {
 /** Returns the tasks whose title, notes and details contain every word of `query`, in any order. */
 export function searchTasks(tasks: readonly Task[], query: string): readonly Task[] {
   const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return tasks;
-  return tasks.filter((task) => words.every((word) => getSearchText(task).includes(word)));
+  return words.reduce(
+    (matchingTasks, word) => matchingTasks.filter((task) => getSearchText(task).includes(word)),
+    tasks,
+  );
 }

@@ -15,6 +15,8 @@ import { AnimatedCell, CellAnimationProvider } from './animated-cell';
 const SCROLL_ANCHORING = { disabled: true };
 /** How far beyond the viewport rows are mounted, in points. */
 const DRAW_DISTANCE = 200;
+/** By default FlashList fills its first screen two items at a time, with a layout pass for each. */
+const FIRST_DRAW = { initialDrawBatchSize: 16 };
 /** A revealed row stops above the middle of the viewport, clear of the toast. */
 const REVEAL_VIEW_POSITION = 0.35;
 
@@ -74,6 +76,7 @@ export function TaskList<Item extends TimelineItem>({
         CellRendererComponent={AnimatedCell}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onLoad={() => setIsLoaded(true)}
