@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
@@ -16,6 +16,7 @@ interface CompletionCircleProps {
   readonly color: HexColor;
   readonly isChecked: boolean;
   readonly onPress: () => void;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
 /** The task's point on the axis, which is also its checkbox. */
@@ -24,6 +25,7 @@ export function CompletionCircle({
   color,
   isChecked,
   onPress,
+  style,
 }: CompletionCircleProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -33,7 +35,7 @@ export function CompletionCircle({
       aria-checked={isChecked}
       isInRow
       onPress={onPress}
-      targetStyle={styles.target}
+      targetStyle={[styles.target, style]}
       style={[
         styles.circle,
         {

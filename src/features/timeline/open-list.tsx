@@ -128,7 +128,7 @@ function OpenTaskItem({
   const isBeforeTask = isTaskItem(followingItem);
 
   return (
-    <View style={isNext && isBeforeTask && styles.nextCardGap}>
+    <>
       <OpenTaskRow
         task={task}
         displayContext={displayContext}
@@ -143,8 +143,9 @@ function OpenTaskItem({
         onToggle={onToggle}
       />
       {isNext && !isHintDismissed && <GestureHint />}
-    </View>
+      {isNext && isBeforeTask && <View style={styles.nextCardGap} />}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, nextCardGap: { paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({ list: { flex: 1 }, nextCardGap: { height: SPACING.sm } });

@@ -14,7 +14,7 @@ import type { Task } from '@/domain/types';
 import { openEditor, openFocus } from '@/hooks/navigation';
 import { useActions } from '@/hooks/use-runtime';
 import { useTheme } from '@/hooks/use-theme';
-import { SCREEN_GUTTER } from '@/theme/metrics';
+import { CARD_PADDING, SCREEN_GUTTER } from '@/theme/metrics';
 
 import { CompletionCircle } from './completion-circle';
 import { type CardPosition, GroupCardRow } from './group-card-row';
@@ -86,14 +86,13 @@ export function OpenTaskRow({
 
   return (
     <View style={styles.row}>
-      <View style={isNext && styles.nextCircle}>
-        <CompletionCircle
-          taskTitle={task.title}
-          color={emphasis === 'distant' ? colors.decorativeIcon : tone.solid}
-          isChecked={isChecked}
-          onPress={() => onToggle(task.id)}
-        />
-      </View>
+      <CompletionCircle
+        taskTitle={task.title}
+        color={emphasis === 'distant' ? colors.decorativeIcon : tone.solid}
+        isChecked={isChecked}
+        onPress={() => onToggle(task.id)}
+        style={isNext && styles.nextCircle}
+      />
       <GroupCardRow
         isFirst={isFirst}
         isLast={isLast}
@@ -108,7 +107,7 @@ export function OpenTaskRow({
               onLongPress={openMenu}
               delayLongPress={LONG_PRESS_DELAY_MS}
               isInRow
-              style={isChecked && styles.checked}
+              style={[styles.body, isNext && styles.nextBody, isChecked && styles.checked]}
               {...createAccessibilityActions({
                 'Mark done': () => onToggle(task.id),
                 Postpone: () => openShiftSheet('postpone'),
@@ -137,7 +136,9 @@ export function OpenTaskRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: SCREEN_GUTTER },
-  nextCircle: { paddingTop: 3 },
+  nextCircle: { marginTop: 3 },
   card: { flex: 1 },
+  body: { paddingHorizontal: CARD_PADDING, paddingTop: 10, paddingBottom: 11 },
+  nextBody: { paddingTop: 13, paddingBottom: CARD_PADDING },
   checked: { opacity: 0.45 },
 });

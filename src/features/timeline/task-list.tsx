@@ -13,8 +13,11 @@ import { AnimatedCell, CellAnimationProvider } from './animated-cell';
 
 /** FlashList would otherwise keep the visible rows in place, and hide one that sorts to the top. */
 const SCROLL_ANCHORING = { disabled: true };
-/** How far beyond the viewport rows are mounted, in points. */
-const DRAW_DISTANCE = 200;
+/**
+ * How far beyond the viewport rows are mounted, in points. Every update renders those rows too, so
+ * a list that has not been scrolled has only enough of them for the start of a drag.
+ */
+const DRAW_DISTANCES = { unscrolled: 100, scrolled: 250 };
 /** By default FlashList fills its first screen two items at a time, with a layout pass for each. */
 const FIRST_DRAW = { initialDrawBatchSize: 16 };
 /** A revealed row stops above the middle of the viewport, clear of the toast. */
@@ -45,6 +48,7 @@ export function TaskList<Item extends TimelineItem>({
 }: TaskListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const isMotionReduced = useReducedMotion();
   useScrollToTop(listRef);
 
@@ -75,7 +79,8 @@ export function TaskList<Item extends TimelineItem>({
         getItemType={getItemType}
         CellRendererComponent={AnimatedCell}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={hasScrolled ? DRAW_DISTANCES.scrolled : DRAW_DISTANCES.unscrolled}
+        onScrollBeginDrag={() => setHasScrolled(true)}
         overrideProps={FIRST_DRAW}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

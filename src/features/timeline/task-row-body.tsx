@@ -7,7 +7,7 @@ import { type DisplayContext, formatDeadline } from '@/domain/tasks/deadline-for
 import { formatCountdown, getRemainingMs, getUrgency } from '@/domain/time/countdown';
 import type { Task } from '@/domain/types';
 import { useTheme } from '@/hooks/use-theme';
-import { CARD_PADDING, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 
 import { CountdownBar } from './countdown-bar';
 import type { RowEmphasis } from './row-emphasis';
@@ -35,7 +35,7 @@ export function TaskRowBody({
   const remainingMs = getRemainingMs(task.deadlineUtc, displayContext.nowMs);
   const isInline = !isLargeText && emphasis !== 'next';
   return (
-    <View style={[styles.body, emphasis === 'next' && styles.nextBody]}>
+    <>
       <View style={isInline && styles.titleLine}>
         <UserText
           variant="rowTitle"
@@ -60,7 +60,7 @@ export function TaskRowBody({
         scaleMs={scaleMs}
         width={barWidth}
       />
-    </View>
+    </>
   );
 }
 
@@ -91,8 +91,6 @@ function RowCountdown({
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: CARD_PADDING, paddingTop: 10, paddingBottom: 11 },
-  nextBody: { paddingTop: 13, paddingBottom: CARD_PADDING },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   // With no width of its own, an unbroken title cannot push the countdown out of the row.
   inlineTitle: { flexGrow: 1, width: 0 },
