@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { DEMO_DATA } from '../states/screen-state';
 import { launchApp } from '../support/launch-app';
-import { getButton, getTaskRow } from '../support/locators';
+import { getButton, getTab, getTaskRow } from '../support/locators';
 import { tapInSheet, waitForSheet } from '../support/sheet';
 import { test } from '../support/test';
 import { dragElement, longPressElement, startTouch } from '../support/touch';
@@ -83,6 +83,27 @@ test('a vertical drag scrolls the list and opens nothing', async ({ page }) => {
 
   await expect(getTaskRow(page, 'Submit abstract')).toBeInViewport();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test.describe('Focus’s task picker', () => {
+  test.beforeEach(async ({ page }) => {
+    await launchApp(page, DEMO_DATA);
+    await getTab(page, 'Focus').tap();
+    await getButton(page, 'Switch task').tap();
+    await waitForSheet(page);
+  });
+
+  test('leaves the top third of the screen uncovered', async ({ page }) => {
+    const box = await page.getByRole('heading', { name: 'Focus on' }).boundingBox();
+
+    expect(box?.y).toBeGreaterThan(844 / 3);
+  });
+
+  test('scrolls beyond its first screen', async ({ page }) => {
+    await dragElement(page.getByRole('radio', { name: 'Submit abstract' }), 0, -400);
+
+    await expect(page.getByRole('radio', { name: 'Midterm' })).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test('a sheet closes when dragged down', async ({ page }) => {

@@ -75,6 +75,17 @@ test('a saved task is scrolled into view among 5,000, with few rows mounted', as
   expect(await page.getByRole('checkbox').count()).toBeLessThan(40);
 });
 
+test('a list mounts more rows ahead once it has been scrolled', async ({ page }) => {
+  await launchApp(page, DEMO_DATA);
+  await waitForAnimations(page);
+  const initialRowCount = await page.getByRole('checkbox').count();
+
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 1);
+
+  await expect.poll(() => page.getByRole('checkbox').count()).toBeGreaterThan(initialRowCount + 1);
+});
+
 for (const [segment, otherSegment] of [
   ['Open', 'Done'],
   ['Done', 'Open'],

@@ -80,7 +80,7 @@ export function TaskList<Item extends TimelineItem>({
         CellRendererComponent={AnimatedCell}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         drawDistance={hasScrolled ? DRAW_DISTANCES.scrolled : DRAW_DISTANCES.unscrolled}
-        onScrollBeginDrag={() => setHasScrolled(true)}
+        onScroll={() => setHasScrolled(true)}
         overrideProps={FIRST_DRAW}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
