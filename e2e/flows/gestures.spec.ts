@@ -104,6 +104,14 @@ test.describe('Focus’s task picker', () => {
 
     await expect(page.getByRole('radio', { name: 'Midterm' })).toBeInViewport({ ratio: 1 });
   });
+
+  test.describe('on an iPad', () => {
+    test.use({ viewport: { width: 820, height: 1180 } });
+
+    test('grows beyond the ten rows that it mounts first', async ({ page }) => {
+      await expect(page.getByRole('radio').nth(11)).toBeInViewport();
+    });
+  });
 });
 
 test('a sheet closes when dragged down', async ({ page }) => {

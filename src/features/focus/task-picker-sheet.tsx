@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { type ReactElement, useEffect } from 'react';
-import type { ListRenderItemInfo } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { type ListRenderItemInfo, useWindowDimensions } from 'react-native';
 
 import { type SheetOptions, useOverlays } from '@/components/overlay/overlay-context';
 import { SheetHeader, useSheetPadding } from '@/components/overlay/sheet-content';
@@ -22,6 +22,8 @@ import { selectOpenTasks } from '@/store/selectors';
 const TITLE = 'Focus on';
 /** The nearest tasks are first, so a taller sheet would move them out of a thumb's reach. */
 const MAX_HEIGHT_FRACTION = 2 / 3;
+/** In viewport heights. Mounting rows out of view would take frames from the sheet's opening. */
+const WINDOW_SIZES = { unscrolled: 1.2, scrolled: 5 };
 
 export function createTaskPickerSheet(): SheetOptions {
   return { label: TITLE, content: <TaskPickerSheet />, maxHeightFraction: MAX_HEIGHT_FRACTION };
@@ -32,6 +34,8 @@ function TaskPickerSheet(): ReactElement {
   const { closeSheet } = useOverlays();
   const displayContext = useDisplayContext();
   const padding = useSheetPadding();
+  const { height } = useWindowDimensions();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const focusedTaskId = useAppState((state) => state.focus.taskId);
   const tasks = orderByNearest(useAppState(selectOpenTasks), displayContext.nowMs);
 
@@ -65,7 +69,10 @@ function TaskPickerSheet(): ReactElement {
     <BottomSheetFlatList
       data={tasks}
       renderItem={renderTask}
-      windowSize={3}
+      windowSize={hasScrolled ? WINDOW_SIZES.scrolled : WINDOW_SIZES.unscrolled}
+      onScrollBeginDrag={() => setHasScrolled(true)}
+      // Until the sheet has measured its content, the list would fill the screen and mount rows for it.
+      style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
       contentContainerStyle={padding}
       ListHeaderComponent={<SheetHeader title={TITLE} />}
     />
