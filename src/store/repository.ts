@@ -1,5 +1,3 @@
-import type { StorageEntry } from '@/services/key-value-storage';
-
 import type { RecoveryState, StoredState } from './app-state';
 import { getSourceKey, planCopies, type StorageServices } from './recovery';
 import {
