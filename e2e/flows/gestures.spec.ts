@@ -99,6 +99,10 @@ test.describe('Focus’s task picker', () => {
     expect(box?.y).toBeGreaterThan(844 / 3);
   });
 
+  test('mounts the rows below its first screen without a drag', async ({ page }) => {
+    await expect(page.getByRole('radio')).toHaveCount(20);
+  });
+
   test('scrolls beyond its first screen', async ({ page }) => {
     await dragElement(page.getByRole('radio', { name: 'Submit abstract' }), 0, -400);
 

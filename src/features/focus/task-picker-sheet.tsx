@@ -18,12 +18,13 @@ import type { Task } from '@/domain/types';
 import { useDisplayContext } from '@/hooks/use-display-context';
 import { useActions, useAppState } from '@/hooks/use-runtime';
 import { selectOpenTasks } from '@/store/selectors';
+import { LAYOUT_DURATION_MS } from '@/theme/metrics';
 
 const TITLE = 'Focus on';
 /** The nearest tasks are first, so a taller sheet would move them out of a thumb's reach. */
 const MAX_HEIGHT_FRACTION = 2 / 3;
 /** In viewport heights. Mounting rows out of view would take frames from the sheet's opening. */
-const WINDOW_SIZES = { unscrolled: 1.2, scrolled: 5 };
+const WINDOW_SIZES = { opening: 1.2, open: 5 };
 
 export function createTaskPickerSheet(): SheetOptions {
   return { label: TITLE, content: <TaskPickerSheet />, maxHeightFraction: MAX_HEIGHT_FRACTION };
@@ -35,9 +36,15 @@ function TaskPickerSheet(): ReactElement {
   const displayContext = useDisplayContext();
   const padding = useSheetPadding();
   const { height } = useWindowDimensions();
-  const [hasScrolled, setHasScrolled] = useState(false);
+  const [isOpening, setIsOpening] = useState(true);
   const focusedTaskId = useAppState((state) => state.focus.taskId);
   const tasks = orderByNearest(useAppState(selectOpenTasks), displayContext.nowMs);
+
+  // The list scrolls only as far as its mounted rows, so they must be there before the first drag.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsOpening(false), LAYOUT_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   // Another device or a notification's button can complete the last task while the sheet is open.
   const isEmpty = tasks.length === 0;
@@ -69,8 +76,7 @@ function TaskPickerSheet(): ReactElement {
     <BottomSheetFlatList
       data={tasks}
       renderItem={renderTask}
-      windowSize={hasScrolled ? WINDOW_SIZES.scrolled : WINDOW_SIZES.unscrolled}
-      onScrollBeginDrag={() => setHasScrolled(true)}
+      windowSize={isOpening ? WINDOW_SIZES.opening : WINDOW_SIZES.open}
       // Until the sheet has measured its content, the list would fill the screen and mount rows for it.
       style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
       contentContainerStyle={padding}
